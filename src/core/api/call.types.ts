@@ -1,0 +1,31 @@
+/**
+ * Who is waiting for a read, most urgent first.
+ * - `check`: the change path, before or after a write.
+ * - `screen`: what the user is looking at.
+ * - `sweep`: an account-wide load that the user asked for.
+ * - `guess`: what the user may want next.
+ */
+export type ReadLane = 'check' | 'screen' | 'sweep' | 'guess';
+
+export interface ReadCall {
+  orgId: number;
+  lane: ReadLane;
+  /** A name by which the read can be hurried once the user is waiting for it. */
+  ticket?: string;
+  /** Aborting cancels the read's requests that have not left yet. */
+  signal?: AbortSignal;
+}
+
+export interface WriteCall {
+  orgId: number;
+  /** Aborting cancels the write while it waits for its turn or a retry. One on the wire runs on. */
+  signal?: AbortSignal;
+}
+
+export type LinkEvent =
+  /** False once a probe sent after a failure also got no HTTP reply. True again at any reply. */
+  | { type: 'reachability'; reachable: boolean }
+  /** A 429 holds every request until this instant. Null ends the hold. */
+  | { type: 'hold'; until: number | null }
+  /** Apple refused the stored credentials. Nothing has been deleted. */
+  | { type: 'credentials-refused'; message: string };

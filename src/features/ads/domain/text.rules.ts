@@ -1,0 +1,39 @@
+import type { Parsed } from './input.types';
+import type { Keyword } from './object.types';
+
+export const LONGEST_KEYWORD = 80;
+export const LONGEST_NAME = 200;
+
+function parseLine(text: string, what: string, longest: number): Parsed<string> {
+  const value = text.replace(/\s+/g, ' ').trim();
+  const characters = Array.from(value).length;
+  if (characters === 0) return { problem: `Enter a ${what}.` };
+  if (characters > longest) {
+    return { problem: `A ${what} can have at most ${longest} characters. This one has ${characters}.` };
+  }
+  return { value };
+}
+
+export function parseKeywordText(text: string): Parsed<string> {
+  return parseLine(text, 'keyword', LONGEST_KEYWORD);
+}
+
+export function parseName(text: string): Parsed<string> {
+  return parseLine(text, 'name', LONGEST_NAME);
+}
+
+/** The form in which keyword texts are compared. iOS types curly quotes where a desktop types straight ones. */
+export function foldKeywordText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u2018\u2019]/g, "'")
+    .replace(/[\u201C\u201D]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** Equal for duplicates. The same text may exist once for each match type. */
+export function keywordIdentity({ text, matchType }: Pick<Keyword, 'text' | 'matchType'>): string {
+  return `${matchType}:${foldKeywordText(text)}`;
+}

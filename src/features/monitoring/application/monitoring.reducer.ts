@@ -1,0 +1,5 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { objectsSlice } from './objects.slice';
+
+export const monitoringReducer = combineSlices(objectsSlice);

@@ -1,0 +1,49 @@
+import type { AppThunk } from '@/bootstrap/store.types';
+import type { ReadCall } from '@/core/api/call.types';
+import type { Listing } from '@/features/ads/domain/ads.api';
+import type { AdObject, Level, ListScope, ObjectAt, ObjectRef } from '@/features/ads/domain/object.types';
+
+import { objectsListed, objectsSeen } from './objects.slice';
+
+// A count, not the clock: two events can share a millisecond, and a phone's clock can be set back.
+let lastOrder = 0;
+
+/** Reads one list from Apple into the store. Rejects with an `ApiError`. */
+export function readList<S extends ListScope>(
+  call: ReadCall,
+  scope: S,
+  options?: { firstPageOnly: boolean },
+): AppThunk<Promise<Listing<ObjectAt<S['level']>>>> {
+  return async (dispatch, _getState, { ads, clock }) => {
+    const began = { order: ++lastOrder, fetchedAt: clock.now() };
+    const listing = await ads.listObjects(call, scope, options);
+    const { rows: objects, complete } = listing;
+    dispatch(objectsListed({ orgId: call.orgId, scope, objects, complete, ...began }));
+    return listing;
+  };
+}
+
+/** Reads some objects of one level from Apple into the store. Rejects with an `ApiError`. */
+export function readObjects(
+  call: ReadCall,
+  level: Level,
+  refs: readonly ObjectRef[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ads }) => {
+    const order = ++lastOrder;
+    const objects = await ads.findObjects(call, level, [...new Set(refs.map((ref) => ref.id))]);
+    const found = new Set(objects.map((object) => object.id));
+    dispatch(
+      objectsSeen({ orgId: call.orgId, objects, gone: refs.filter((ref) => !found.has(ref.id)), order }),
+    );
+  };
+}
+
+/** Stores what Apple has just returned for a write, or that it has just deleted. */
+export function objectsWritten(
+  orgId: number,
+  objects: readonly AdObject[],
+  gone: readonly ObjectRef[] = [],
+): ReturnType<typeof objectsSeen> {
+  return objectsSeen({ orgId, objects, gone, order: ++lastOrder });
+}

@@ -1,0 +1,45 @@
+import type { AdObject, ListScope, ObjectRef, Patch } from '@/features/ads/domain/object.types';
+
+export interface Copy {
+  object: AdObject;
+  /** Rises with the moment at which the read began, or at which the write was answered. */
+  order: number;
+}
+
+/** Values that one of our own writes is known to have set, and Apple's time for it. */
+export interface Amendment {
+  target: ObjectRef;
+  patch: Patch;
+  modifiedAt: number;
+}
+
+/** Serving status moves without Apple's modification time, so a tie goes to the later read. */
+export function replaces(copy: Copy, held: Copy | undefined): boolean {
+  if (!held) return true;
+  return (copy.object.modifiedAt - held.object.modifiedAt || copy.order - held.order) >= 0;
+}
+
+/** A stored or lagging copy can predate a write that the activity log knows was applied. */
+export function amend(object: AdObject, amendment: Amendment | undefined): AdObject {
+  if (!amendment || amendment.modifiedAt <= object.modifiedAt) return object;
+  return { ...object, ...amendment.patch, modifiedAt: amendment.modifiedAt };
+}
+
+export function shelfKey(place: ListScope | ObjectRef): string {
+  return place.level === 'campaign' ? place.level : `${place.level}:${place.campaignId}`;
+}
+
+export function adGroupIdOf(scope: ListScope): number | undefined {
+  return scope.level === 'keyword' ? scope.adGroupId : undefined;
+}
+
+export function listKey(scope: ListScope): string {
+  const adGroupId = adGroupIdOf(scope);
+  return adGroupId === undefined ? shelfKey(scope) : `${shelfKey(scope)}:${adGroupId}`;
+}
+
+/** For an object on the scope's shelf. */
+export function inScope(object: AdObject, scope: ListScope): boolean {
+  const adGroupId = adGroupIdOf(scope);
+  return adGroupId === undefined || (object.level === 'keyword' && object.adGroupId === adGroupId);
+}

@@ -1,0 +1,3 @@
+export function ChangesHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OrgPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplaceCredentialsScreen(): null {
+  return null;
+}

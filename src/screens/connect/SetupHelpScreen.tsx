@@ -1,0 +1,3 @@
+export function SetupHelpScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AdGroupDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AllKeywordsScreen(): null {
+  return null;
+}

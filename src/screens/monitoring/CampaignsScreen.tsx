@@ -1,0 +1,3 @@
+export function CampaignsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KeywordDetailScreen(): null {
+  return null;
+}

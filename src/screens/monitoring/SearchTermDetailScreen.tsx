@@ -1,0 +1,3 @@
+export function SearchTermDetailScreen(): null {
+  return null;
+}

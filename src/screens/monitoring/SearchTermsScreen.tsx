@@ -1,0 +1,3 @@
+export function SearchTermsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumSheet(): null {
+  return null;
+}

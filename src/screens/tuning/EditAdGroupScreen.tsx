@@ -1,0 +1,3 @@
+export function EditAdGroupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditCampaignScreen(): null {
+  return null;
+}
