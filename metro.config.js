@@ -15,4 +15,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return found;
 };
 
+// Build output holds copies of the project's own files.
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.build[\\/]/].flat();
+
 module.exports = config;
