@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import { chromium } from '@playwright/test';
+import { browserOnPath } from './browser';
+import { succeeds } from './shell';
+
+function installDebianPackage(): boolean {
+  if (!existsSync('/etc/debian_version') || process.getuid?.() !== 0) return false;
+  return succeeds(
+    'apt-get update && DEBIAN_FRONTEND=noninteractive apt-get install -y --no-install-recommends chromium',
+  );
+}
+
+const ready =
+  browserOnPath() !== undefined ||
+  existsSync(chromium.executablePath()) ||
+  installDebianPackage() ||
+  succeeds('playwright install chromium');
+
+if (!ready) {
+  console.error('No browser could be installed. Put Chromium or Google Chrome on the PATH.');
+  process.exitCode = 1;
+}

@@ -1,0 +1,6 @@
+// Stands in for expo-crypto.
+import { randomFillSync } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+
+export const getRandomValues = (array) => randomFillSync(array);
