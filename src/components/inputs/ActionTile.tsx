@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/layout/AppText';
+import { cardSurface } from '@/components/layout/Card';
+import { Icon, type IconName } from '@/components/layout/Icon';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useLook, usePalette, type Look } from '@/theme/look';
+
+import { LOCKED_HINT, Padlock } from './Padlock';
+import { Tappable } from './Tappable';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** The spoken name, such as "Pause Spring sale" for a tile that reads "Pause". */
+  spokenLabel?: string;
+  hint?: string;
+  /** Shows a padlock, and stays tappable. */
+  locked?: boolean;
+  disabled?: boolean;
+}
+
+/** A bordered tile with an orange icon over its label, for an `ActionRow`. */
+export function ActionTile({
+  icon,
+  label,
+  onPress,
+  spokenLabel,
+  hint,
+  locked,
+  disabled,
+}: ActionTileProps): ReactElement {
+  const styles = useLook(tileLook);
+  const palette = usePalette();
+  const largeText = useLargeText();
+  return (
+    <Tappable
+      aria-label={spokenLabel ?? label}
+      accessibilityHint={locked ? LOCKED_HINT : hint}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.tile, !largeText && styles.equalShare]}
+    >
+      <Icon name={icon} color={palette.accent} />
+      <AppText centered variant="labelStrong">
+        {label}
+      </AppText>
+      {locked && <Padlock inset={5} />}
+    </Tappable>
+  );
+}
+
+/** Lays `ActionTile`s across the width, and wraps them when text is large. */
+export function ActionRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useLook(tileLook).row}>{children}</View>;
+}
+
+const tileLook = (look: Look) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: look.space.sm },
+    tile: {
+      ...cardSurface(look),
+      borderRadius: look.radius.control,
+      flexGrow: 1,
+      minHeight: 56,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      padding: look.space.xs,
+    },
+    equalShare: { flexBasis: 0 },
+  });

@@ -1,0 +1,79 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/layout/AppText';
+import { useLook, usePalette, type Look } from '@/theme/look';
+
+const THUMB = 28;
+
+interface BidSliderProps {
+  /** Any numeric scale will do. Counting whole steps keeps floats away from money. */
+  min: number;
+  max: number;
+  step: number;
+  value: number;
+  /** Where the tick goes: the bid now in force, on the same scale. */
+  current: number;
+  onChange: (value: number) => void;
+  minLabel: string;
+  maxLabel: string;
+  /** The value as it is spoken, such as "1.44 USD". */
+  valueLabel: string;
+}
+
+/** A slider named "Bid", with its ends labelled and a tick at the current bid. */
+export function BidSlider({
+  min,
+  max,
+  step,
+  value,
+  current,
+  onChange,
+  minLabel,
+  maxLabel,
+  valueLabel,
+}: BidSliderProps): ReactElement {
+  const styles = useLook(sliderLook);
+  const palette = usePalette();
+  const onTrack = (position: number): number => Math.min(max, Math.max(min, position));
+  const currentShare = max > min ? (onTrack(current) - min) / (max - min) : 0;
+  return (
+    <View>
+      <Slider
+        aria-label="Bid"
+        aria-valuetext={valueLabel}
+        tapToSeek
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        value={onTrack(value)}
+        onValueChange={onChange}
+        thumbSize={THUMB}
+        thumbTintColor={palette.accent}
+        minimumTrackTintColor={palette.accent}
+        maximumTrackTintColor={palette.tones.neutral.edge}
+        style={styles.slider}
+      />
+      <View style={styles.travel}>
+        <View style={[styles.tick, { left: `${currentShare * 100}%` }]} />
+      </View>
+      <View style={styles.ends}>
+        <AppText muted variant="label">
+          {minLabel}
+        </AppText>
+        <AppText muted variant="label">
+          {maxLabel}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const sliderLook = ({ palette, size }: Look) =>
+  StyleSheet.create({
+    slider: { height: size.target },
+    travel: { marginHorizontal: THUMB / 2, marginTop: -7, pointerEvents: 'none' },
+    tick: { width: 2, height: 7, marginLeft: -1, borderRadius: 1, backgroundColor: palette.outline },
+    ends: { flexDirection: 'row', justifyContent: 'space-between' },
+  });

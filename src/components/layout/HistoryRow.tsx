@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable } from '@/components/inputs/Tappable';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useLook, type Look } from '@/theme/look';
+import type { Tone } from '@/theme/palette';
+
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface HistoryRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+  /** A smaller third line, such as the time. */
+  note?: string;
+  badge?: ReactNode;
+  /** A compact text `Button` or an `IconButton`, beside the row's own button and not inside it. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A row of Activity or Negatives: a tile, up to three lines, a badge and an action, over a hairline. */
+export function HistoryRow({
+  icon,
+  tone,
+  title,
+  detail,
+  note,
+  badge,
+  action,
+  onPress,
+}: HistoryRowProps): ReactElement {
+  const styles = useLook(rowLook);
+  const stacked = useLargeText();
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.lines}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {detail ? (
+          <AppText muted variant="detail">
+            {detail}
+          </AppText>
+        ) : null}
+        {note ? (
+          <AppText muted variant="label">
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+  const main = [styles.main, !stacked && styles.grow];
+  return (
+    <View style={[styles.row, !stacked && styles.across]}>
+      {onPress ? (
+        <Tappable onPress={onPress} style={main}>
+          {content}
+        </Tappable>
+      ) : (
+        <View accessible style={main}>
+          {content}
+        </View>
+      )}
+      <View style={stacked ? styles.below : styles.side}>
+        {badge}
+        {action ? (
+          <View style={[styles.action, Boolean(badge) && !stacked && styles.underBadge]}>{action}</View>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const rowLook = ({ palette, size, space }: Look) =>
+  StyleSheet.create({
+    row: { gap: space.sm, paddingVertical: space.md, borderBottomWidth: 1, borderColor: palette.hairline },
+    across: { flexDirection: 'row' },
+    main: { minHeight: size.target, flexDirection: 'row', gap: space.md },
+    grow: { flex: 1 },
+    lines: { flex: 1, gap: 3 },
+    side: { alignItems: 'flex-end', justifyContent: 'space-between' },
+    below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+    // The action's target reaches into the margins, so that its label lines up with the badge.
+    action: { marginRight: -space.sm },
+    underBadge: { marginBottom: -space.md },
+  });

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/theme/palette';
+import { space } from '@/theme/scales';
+
+import { AppText } from './AppText';
+
+/** A heading in capitals above a group of rows. */
+export function SectionLabel({
+  children,
+  tone = 'neutral',
+}: {
+  children: string;
+  tone?: Tone;
+}): ReactElement {
+  return (
+    <AppText role="heading" variant="control" tone={tone} style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: space.md, letterSpacing: 0.5, textTransform: 'uppercase' },
+});
