@@ -5,7 +5,7 @@ const credentialBoxes = {
   clientId: 'Client ID',
   teamId: 'Team ID',
   keyId: 'Key ID',
-  privateKey: 'Private key',
+  privateKeyPem: 'Private key',
 };
 
 /** Fills in the Connect screen and submits it. */
