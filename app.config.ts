@@ -88,7 +88,6 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash.png', backgroundColor: page.dark },
       },
     ],
-    'expo-localization',
   ],
   extra: {
     variant,

@@ -8,7 +8,6 @@ removeWhatPhonesLack();
 
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
-jest.mock('expo-localization', () => require('./fakes/localization'));
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
 
 jest.mock('expo-constants', () => {
