@@ -37,12 +37,16 @@ export function BidSlider({
   const styles = useLook(sliderLook);
   const palette = usePalette();
   const onTrack = (position: number): number => Math.min(max, Math.max(min, position));
-  const currentShare = max > min ? (onTrack(current) - min) / (max - min) : 0;
+  const percentAt = (position: number): number =>
+    max > min ? ((onTrack(position) - min) / (max - min)) * 100 : 0;
   return (
     <View>
       <Slider
         aria-label="Bid"
         aria-valuetext={valueLabel}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(percentAt(value))}
         tapToSeek
         minimumValue={min}
         maximumValue={max}
@@ -56,7 +60,7 @@ export function BidSlider({
         style={styles.slider}
       />
       <View style={styles.travel}>
-        <View style={[styles.tick, { left: `${currentShare * 100}%` }]} />
+        <View style={[styles.tick, { left: `${percentAt(current)}%` }]} />
       </View>
       <View style={styles.ends}>
         <AppText muted variant="label">
