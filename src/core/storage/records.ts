@@ -1,7 +1,10 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
-export type KeyValueStore = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'>;
+export type KeyValueStore = Pick<
+  AsyncStorageStatic,
+  'getItem' | 'multiGet' | 'setItem' | 'getAllKeys' | 'multiRemove'
+>;
 
 /** One kind of stored record, kept as `{ version, data }` under `owner/name/id`. */
 export interface RecordFormat<Data> {
@@ -16,6 +19,8 @@ export interface RecordFormat<Data> {
 export interface Records {
   /** Null when the record is absent, damaged or of another version. */
   read<Data>(format: RecordFormat<Data>, id?: string): Promise<Data | null>;
+  /** Every readable record of the kind, in one trip to storage. */
+  readAll<Data>(format: RecordFormat<Data>): Promise<Data[]>;
   write<Data>(format: RecordFormat<Data>, data: Data, id?: string): Promise<void>;
   ids(format: RecordFormat<unknown>): Promise<string[]>;
   remove(format: RecordFormat<unknown>, ids: readonly string[]): Promise<void>;
@@ -24,6 +29,12 @@ export interface Records {
 
 function keyOf({ owner, name }: RecordFormat<unknown>, id = ''): string {
   return `${owner}/${name}/${id}`;
+}
+
+function decode<Data>({ version, schema }: RecordFormat<Data>, text: string | null): Data | null {
+  const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), data: schema }));
+  const parsed = v.safeParse(envelope, text, { abortEarly: true });
+  return parsed.success ? parsed.output.data : null;
 }
 
 /** How much room a value takes in storage. */
@@ -36,11 +47,11 @@ export function createRecords(store: KeyValueStore): Records {
     (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
 
   return {
-    async read(format, id) {
-      const envelope = v.object({ version: v.literal(format.version), data: format.schema });
-      const text = await store.getItem(keyOf(format, id));
-      const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), envelope), text, { abortEarly: true });
-      return parsed.success ? parsed.output.data : null;
+    read: async (format, id) => decode(format, await store.getItem(keyOf(format, id))),
+    async readAll(format) {
+      const keys = await keysUnder(keyOf(format));
+      const entries = keys.length > 0 ? await store.multiGet(keys) : [];
+      return entries.map(([, text]) => decode(format, text)).filter((data) => data !== null);
     },
     write: (format, data, id) =>
       store.setItem(keyOf(format, id), JSON.stringify({ version: format.version, data })),
