@@ -1,3 +1,8 @@
-import { createReducer } from '@reduxjs/toolkit';
+import { combineSlices } from '@reduxjs/toolkit';
 
-export const accountReducer = createReducer({}, () => {});
+import { linkSlice } from './link.slice';
+import { orgsSlice } from './orgs.slice';
+import { settingsSlice } from './settings.slice';
+import { signInSlice } from './signIn.slice';
+
+export const accountReducer = combineSlices(signInSlice, orgsSlice, settingsSlice, linkSlice);

@@ -1,0 +1,12 @@
+import * as v from 'valibot';
+
+import { ListedOrgSchema } from '@/features/ads/domain/org.types';
+
+export const OrgsSchema = v.object({
+  listed: v.array(ListedOrgSchema),
+  activeOrgId: v.nullable(v.number()),
+  /** Premium has ended since the last pick, so the user has yet to say which organization they keep. */
+  pickOwed: v.boolean(),
+});
+
+export type Orgs = v.InferOutput<typeof OrgsSchema>;

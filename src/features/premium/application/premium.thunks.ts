@@ -1,0 +1,88 @@
+import { addListener } from '@reduxjs/toolkit';
+
+import type { AppDispatch, AppThunk, RootState } from '@/bootstrap/store.types';
+import { selectReachable } from '@/features/account/application/account.selectors';
+
+import {
+  premiumEnded,
+  premiumGranted,
+  priceRead,
+  promptOpened,
+  storeAnswered,
+  storeAsked,
+} from './premium.reducer';
+import { selectPremium } from './premium.selectors';
+
+const RESTORE_SETBACKS = {
+  yes: null,
+  no: 'nothing-to-restore',
+  unknown: 'unavailable',
+  pending: 'pending',
+  cancelled: 'restore-cancelled',
+} as const;
+
+const addAppListener = addListener.withTypes<RootState, AppDispatch>();
+
+export function readPrice(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { billing }) => {
+    dispatch(priceRead(await billing.price()));
+  };
+}
+
+/** True at once with premium. Otherwise opens the prompt, and resolves with the tier when that closes. */
+export function requirePremium(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (selectPremium(getState())) return true;
+    dispatch(promptOpened());
+    void dispatch(readPrice());
+    return new Promise((resolve) => {
+      dispatch(
+        addAppListener({
+          predicate: (_action, state) => !state.premium.prompting,
+          effect(_action, { unsubscribe }) {
+            unsubscribe();
+            resolve(selectPremium(getState()));
+          },
+        }),
+      );
+    });
+  };
+}
+
+/** Brings the stored tier in line with the store. */
+export function checkOwnership(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing }) => {
+    // Taken first, so that an answer from before a purchase cannot undo it.
+    const ownedBefore = selectPremium(getState());
+    const ownership = await billing.isPremium();
+    if (ownership === 'yes' && !ownedBefore) dispatch(premiumGranted());
+    if (ownership !== 'no' || !ownedBefore) return;
+
+    // Offline, a store lists purchases from its copy on the device, which can be empty. A price needs the network.
+    const storeAnswers = (await billing.price()) !== null;
+    if (storeAnswers && selectReachable(getState()) && selectPremium(getState())) dispatch(premiumEnded());
+  };
+}
+
+export function buyPremium(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing }) => {
+    if (getState().premium.busy) return;
+    dispatch(storeAsked('buying'));
+    const outcome = await billing.purchase();
+    if (outcome === 'purchased') dispatch(premiumGranted());
+    dispatch(storeAnswered(outcome === 'purchased' ? null : outcome));
+  };
+}
+
+/** Resolves with whether the store found the purchase. */
+export function restorePurchase(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { billing }) => {
+    if (getState().premium.busy) return false;
+    dispatch(storeAsked('restoring'));
+    const outcome = await billing.restore();
+    if (outcome === 'yes') dispatch(premiumGranted());
+    dispatch(storeAnswered(RESTORE_SETBACKS[outcome]));
+    if (outcome === 'no') await dispatch(checkOwnership());
+    return outcome === 'yes';
+  };
+}
