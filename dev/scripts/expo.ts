@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
-import { projectDir } from './paths';
+import { previewDir, projectDir } from './paths';
 
 /** Runs Expo's CLI with no network and no telemetry. Its output is shown only when it fails. */
 export function runExpo(args: string[], { standIns = false, cwd = projectDir } = {}): void {
@@ -19,4 +19,8 @@ export function runExpo(args: string[], { standIns = false, cwd = projectDir } =
     },
   });
   if (status !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${stdout}${stderr}`);
+}
+
+export function exportPreview(): void {
+  runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', previewDir], { standIns: true });
 }

@@ -1,6 +1,7 @@
 // Runs every stage, even after one fails, and adds up their results.
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { hermesRuns, hermesWarning } from '../hermes/binary';
 import { projectDir, reportsDir } from './paths';
 import { succeeds } from './shell';
 import { tallyRun, type Tally } from './tally';
@@ -40,6 +41,7 @@ for (const [name, run] of Object.entries(stages)) {
   total.passed += passed;
   total.failed += failed;
 }
+if (!hermesRuns) lines.push(hermesWarning);
 
 console.log(`\n${lines.join('\n')}\n\n${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed === 0 ? 0 : 1;

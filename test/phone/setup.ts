@@ -1,0 +1,3 @@
+import { allowLoopbackOnly } from '../jest/loopbackOnly';
+
+allowLoopbackOnly();
