@@ -7,6 +7,8 @@ import type { Figure } from '@/features/ads/domain/money.types';
 import { METRIC_NAMES, type MetricName, type Metrics } from '@/features/ads/domain/report.types';
 import { space } from '@/theme/scales';
 
+import { MetricCell } from './MetricCell';
+
 /** Widths in points at the usual text size. Figures are tabular, so no row has to be measured. */
 const WIDTH = { label: 74, digit: 9.6, separator: 4.2, code: 28, gap: 4 };
 
