@@ -7,6 +7,8 @@ export interface Day {
   hours: number;
 }
 
+// Taken now, because a test of the app may swap the global for one that refuses time zones.
+const { DateTimeFormat } = Intl;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 export function dateOf(dayNumber: number): string {
@@ -21,7 +23,7 @@ export function localDay(utcDateTime: string, timeZone: string): Day {
   // Swedish dates are written as YYYY-MM-DD HH:mm.
   const format =
     formats.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+    new DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
   formats.set(timeZone, format);
   const local = format.format(Date.parse(`${utcDateTime}Z`));
   return { number: dayNumberOf(local.slice(0, 10)), hours: Number(local.slice(11, 13)) + 1 };

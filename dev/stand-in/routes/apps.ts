@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { demand } from '../http/reply';
-import { type App, APPS, COUNTRIES, OTHER_APPS, PRODUCT_PAGES } from '../samples/apps';
+import { type App, APPS, COUNTRIES, COUNTRY_NAMES, OTHER_APPS, PRODUCT_PAGES } from '../samples/apps';
 import { PLACEMENTS } from '../state/model';
 import { answerQuery, BY_ONE_ID, BY_TEXT, pageOf } from './query';
 import { notFound } from './resource';
@@ -69,9 +69,8 @@ function eligibilities({ adamId, countries }: App): object[] {
 }
 
 function supportedCountries(): object[] {
-  const names = new Intl.DisplayNames('en', { type: 'region' });
-  return COUNTRIES.map((countryCode) => ({
-    name: names.of(countryCode),
+  return Object.entries(COUNTRY_NAMES).map(([countryCode, name]) => ({
+    name,
     countryCode,
     adsSupportedLanguages: [],
     adsDefaultLanguages: [],

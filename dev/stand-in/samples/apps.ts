@@ -7,8 +7,32 @@ export interface App {
 }
 
 /** The countries where the stand-in's Apple Ads runs. */
-export const COUNTRIES =
-  'US CA MX BR GB IE DE AT CH FR BE NL ES IT PT SE NO DK FI PL UA KZ JP KR ID IN AU NZ CN'.split(' ');
+export const COUNTRY_NAMES = {
+  US: 'United States',
+  CA: 'Canada',
+  MX: 'Mexico',
+  BR: 'Brazil',
+  GB: 'United Kingdom',
+  IE: 'Ireland',
+  DE: 'Germany',
+  AT: 'Austria',
+  CH: 'Switzerland',
+  FR: 'France',
+  BE: 'Belgium',
+  NL: 'Netherlands',
+  ES: 'Spain',
+  IT: 'Italy',
+  SE: 'Sweden',
+  PL: 'Poland',
+  KZ: 'Kazakhstan',
+  JP: 'Japan',
+  KR: 'South Korea',
+  ID: 'Indonesia',
+  IN: 'India',
+  AU: 'Australia',
+  CN: 'China mainland',
+};
+export const COUNTRIES = Object.keys(COUNTRY_NAMES);
 
 function app(adamId: number, appName: string, notIn: string[], developerName = 'Fernleaf Apps'): App {
   return { adamId, appName, developerName, countries: COUNTRIES.filter((code) => !notIn.includes(code)) };
