@@ -43,3 +43,8 @@ export function inScope(object: AdObject, scope: ListScope): boolean {
   const adGroupId = adGroupIdOf(scope);
   return adGroupId === undefined || (object.level === 'keyword' && object.adGroupId === adGroupId);
 }
+
+/** The keys of every list that an object belongs in. */
+export function listKeysOf(object: AdObject): string[] {
+  return object.level === 'keyword' ? [shelfKey(object), listKey(object)] : [shelfKey(object)];
+}

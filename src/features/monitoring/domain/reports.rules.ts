@@ -1,0 +1,120 @@
+import type { Listing } from '@/features/ads/domain/ads.api';
+import { idleMetrics, sumMetrics } from '@/features/ads/domain/metrics.rules';
+import { currencyOf } from '@/features/ads/domain/object.rules';
+import type { Campaign } from '@/features/ads/domain/object.types';
+import { periodRange, shiftDay } from '@/features/ads/domain/period.rules';
+import type { Metrics, ReportRequest, ReportRow, ReportScope } from '@/features/ads/domain/report.types';
+
+import type { FiguresPart, Report } from './holdings.types';
+
+/** How many rows a guess asks for. */
+export const GUESSED_ROWS = 1000;
+const CHART_WINDOW = 60;
+const SEARCH_WINDOW = 200;
+
+type Window = NonNullable<ReportRequest['window']>;
+export type Series = NonNullable<ReportRow['series']>;
+
+/** Daily rows for thousands of keywords or terms would be tens of megabytes. */
+export function comesWithDays({ level }: ReportScope): boolean {
+  return level === 'campaign' || level === 'adGroup';
+}
+
+export function requestFor(part: FiguresPart, today: string, currency: string): ReportRequest {
+  const { kind, scope, period } = part;
+  const request = { scope, currency, range: periodRange(period, today) };
+  if (period !== 'TODAY') {
+    return kind === 'chart' || comesWithDays(scope) ? { ...request, granularity: 'DAILY' } : request;
+  }
+  if (kind === 'report') return request;
+  // Apple may refuse hours for a single day.
+  return { ...request, granularity: 'HOURLY', range: { start: shiftDay(today, -1), end: today } };
+}
+
+/** Apple cannot filter a report to one row, so its chart is looked for near its place among the totals. */
+export function windowAround(index: number): Window {
+  return { offset: Math.max(0, index - CHART_WINDOW / 2), size: CHART_WINDOW };
+}
+
+/** Windows over a whole report, nearest to a row's last known place first. */
+export function windowsFrom(index: number, totalCount: number): Window[] {
+  const distance = ({ offset, size }: Window): number => Math.abs(offset + size / 2 - index);
+  return Array.from({ length: Math.ceil(totalCount / SEARCH_WINDOW) }, (_, page) => ({
+    offset: page * SEARCH_WINDOW,
+    size: SEARCH_WINDOW,
+  })).sort((a, b) => distance(a) - distance(b));
+}
+
+/** Sums what shares a key. A key whose metrics mix currencies is left out. */
+export function sumBy<Item extends { metrics: Metrics }>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): [string, Metrics][] {
+  const groups: Record<string, Metrics[]> = {};
+  for (const item of items) (groups[keyOf(item)] ??= []).push(item.metrics);
+  return Object.entries(groups).flatMap(([key, parts]): [string, Metrics][] => {
+    const sum = sumMetrics(parts);
+    return sum ? [[key, sum]] : [];
+  });
+}
+
+function sumRows(rows: readonly ReportRow[]): ReportRow | null {
+  const metrics = sumMetrics(rows.map((row) => row.metrics));
+  if (!metrics) return null;
+  const points = rows.flatMap((row) => row.series ?? []);
+  const series = sumBy(points, (point) => point.at).map(([at, sum]) => ({ at, metrics: sum }));
+  return { key: 'total', name: null, metrics, series };
+}
+
+export function toReport(
+  part: FiguresPart,
+  listing: Listing<ReportRow>,
+  { today, fetchedAt, startOnly }: { today: string; fetchedAt: number; startOnly?: boolean },
+): Report {
+  const { complete, totalCount } = listing;
+  const rowKey = part.kind === 'chart' ? part.rowKey : undefined;
+  return {
+    range: periodRange(part.period, today),
+    fetchedAt,
+    complete,
+    cut: startOnly && !complete,
+    totalCount,
+    rows: rowKey ? listing.rows.filter((row) => row.key === rowKey) : listing.rows,
+    total: complete && part.scope.level === 'campaign' ? sumRows(listing.rows) : null,
+  };
+}
+
+const indexes = new WeakMap<Report, Map<string, number>>();
+
+export function indexOfRow(report: Report | undefined, key: string): number | undefined {
+  if (!report) return undefined;
+  if (!indexes.has(report)) indexes.set(report, new Map(report.rows.map((row, index) => [row.key, index])));
+  return indexes.get(report)?.get(key);
+}
+
+export function findRow(report: Report | undefined, key: string): ReportRow | undefined {
+  const index = indexOfRow(report, key);
+  return index === undefined ? undefined : report?.rows[index];
+}
+
+/** A missing row means zero only in a complete report. Otherwise the figures are not known. */
+export function metricsOf(report: Report | undefined, key: string, currency: string): Metrics | null {
+  return findRow(report, key)?.metrics ?? (report?.complete ? idleMetrics(currency) : null);
+}
+
+/** The one currency of all the campaigns, deleted spenders included. Without one there is no total. */
+export function sharedCurrency(campaigns: readonly Campaign[], report: Report | undefined): string | null {
+  const reported = report?.rows.map((row) => row.metrics.spend.currency) ?? [];
+  const [currency = null, other] = new Set([...campaigns.map(currencyOf), ...reported]);
+  return other ? null : currency;
+}
+
+export function totalOf(report: Report | undefined, currency: string): ReportRow | null {
+  if (!report?.complete || report.rows.length > 0) return report?.total ?? null;
+  return { key: 'total', name: null, metrics: idleMetrics(currency), series: [] };
+}
+
+/** A series leaves out the days and hours that had no activity. */
+export function metricsAt(series: Series | undefined, at: string, currency: string): Metrics {
+  return series?.find((point) => point.at === at)?.metrics ?? idleMetrics(currency);
+}

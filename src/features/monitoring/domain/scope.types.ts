@@ -1,0 +1,15 @@
+type InCampaign = { campaignId: number };
+type InAdGroup = InCampaign & { adGroupId: number };
+
+/** What one screen is about, within the active organization. */
+export type Scope =
+  | { of: 'account' }
+  | ({ of: 'campaign' } & InCampaign)
+  | ({ of: 'adGroup' } & InAdGroup)
+  | ({ of: 'keyword'; keywordId: number } & InAdGroup)
+  | ({ of: 'terms'; searchMatchOnly?: boolean } & InAdGroup)
+  | ({ of: 'term'; termKey: string } & InAdGroup)
+  | { of: 'allKeywords' }
+  | { of: 'attention' };
+
+export type ScopeOf<Name extends Scope['of']> = Extract<Scope, { of: Name }>;

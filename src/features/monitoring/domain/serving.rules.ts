@@ -1,0 +1,73 @@
+import { adGroupRef, campaignRef, statusLabel } from '@/features/ads/domain/object.rules';
+import type { AdGroup, Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import type { Org } from '@/features/ads/domain/org.types';
+
+import { reasonFor, reasonsText, type Reason } from './reasons.rules';
+
+export interface Serving {
+  state: 'running' | 'limited' | 'held' | 'paused';
+  /** The word on the badge. */
+  label: string;
+  /** Why it is held or limited. */
+  reasons: Reason[];
+}
+
+// What a child says of its parents goes stale when one is resumed, so the parents themselves decide.
+const ABOUT_PARENTS = ['CAMPAIGN_NOT_RUNNING', 'CAMPAIGN_ON_HOLD', 'AD_GROUP_ON_HOLD'];
+// Apple's display status can trail the user's switch just after a resume.
+const NOT_A_HOLD = ['RUNNING', 'LIMITED', 'PAUSED', 'PAUSED_BY_USER', ...ABOUT_PARENTS];
+
+function parentsOf(object: Pausable, objects: ObjectView): (Campaign | AdGroup)[] {
+  if (object.level === 'campaign') return [];
+  const { campaignId } = object;
+  const adGroup = object.level === 'keyword' ? objects.find(adGroupRef(campaignId, object.adGroupId)) : undefined;
+  return [objects.find(campaignRef(campaignId)), adGroup].filter((parent) => parent !== undefined);
+}
+
+function heldLabel(codes: readonly string[]): string {
+  if (codes.includes('SCHEDULE_EXPIRED')) return 'Ended';
+  if (codes.includes('SCHEDULE_PENDING')) return 'Scheduled';
+  return codes.includes('PROCESSING') ? 'Processing' : 'On hold';
+}
+
+function ownServing(object: Pausable): Serving {
+  const label = statusLabel(object.level, object.status);
+  if (object.status === 'PAUSED') return { state: 'paused', label, reasons: [] };
+
+  const given = object.level === 'keyword' ? [] : object.servingReasons;
+  const codes = (given.length > 0 ? given : [object.servingStatus]).filter((code) => !NOT_A_HOLD.includes(code));
+  if (codes.length > 0) return { state: 'held', label: heldLabel(codes), reasons: codes.map(reasonFor) };
+
+  if (object.level !== 'keyword' && object.servingStatus === 'LIMITED') {
+    return { state: 'limited', label: 'Limited', reasons: object.limitingReasons.map(reasonFor) };
+  }
+  return { state: 'running', label, reasons: [] };
+}
+
+/** Whether an object's ads can show, and why not. "Paused" comes from its own switch alone. */
+export function servingOf(object: Pausable, objects: ObjectView): Serving {
+  const own = ownServing(object);
+  if (own.state === 'paused') return own;
+  for (const parent of parentsOf(object, objects)) {
+    const { state } = ownServing(parent);
+    if (state !== 'paused' && state !== 'held') continue;
+    const noun = parent.level === 'campaign' ? 'campaign' : 'ad group';
+    const text = `Its ${noun} is ${state === 'paused' ? 'paused' : 'not running'}`;
+    return { state: 'held', label: 'On hold', reasons: [{ cause: 'chosen', text }] };
+  }
+  return own;
+}
+
+export function isServing(object: Pausable, objects: ObjectView): boolean {
+  const { state } = servingOf(object, objects);
+  return !object.deleted && (state === 'running' || state === 'limited');
+}
+
+/** What is wrong with the whole account, whether the account says so or its campaigns do. */
+export function accountProblem(org: Org, campaigns: readonly Campaign[]): string | null {
+  const fromCampaigns = campaigns
+    .flatMap((campaign) => campaign.servingReasons.map(reasonFor))
+    .filter((reason) => reason.cause === 'account');
+  const text = reasonsText([...org.problems.map(reasonFor), ...fromCampaigns]);
+  return text || (org.active ? null : 'Apple has made the account inactive');
+}
