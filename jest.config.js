@@ -11,6 +11,8 @@ const esm = [
   'react-redux',
   'jose',
   '@noble',
+  '@peculiar',
+  'asn1js',
   'p-queue',
   'p-timeout',
   'd3-',
