@@ -10,7 +10,7 @@ import {
 } from 'node:crypto';
 import * as v from 'valibot';
 import { type Clock, DAY_MS } from './clock';
-import { Refusal, type Reply } from './http/reply';
+import type { Reply } from './http/reply';
 
 export interface Credentials {
   clientId: string;
@@ -121,11 +121,9 @@ export class Logins {
     };
   }
 
-  authenticate(authorization = ''): Login {
+  authenticate(authorization = ''): Login | undefined {
     const session = this.sessions.get(authorization);
-    const login = session && session.expiresAt > this.clock.now() && this.logins.get(session.clientId);
-    if (!login) throw new Refusal(401, 'UNAUTHORIZED', 'The access token is invalid or has expired.');
-    return login;
+    return session && session.expiresAt > this.clock.now() ? this.logins.get(session.clientId) : undefined;
   }
 
   private accepts(login: Login, jwt: string): boolean {

@@ -41,20 +41,25 @@ export class Platform {
     this.directory = new Directory(this.ledger);
   }
 
-  answer(request: LoggedRequest, authorization?: string, fault?: Fault): Reply {
-    const route = `${request.method} ${request.path.replace(/^\/v1/, '').replace(/\/\d+$/, '/{id}')}`;
-    if (route === 'POST /auth/oauth2/token') return this.logins.issueToken(request.body);
-    return unlessRefused(
-      () => {
-        const { accountIds } = this.logins.authenticate(authorization);
-        const profiles = this.directory.profiles().filter(({ id }) => accountIds?.includes(id) ?? true);
-        return this.dispatch(route, request, profiles, fault);
-      },
-      ({ status, problem }) => errorReply(status, problem),
-    );
+  /** Checks the token now, and gives the rest of the work, which a fault may put off. */
+  accept(request: LoggedRequest, authorization?: string, fault?: Fault): () => Reply {
+    if (request.method === 'POST' && request.path === '/auth/oauth2/token') {
+      return () => this.logins.issueToken(request.body);
+    }
+    const login = this.logins.authenticate(authorization);
+    if (!login)
+      return () =>
+        errorReply(401, { code: 'UNAUTHORIZED', message: 'The access token is invalid or has expired.' });
+    const profiles = this.directory.profiles().filter(({ id }) => login.accountIds?.includes(id) ?? true);
+    return () =>
+      unlessRefused(
+        () => this.dispatch(request, profiles, fault),
+        ({ status, problem }) => errorReply(status, problem),
+      );
   }
 
-  private dispatch(route: string, request: LoggedRequest, profiles: Profile[], fault?: Fault): Reply {
+  private dispatch(request: LoggedRequest, profiles: Profile[], fault?: Fault): Reply {
+    const route = `${request.method} ${request.path.replace(/^\/v1/, '').replace(/\/\d+$/, '/{id}')}`;
     const loginRoute = loginRoutes[route];
     if (loginRoute) return { status: 200, body: loginRoute(profiles) };
 
@@ -76,8 +81,8 @@ export class Platform {
     permit(!(request.isWrite && readOnly), 'This role cannot make changes.');
 
     const account = this.directory.open(profile.id);
-    const asOf =
-      fault?.type === 'stale' ? dateTime(this.ledger.clock.now() - (fault.ms ?? DEFAULT_LAG_MS)) : undefined;
+    const lags = fault?.type === 'stale' && !request.isWrite;
+    const asOf = lags ? dateTime(this.ledger.clock.now() - (fault.ms ?? DEFAULT_LAG_MS)) : undefined;
     const { result, wrote } = this.ledger.during({ asOf, frozen: fault?.type === 'ignored' }, () =>
       handler({
         account,

@@ -109,7 +109,7 @@ export async function startStandIn({
 }
 
 function listener(gateway: Gateway, sampleLogin: Credentials, site?: string): RequestListener {
-  const serveSite = site === undefined ? undefined : sirv(site, { dev: true, single: true, dotfiles: true });
+  const serveSite = site === undefined ? undefined : sirv(site, { dev: true, single: true });
   return (request, response) => {
     if (/^\/(v1|auth)\b/.test(request.url ?? '')) {
       gateway.serve(request, response).catch((error: unknown) => {

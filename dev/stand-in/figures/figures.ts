@@ -14,10 +14,16 @@ export interface Figures {
 export type PlainFigures = Partial<Omit<Figures, 'spend'>> & { spend?: string };
 export type FiguresByDate = Record<string, PlainFigures>;
 
-/** What one search term gathered in the first `hours` hours of a day. Every report is a sum of these. */
-export type Source = (day: Day, hours: number) => Figures;
+/** What had come in after so many hours of a day. */
+type Accrual = (hours: number) => Figures;
+
+/** One search term's traffic, or null on an idle day. Every report is a sum of these. */
+export type Source = (day: Day) => Accrual | null;
 
 export const NOTHING: Figures = { spend: 0, impressions: 0, taps: 0, installs: 0, viewInstalls: 0 };
+
+// Inside Jest every use of a global is slow, and these run millions of times.
+const { floor, max, min, round } = Math;
 
 const HOURLY_WEIGHTS = [3, 2, 1, 1, 1, 2, 3, 5, 6, 6, 6, 6, 7, 6, 6, 6, 6, 7, 8, 9, 9, 8, 6, 4];
 const WEIGHT_BEFORE_HOUR = Array.from({ length: 25 }, (_, hour) =>
@@ -49,17 +55,14 @@ export function partOf(whole: Figures, hours: number, outOf: number, lead: numbe
   if (hours === 0) return NOTHING;
   if (hours >= outOf) return whole;
   const share = (WEIGHT_BEFORE_HOUR[hours] ?? 0) / (WEIGHT_BEFORE_HOUR[outOf] ?? 1);
-  const taps = Math.floor(whole.taps * share + lead);
+  const taps = floor(whole.taps * share + lead);
   const tapShare = whole.taps > 0 ? taps / whole.taps : share;
-  const viewInstalls = Math.floor(whole.viewInstalls * tapShare);
+  const viewInstalls = floor(whole.viewInstalls * tapShare);
   return {
-    spend: Math.round(whole.spend * tapShare),
-    impressions: Math.min(
-      whole.impressions,
-      taps + Math.floor(Math.max(0, whole.impressions - whole.taps) * share + lead),
-    ),
+    spend: round(whole.spend * tapShare),
+    impressions: min(whole.impressions, taps + floor(max(0, whole.impressions - whole.taps) * share + lead)),
     taps,
-    installs: viewInstalls + Math.floor((whole.installs - whole.viewInstalls) * tapShare + lead),
+    installs: viewInstalls + floor((whole.installs - whole.viewInstalls) * tapShare + lead),
     viewInstalls,
   };
 }
@@ -72,5 +75,8 @@ export function exactSource(byDate: FiguresByDate): Source {
       { ...NOTHING, ...counts, spend: toUnits(spend) },
     ]),
   );
-  return (day, hours) => partOf(byDay.get(day.number) ?? NOTHING, hours, day.hours, 0.5);
+  return (day) => {
+    const whole = byDay.get(day.number);
+    return whole ? (hours) => partOf(whole, hours, day.hours, 0.5) : null;
+  };
 }

@@ -1,4 +1,4 @@
-import { NOTHING, partOf, type Source } from './figures';
+import { partOf, type Source } from './figures';
 
 export interface Demand {
   tapsPerDay: number;
@@ -11,16 +11,19 @@ export interface Demand {
   lastDay: number;
 }
 
+// Held here for speed, as in figures.ts.
+const { floor, imul, round } = Math;
+
 const VIEW_INSTALL_SHARE = 0.08;
 const WEEKLY_DRIFT = [0, -0.05, -0.2, -0.1, 0.12, 0.15, 0.08];
-/** A term this busy has a tap in the day's first hour, so that today is never empty. */
-const BUSY_TAPS_PER_DAY = 8;
+/** Before this hour today has as much as it will have then, so that the sample is never thin at night. */
+const HEAD_START_HOURS = 13;
 
 /** A number from 0 up to 1 that depends only on the two integers. */
 export function noise(first: number, second: number): number {
-  let bits = Math.imul(first, 0x9e3779b1) ^ Math.imul(second + 1, 0x85ebca6b);
-  bits = Math.imul(bits ^ (bits >>> 15), 0x2c1b3c6d);
-  bits = Math.imul(bits ^ (bits >>> 13), 0x297a2d39);
+  let bits = imul(first, 0x9e3779b1) ^ imul(second + 1, 0x85ebca6b);
+  bits = imul(bits ^ (bits >>> 15), 0x2c1b3c6d);
+  bits = imul(bits ^ (bits >>> 13), 0x297a2d39);
   return ((bits ^ (bits >>> 16)) >>> 0) / 0x1_0000_0000;
 }
 
@@ -30,20 +33,23 @@ export function noise(first: number, second: number): number {
  */
 export function seededSource(demand: Demand, seed: number, termKey: number): Source {
   const phase = noise(termKey, -1);
-  const lead = demand.tapsPerDay >= BUSY_TAPS_PER_DAY ? 0.99 : noise(termKey, -2);
-  return ({ number }, hours) => {
-    if (number > demand.lastDay) return NOTHING;
+  const lead = noise(termKey, -2);
+  return ({ number, hours: begun }) => {
+    if (number > demand.lastDay) return null;
     const dawn = unevenTime(number, seed, termKey);
     const dusk = unevenTime(number + 1, seed, termKey);
-    const tapsBefore = Math.floor(dawn * demand.tapsPerDay + phase);
+    const tapsBefore = floor(dawn * demand.tapsPerDay + phase);
     const taps = step(dawn, dusk, demand.tapsPerDay, phase);
     const impressions = taps + step(dawn, dusk, demand.viewsPerDay, phase);
-    if (impressions === 0) return NOTHING;
-    const installsBefore = Math.floor(tapsBefore * demand.installsPerTap + phase);
+    if (impressions === 0) return null;
+    const installsBefore = floor(tapsBefore * demand.installsPerTap + phase);
     const installs = step(tapsBefore, tapsBefore + taps, demand.installsPerTap, phase);
     const viewInstalls = step(installsBefore, installsBefore + installs, VIEW_INSTALL_SHARE, phase);
-    const spend = Math.round(taps * demand.costPerTap * (0.9 + 0.2 * noise(~termKey, number)));
-    return partOf({ spend, impressions, taps, installs, viewInstalls }, hours, 24, lead);
+    const spend = round(taps * demand.costPerTap * (0.9 + 0.2 * noise(~termKey, number)));
+    const whole = { spend, impressions, taps, installs, viewInstalls };
+    if (begun >= HEAD_START_HOURS) return (hours) => partOf(whole, hours, 24, lead);
+    const soFar = partOf(whole, HEAD_START_HOURS, 24, lead);
+    return (hours) => partOf(soFar, hours, begun, lead);
   };
 }
 
@@ -52,5 +58,5 @@ function unevenTime(day: number, seed: number, termKey: number): number {
 }
 
 function step(from: number, to: number, rate: number, phase: number): number {
-  return Math.floor(to * rate + phase) - Math.floor(from * rate + phase);
+  return floor(to * rate + phase) - floor(from * rate + phase);
 }

@@ -1,6 +1,6 @@
 import { append } from '../state/table';
 import type { Day } from './calendar';
-import { addTo, type Figures, NOTHING, type Source } from './figures';
+import { addTo, type Figures, NOTHING, type Source, sum } from './figures';
 
 export interface Term {
   campaignId: number;
@@ -17,37 +17,58 @@ export type Level = 'campaigns' | 'adgroups' | 'keywords' | 'searchterms';
 /** Below this many terms, adding up a day again is cheaper than remembering it. */
 const TERMS_WORTH_CACHING = 10;
 
+function cached<T>(cache: Map<string, T>, key: string, compute: () => T): T {
+  const value = cache.get(key) ?? compute();
+  cache.set(key, value);
+  return value;
+}
+
 /** The traffic behind one report row. */
 export class Series {
   private readonly terms: Term[];
-  private readonly cache = new Map<string, Figures>();
+  private readonly cachesDays: boolean;
+  private readonly sums = new Map<string, Figures>();
+  private hourly?: Map<string, Figures[]>;
 
   constructor(terms: Term[]) {
     this.terms = terms;
+    this.cachesDays = terms.length >= TERMS_WORTH_CACHING;
   }
 
-  /** `key` stands for the days, so that thousands of rows need not each work it out. */
-  total(days: Day[], key: string): Figures {
-    return this.cached(key, () => days.reduce((total, day) => addTo(total, this.day(day)), { ...NOTHING }));
+  /** `key` stands for the days. Pass it when thousands of rows would each work it out. */
+  total(days: Day[], key = JSON.stringify(days)): Figures {
+    return cached(this.sums, key, () =>
+      this.cachesDays ? sum(days.map((day) => this.day(day))) : this.addUp(days),
+    );
   }
 
-  day(day: Day, hours = day.hours): Figures {
-    if (this.terms.length < TERMS_WORTH_CACHING) return this.addUp(day, hours);
-    return this.cached(`${day.number} ${day.hours} ${hours}`, () => this.addUp(day, hours));
+  day(day: Day): Figures {
+    return this.cachesDays
+      ? cached(this.sums, JSON.stringify(day), () => this.addUp([day]))
+      : this.addUp([day]);
   }
 
-  hour(day: Day, hour: number): Figures {
-    return addTo({ ...this.day(day, hour + 1) }, this.day(day, hour), -1);
+  /** One entry for each hour of the day that has begun. */
+  hours(day: Day): Figures[] {
+    this.hourly ??= new Map();
+    return cached(this.hourly, JSON.stringify(day), () => {
+      const accruals = this.terms.map((term) => term.source(day)).filter((accrual) => accrual !== null);
+      const soFar = Array.from({ length: day.hours }, (_, hour) =>
+        sum(accruals.map((accrual) => accrual(hour + 1))),
+      );
+      return soFar.map((figures, hour) => addTo({ ...figures }, soFar[hour - 1] ?? NOTHING, -1));
+    });
   }
 
-  private addUp(day: Day, hours: number): Figures {
-    return this.terms.reduce((total, term) => addTo(total, term.source(day, hours)), { ...NOTHING });
-  }
-
-  private cached(key: string, compute: () => Figures): Figures {
-    const figures = this.cache.get(key) ?? compute();
-    this.cache.set(key, figures);
-    return figures;
+  private addUp(days: Day[]): Figures {
+    const total = sum([]);
+    for (const term of this.terms) {
+      for (const day of days) {
+        const accrual = term.source(day);
+        if (accrual) addTo(total, accrual(day.hours));
+      }
+    }
+    return total;
   }
 }
 
@@ -72,10 +93,7 @@ export class Traffic {
   }
 
   series(level: Level, campaignId?: number): Map<Subject, Series> {
-    const key = `${level} ${campaignId}`;
-    const grouping = this.groupings.get(key) ?? this.group(level, campaignId);
-    this.groupings.set(key, grouping);
-    return grouping;
+    return cached(this.groupings, `${level} ${campaignId}`, () => this.group(level, campaignId));
   }
 
   private group(level: Level, campaignId?: number): Map<Subject, Series> {

@@ -34,8 +34,9 @@ export class Gateway {
 
     const overQuota = request.path.startsWith('/v1') ? this.quota.spend() : null;
     const strike = this.faults.strike(request);
-    const answer = (): Reply =>
-      overQuota ?? this.platform.answer(request, incoming.headers.authorization, strike?.fault);
+    const answer = overQuota
+      ? () => overQuota
+      : this.platform.accept(request, incoming.headers.authorization, strike?.fault);
     if (strike) playFault(strike, answer, send);
     else send(answer());
   }

@@ -37,9 +37,9 @@ export function showGranular(
     isIdle(figures) ? { date } : { date, ...showMetrics(figures, currency) };
   if (granularity === 'DAILY') return days.map((day) => entry(dateOf(day.number), series.day(day)));
   return days.flatMap((day) =>
-    Array.from({ length: day.hours }, (_, hour) =>
-      entry(`${dateOf(day.number)} ${String(hour).padStart(2, '0')}`, series.hour(day, hour)),
-    ),
+    series
+      .hours(day)
+      .map((figures, hour) => entry(`${dateOf(day.number)} ${String(hour).padStart(2, '0')}`, figures)),
   );
 }
 

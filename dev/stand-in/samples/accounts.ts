@@ -87,7 +87,7 @@ const RUPIAH: CampaignPlan[] = [
     name: LONGEST_NAME,
     dailyBudget: '18000000',
     countries: ['ID'],
-    groups: [smallGroup('Keuangan', 'catatan keuangan', ['anggaran', 'tabungan'], '12000', 950)],
+    groups: [smallGroup('Keuangan', 'catatan keuangan', ['anggaran', 'tabungan'], '12000', 975)],
   },
 ];
 

@@ -1,7 +1,7 @@
 import { dateTime } from '../clock';
 import { dateOf, daysBetween, localDay } from '../figures/calendar';
-import { exactSource, type FiguresByDate, type PlainFigures, type Source, sum } from '../figures/figures';
-import { type Term, Traffic } from '../figures/traffic';
+import { exactSource, type FiguresByDate, type PlainFigures, type Source } from '../figures/figures';
+import { Series, type Term, Traffic } from '../figures/traffic';
 import { toAmount } from '../money';
 import { APPS } from '../samples/apps';
 import type { Ledger } from './ledger';
@@ -69,11 +69,9 @@ export class Account {
 
   totals({ days, ...scope }: Scope & { days: number }): Required<PlainFigures> {
     const period = daysBetween(this.date(days - 1), this.date(), localDay(this.now(), this.profile.timezone));
-    const wanted = Object.entries(scope);
-    const terms = this.traffic.terms.filter((term) =>
-      wanted.every(([key, id]) => term[key as keyof Scope] === id),
-    );
-    const total = sum(terms.map((term) => sum(period.map((day) => term.source(day, day.hours)))));
+    const keys = Object.keys(scope) as (keyof Scope)[];
+    const terms = this.traffic.terms.filter((term) => keys.every((key) => term[key] === scope[key]));
+    const total = new Series(terms).total(period);
     return { ...total, spend: toAmount(total.spend) };
   }
 
