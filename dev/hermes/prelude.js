@@ -6,10 +6,11 @@ import 'core-js/modules/es.string.at-alternative';
 import 'core-js/modules/es.typed-array.at';
 import 'core-js/actual/atob';
 import 'core-js/actual/btoa';
+import structuredClone from '@ungap/structured-clone';
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
 import { URL, URLSearchParams } from 'expo/src/winter/url';
 
-Object.assign(globalThis, { AbortController, AbortSignal, URL, URLSearchParams });
+Object.assign(globalThis, { AbortController, AbortSignal, URL, URLSearchParams, structuredClone });
 
 Promise.allSettled = (promises) =>
   Promise.all(
