@@ -59,20 +59,22 @@ export function Notice({ tone, text, detail, icon, onPress, action, onDismiss }:
           {message}
         </View>
       )}
-      {action && (
-        <Tappable
-          disabled={action.disabled}
-          onPress={action.onPress}
-          style={[styles.action, !onDismiss && styles.last]}
-        >
-          <View style={[styles.actionFace, { borderColor: edge }]}>
-            <AppText variant="control" tone={tone}>
-              {action.label}
-            </AppText>
-          </View>
-        </Tappable>
-      )}
-      {onDismiss && <IconButton icon="close" label="Dismiss" tone={tone} onPress={onDismiss} />}
+      <View style={styles.buttons}>
+        {action && (
+          <Tappable
+            disabled={action.disabled}
+            onPress={action.onPress}
+            style={[styles.action, !onDismiss && styles.last]}
+          >
+            <View style={[styles.actionFace, { borderColor: edge }]}>
+              <AppText variant="control" tone={tone}>
+                {action.label}
+              </AppText>
+            </View>
+          </Tappable>
+        )}
+        {onDismiss && <IconButton icon="close" label="Dismiss" tone={tone} onPress={onDismiss} />}
+      </View>
     </View>
   );
 }
@@ -97,6 +99,7 @@ const noticeLook = ({ palette, radius, size, space }: Look) =>
       flexDirection: 'row',
       alignItems: 'center',
     },
+    buttons: { flexDirection: 'row', alignItems: 'center' },
     ownLine: { flexBasis: '100%' },
     lines: { flex: 1, gap: 2 },
     action: { minHeight: size.target, justifyContent: 'center', paddingVertical: 6 },

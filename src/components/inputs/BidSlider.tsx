@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLook, usePalette, type Look } from '@/theme/look';
 
 const THUMB = 28;
@@ -39,6 +40,8 @@ export function BidSlider({
   const onTrack = (position: number): number => Math.min(max, Math.max(min, position));
   const percentAt = (position: number): number =>
     max > min ? ((onTrack(position) - min) / (max - min)) * 100 : 0;
+  const currentPercent = percentAt(current);
+  const roomForWord = !useLargeText() && currentPercent > 28 && currentPercent < 70;
   return (
     <View>
       <Slider
@@ -60,7 +63,14 @@ export function BidSlider({
         style={styles.slider}
       />
       <View style={styles.travel}>
-        <View style={[styles.tick, { left: `${percentAt(current)}%` }]} />
+        <View style={[styles.marker, { left: `${currentPercent}%` }]}>
+          <View style={styles.tick} />
+          {roomForWord && (
+            <AppText aria-hidden muted variant="label">
+              Current
+            </AppText>
+          )}
+        </View>
       </View>
       <View style={styles.ends}>
         <AppText muted variant="label">
@@ -77,7 +87,8 @@ export function BidSlider({
 const sliderLook = ({ palette, size }: Look) =>
   StyleSheet.create({
     slider: { height: size.target },
-    travel: { marginHorizontal: THUMB / 2, marginTop: -7, pointerEvents: 'none' },
-    tick: { width: 2, height: 7, marginLeft: -1, borderRadius: 1, backgroundColor: palette.outline },
+    marker: { position: 'absolute', width: 64, marginLeft: -32, alignItems: 'center' },
+    travel: { height: 7, marginHorizontal: THUMB / 2, marginTop: -7, pointerEvents: 'none' },
+    tick: { width: 2, height: 7, borderRadius: 1, backgroundColor: palette.outline },
     ends: { flexDirection: 'row', justifyContent: 'space-between' },
   });

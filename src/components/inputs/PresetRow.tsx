@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/layout/AppText';
 import { haptics } from '@/hooks/haptics';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLook, type Look } from '@/theme/look';
 
 import { Tappable } from './Tappable';
@@ -18,6 +19,7 @@ interface Preset {
 /** Pill buttons that fill in an amount, such as "−20%" to "+20%". */
 export function PresetRow({ presets }: { presets: readonly Preset[] }): ReactElement {
   const styles = useLook(presetLook);
+  const largeText = useLargeText();
   return (
     <View style={styles.row}>
       {presets.map(({ label, onPress, selected, disabled }) => (
@@ -29,7 +31,7 @@ export function PresetRow({ presets }: { presets: readonly Preset[] }): ReactEle
             onPress();
             haptics.selection();
           }}
-          style={[styles.preset, selected && styles.selected]}
+          style={[styles.preset, largeText && styles.half, selected && styles.selected]}
         >
           <AppText centered variant="bodyStrong" tone={selected ? 'accent' : undefined}>
             {label}
@@ -52,5 +54,6 @@ const presetLook = ({ palette, radius, size, space }: Look) =>
       borderColor: palette.tones.neutral.edge,
       borderRadius: radius.pill,
     },
+    half: { flexBasis: '40%' },
     selected: { borderColor: palette.accent, backgroundColor: palette.tones.accent.tint },
   });

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/inputs/Button';
+import { useLargeText } from '@/hooks/useLargeText';
 import { space } from '@/theme/scales';
 
-import { FloatingBar } from './FloatingBar';
+import { BAR_HEIGHT, FloatingBar } from './FloatingBar';
 import { useDockCover } from './useDockCover';
 
 interface SelectionBarProps {
@@ -19,11 +20,12 @@ interface SelectionBarProps {
 /** Done, "Pause selected" and "Resume selected". Mount it last in a `Screen`: the dock hides by itself. */
 export function SelectionBar({ onDone, onPause, onResume, disabled }: SelectionBarProps): ReactElement {
   useDockCover();
-  const compact = Boolean(onPause && onResume);
+  const largeText = useLargeText();
+  const compact = largeText || Boolean(onPause && onResume);
   const action = { compact, disabled, style: styles.action };
   return (
     <FloatingBar>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, largeText && styles.wrapping]}>
         <Button variant="secondary" label="Done" compact={compact} onPress={onDone} style={styles.done} />
         {onResume && <Button label="Resume selected" onPress={onResume} {...action} />}
         {onPause && <Button label="Pause selected" onPress={onPause} {...action} />}
@@ -33,7 +35,8 @@ export function SelectionBar({ onDone, onPause, onResume, disabled }: SelectionB
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  buttons: { minHeight: BAR_HEIGHT, flexDirection: 'row', gap: space.sm, padding: space.sm },
   done: { flexGrow: 1 },
-  action: { flexGrow: 2 },
+  action: { flexGrow: 2, flexShrink: 1 },
 });

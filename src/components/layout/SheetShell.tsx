@@ -13,6 +13,7 @@ import {
 
 import { SheetToastHost } from '@/components/feedback/ToastHost';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useLook, type Look } from '@/theme/look';
@@ -36,6 +37,8 @@ export function SheetShell({ label, onClose, onHeight, children }: SheetShellPro
   const styles = useLook(shellLook);
   const presence = useAnimatedNumber(0);
   const drag = useAnimatedNumber(0);
+  // One sheet replacing another is no new screen to a screen reader, which would otherwise say nothing.
+  useAnnouncement(label);
 
   useEffect(() => {
     Animated.spring(presence, { ...motion.sheetIn, toValue: 1 }).start();

@@ -7,6 +7,8 @@ import { Icon } from '@/components/layout/Icon';
 import { usePalette } from '@/theme/look';
 import { FIXED_TEXT_SCALE, radius, space } from '@/theme/scales';
 
+import { DragGuard } from './DragGuard';
+
 const TILES = {
   pause: { label: 'Pause', icon: 'pause', tone: 'warning' },
   resume: { label: 'Resume', icon: 'play', tone: 'success' },
@@ -66,9 +68,7 @@ export function SwipeRow({ id, action, onSwipe, disabled, children }: SwipeRowPr
         </View>
       )}
     >
-      {children}
-      {/* Takes the mouse's release, which would otherwise also press the row. */}
-      {swiping && <View style={StyleSheet.absoluteFill} />}
+      <DragGuard>{children}</DragGuard>
     </ReanimatedSwipeable>
   );
 }
