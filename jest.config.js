@@ -27,6 +27,7 @@ const project = (platform, files) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['./test/jest/setup.ts'],
   setupFilesAfterEnv: ['./test/jest/eachTest.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${esm.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
