@@ -32,5 +32,5 @@ export const shadow = {
 
 export const opacity = { disabled: 0.45, pressed: 0.6 } as const;
 
-/** How far text grows in headers and bars, which cannot scroll. All other text grows without limit. */
+/** How far text grows in headers and bars, which cannot scroll, and in figures that are already large. */
 export const FIXED_TEXT_SCALE = 1.35;

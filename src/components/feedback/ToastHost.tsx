@@ -16,6 +16,9 @@ import { space } from '@/theme/scales';
 
 import { presentToast, type ToastMessage } from './toast';
 
+/** The most characters that leave room for an action beside them. */
+const SHORT_DETAIL = 40;
+
 const config: ToastConfig = {
   // A hidden toast is only moved off screen, where a screen reader would still find it.
   card: ({ isVisible, props, hide }: ToastConfigParams<ToastMessage>) =>
@@ -47,7 +50,8 @@ function ToastCard({
   onHide,
 }: ToastMessage & { onHide: () => void }): ReactElement {
   const styles = useLook(toastLook);
-  const actionBelow = useLargeText() || (detail?.length ?? 0) > 40;
+  const largeText = useLargeText();
+  const actionBelow = largeText || (detail?.length ?? 0) > SHORT_DETAIL;
   const button = action && (
     <Button
       compact
@@ -64,7 +68,7 @@ function ToastCard({
       <View style={styles.card}>
         <View style={styles.row}>
           <View accessible role="alert" style={[styles.row, styles.message]}>
-            <IconTile icon={toneIcons[tone]} tone={tone} />
+            {!largeText && <IconTile icon={toneIcons[tone]} tone={tone} />}
             <RowLabel strong label={title} detail={detail} />
           </View>
           {!actionBelow && button}

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, Text, type StyleProp, type ViewStyle } f
 
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { useLook, usePalette, type Look } from '@/theme/look';
+import { FIXED_TEXT_SCALE } from '@/theme/scales';
 import { font } from '@/theme/typography';
 
 import { LOCKED_HINT } from './Padlock';
@@ -15,6 +16,8 @@ interface ButtonProps {
   icon?: IconName;
   /** 44 high with a smaller label, for headers, rows and notices. */
   compact?: boolean;
+  /** Limits how far the label grows, in a bar that cannot scroll. */
+  inBar?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
@@ -33,6 +36,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact,
+  inBar,
   busy,
   disabled,
   locked,
@@ -66,7 +70,12 @@ export function Button({
       {leading && !busy && (
         <Icon name={leading} size={compact ? 16 : 18} color={variant === 'secondary' ? accent : color} />
       )}
-      <Text style={[styles.label, compact && styles.compactLabel, { color }]}>{label}</Text>
+      <Text
+        maxFontSizeMultiplier={inBar ? FIXED_TEXT_SCALE : undefined}
+        style={[styles.label, compact && styles.compactLabel, { color }]}
+      >
+        {label}
+      </Text>
     </Tappable>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/inputs/IconButton';
+import { useLargeText } from '@/hooks/useLargeText';
 import { FIXED_TEXT_SCALE, size, space } from '@/theme/scales';
 
 import { AppText } from './AppText';
@@ -19,6 +20,10 @@ interface InnerHeaderProps {
 /** The header of a pushed screen: Back, a title over a subtitle, and a slot at the right. */
 export function InnerHeader({ title, subtitle, onBack, right }: InnerHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const stacked = useLargeText();
+  const slot = right ? (
+    <View style={[styles.slot, stacked ? styles.under : styles.beside]}>{right}</View>
+  ) : null;
   return (
     <View style={[styles.bar, { marginTop: top }]}>
       {onBack && <IconButton outlined icon="arrow-back" label="Back" onPress={onBack} />}
@@ -31,8 +36,9 @@ export function InnerHeader({ title, subtitle, onBack, right }: InnerHeaderProps
             {subtitle}
           </AppText>
         ) : null}
+        {stacked && slot}
       </View>
-      {right ? <View style={styles.right}>{right}</View> : null}
+      {!stacked && slot}
     </View>
   );
 }
@@ -47,5 +53,7 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   titles: { flex: 1 },
-  right: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  under: { marginTop: space.xs },
+  beside: { maxWidth: '48%' },
+  slot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

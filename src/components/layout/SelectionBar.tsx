@@ -20,13 +20,19 @@ interface SelectionBarProps {
 /** Done, "Pause selected" and "Resume selected". Mount it last in a `Screen`: the dock hides by itself. */
 export function SelectionBar({ onDone, onPause, onResume, disabled }: SelectionBarProps): ReactElement {
   useDockCover();
-  const largeText = useLargeText();
-  const compact = largeText || Boolean(onPause && onResume);
-  const action = { compact, disabled, style: styles.action };
+  const compact = useLargeText() || Boolean(onPause && onResume);
+  const action = { compact, disabled, inBar: true, style: styles.action };
   return (
     <FloatingBar>
-      <View style={[styles.buttons, largeText && styles.wrapping]}>
-        <Button variant="secondary" label="Done" compact={compact} onPress={onDone} style={styles.done} />
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label="Done"
+          inBar
+          compact={compact}
+          onPress={onDone}
+          style={styles.done}
+        />
         {onResume && <Button label="Resume selected" onPress={onResume} {...action} />}
         {onPause && <Button label="Pause selected" onPress={onPause} {...action} />}
       </View>
@@ -35,7 +41,6 @@ export function SelectionBar({ onDone, onPause, onResume, disabled }: SelectionB
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexWrap: 'wrap' },
   buttons: { minHeight: BAR_HEIGHT, flexDirection: 'row', gap: space.sm, padding: space.sm },
   done: { flexGrow: 1 },
   action: { flexGrow: 2, flexShrink: 1 },

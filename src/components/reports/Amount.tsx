@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import type { Figure } from '@/features/ads/domain/money.types';
 import { useLook, type Look } from '@/theme/look';
+import { FIXED_TEXT_SCALE } from '@/theme/scales';
 import { font } from '@/theme/typography';
 
 interface AmountProps {
@@ -15,7 +16,7 @@ interface AmountProps {
 export function Amount({ figure, size = 'figure' }: AmountProps): ReactElement {
   const styles = useLook(amountLook);
   return (
-    <Text style={styles[size]}>
+    <Text maxFontSizeMultiplier={size === 'hero' ? FIXED_TEXT_SCALE : undefined} style={styles[size]}>
       {figure.value}
       {figure.currency ? (
         <Text style={size === 'hero' ? styles.heroCode : styles.code}>{` ${figure.currency}`}</Text>
