@@ -1,3 +1,40 @@
-export function ConnectScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppSelector } from '@/bootstrap/store.hooks';
+import { AppText } from '@/components/layout/AppText';
+import { BrandMark } from '@/components/layout/BrandMark';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { Rise } from '@/components/layout/Rise';
+import { selectRefusal } from '@/features/account/application/account.selectors';
+import { EMPTY_DRAFT } from '@/features/account/domain/credentialsForm.rules';
+import { space } from '@/theme/scales';
+
+import { CredentialsForm } from './CredentialsForm';
+import { OfferedLogin } from './OfferedLogin';
+import { RefusedCredentials } from './RefusedCredentials';
+
+export function ConnectScreen(): ReactElement {
+  const refusal = useAppSelector(selectRefusal);
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  return (
+    <FormScreen centered>
+      <Rise style={styles.brand}>
+        <BrandMark size={70} />
+        <AppText role="heading" variant="brand">
+          Adtiller
+        </AppText>
+        <AppText centered muted>
+          Watch and control your Apple Ads spend.
+        </AppText>
+      </Rise>
+      {refusal === undefined ? <OfferedLogin /> : <RefusedCredentials message={refusal} />}
+      <CredentialsForm draft={draft} onChange={setDraft} />
+      <AppText centered muted variant="label">
+        Your key stays in this device’s keychain.
+      </AppText>
+    </FormScreen>
+  );
 }
+
+const styles = StyleSheet.create({ brand: { alignItems: 'center', gap: 2, marginBottom: space.xs } });

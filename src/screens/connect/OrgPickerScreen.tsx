@@ -1,3 +1,86 @@
-export function OrgPickerScreen(): null {
-  return null;
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { SkeletonCards } from '@/components/feedback/SkeletonCards';
+import { Button } from '@/components/inputs/Button';
+import { IconButton } from '@/components/inputs/IconButton';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { InnerHeader } from '@/components/layout/InnerHeader';
+import {
+  selectActiveOrg,
+  selectListedOrgs,
+  selectReachable,
+} from '@/features/account/application/account.selectors';
+import { chooseOrg, listOrgs } from '@/features/account/application/orgs.thunks';
+import { selectPremium } from '@/features/premium/application/premium.selectors';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { DeleteCredentialsSheet } from './DeleteCredentialsSheet';
+import { OrgRow } from './OrgRow';
+import { useAttempt } from './useAttempt';
+
+export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 'OrgPicker'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const orgs = useAppSelector(selectListedOrgs);
+  const activeOrgId = useAppSelector(selectActiveOrg)?.orgId;
+  const premium = useAppSelector(selectPremium);
+  const reachable = useAppSelector(selectReachable);
+  const { busy, failure, run } = useAttempt();
+  const [deleting, setDeleting] = useState(false);
+
+  const first = route.name === 'FirstOrg';
+  const refresh = useCallback(() => run(() => dispatch(listOrgs())), [dispatch, run]);
+  // The first pick follows connecting, which has just read the list.
+  const [listOnOpen] = useState(orgs.length === 0 || (!first && reachable));
+  useEffect(() => {
+    if (listOnOpen) refresh();
+  }, [listOnOpen, refresh]);
+
+  const header = (
+    <InnerHeader
+      title="Choose an organization"
+      onBack={first ? undefined : navigation.goBack}
+      right={<IconButton icon="refresh" label="Refresh" busy={busy} onPress={refresh} />}
+    />
+  );
+  const nothingListed = busy ? (
+    <SkeletonCards />
+  ) : (
+    <EmptyState
+      icon={failure ? 'warning-outline' : 'business-outline'}
+      tone={failure ? 'error' : undefined}
+      title={failure ? 'Organizations did not load' : 'No organizations'}
+      detail={failure?.message ?? 'Ask an account admin to give this API user access in Apple Ads.'}
+      action={{ label: 'Try again', onPress: refresh }}
+    />
+  );
+
+  return (
+    <FormScreen header={header}>
+      {orgs.length === 0 && nothingListed}
+      {orgs.length > 0 && failure && (
+        <Notice tone="warning" text="This list may be out of date" detail={failure.message} />
+      )}
+      {!premium && orgs.filter((org) => org.access === 'open').length > 1 && (
+        <Notice
+          tone="neutral"
+          text="The free plan includes one organization. Premium switches between them."
+        />
+      )}
+      {orgs.map((org) => (
+        <OrgRow
+          key={org.orgId}
+          org={org}
+          active={org.orgId === activeOrgId}
+          onChoose={org.orgId === activeOrgId ? navigation.goBack : () => void dispatch(chooseOrg(org.orgId))}
+        />
+      ))}
+      {first && (
+        <Button compact variant="text" label="Use other credentials" onPress={() => setDeleting(true)} />
+      )}
+      {deleting && <DeleteCredentialsSheet onClose={() => setDeleting(false)} />}
+    </FormScreen>
+  );
 }

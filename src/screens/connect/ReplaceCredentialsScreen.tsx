@@ -1,3 +1,19 @@
-export function ReplaceCredentialsScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { InnerHeader } from '@/components/layout/InnerHeader';
+import { EMPTY_DRAFT } from '@/features/account/domain/credentialsForm.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { CredentialsForm } from './CredentialsForm';
+
+export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCredentials'>): ReactElement {
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  return (
+    <FormScreen header={<InnerHeader title="Replace credentials" onBack={navigation.goBack} />}>
+      <Notice tone="info" text="Your current credentials keep working until Apple accepts the new ones." />
+      <CredentialsForm draft={draft} onChange={setDraft} />
+    </FormScreen>
+  );
 }

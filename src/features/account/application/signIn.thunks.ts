@@ -1,3 +1,4 @@
+import type { Services } from '@/bootstrap/services.types';
 import type { AppThunk } from '@/bootstrap/store.types';
 import type { CredentialIds, Credentials } from '@/core/auth/credentials.types';
 import { readsApi } from '@/features/ads/application/reads.api';
@@ -73,4 +74,8 @@ export function restoreSignIn(): AppThunk<Promise<void>> {
     if ((await dispatch(deleteCredentials())) === 'credentials-remain') return;
     await records.write(INSTALL_RECORD, true).catch(() => undefined);
   };
+}
+
+export function getOfferedLogin(): AppThunk<Services['offeredLogin']> {
+  return (_dispatch, _getState, { offeredLogin }) => offeredLogin;
 }

@@ -19,3 +19,16 @@ interface PickStanding {
 export function isPickFree({ active, empty, pickOwed }: PickStanding): boolean {
   return !active || empty || isReadOnly(active) || pickOwed;
 }
+
+const UNSUPPORTED = {
+  basic: 'Not supported: Apple Ads Basic has no API.',
+  maps: 'Not supported: it advertises on Apple Maps.',
+};
+
+/** What to know about an organization before picking it. */
+export function orgCaveat(org: ListedOrg): string | undefined {
+  if (org.access === 'unsupported') return UNSUPPORTED[org.product];
+  if (org.access === 'unread') return `Not loaded. Tap to try again. ${org.reason}`;
+  if (isReadOnly(org)) return 'Read only: your role cannot make changes.';
+  return org.active ? undefined : 'Inactive: Apple is not serving its ads.';
+}

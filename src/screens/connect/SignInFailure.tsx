@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import type { Failure } from '@/core/api/failure';
+
+// Apple answers every one of these with the same "invalid_client".
+const WHAT_TO_CHECK = [
+  'Apple does not say why. Check that:',
+  '• the three IDs match Apple’s API page,',
+  '• the public key saved there belongs to this private key,',
+  '• this device’s clock is set automatically.',
+].join('\n');
+
+export function SignInFailure({ kind, message }: Pick<Failure, 'kind' | 'message'>): ReactElement {
+  return <Notice tone="error" text={message} detail={kind === 'signed-out' ? WHAT_TO_CHECK : undefined} />;
+}
