@@ -14,6 +14,7 @@ interface PrivateKeyFieldProps {
   fingerprint: string | undefined;
   error: string | undefined;
   onChangeText: (text: string) => void;
+  onRemove: () => void;
   ref: Ref<TextInput>;
 }
 
@@ -22,6 +23,7 @@ export function PrivateKeyField({
   fingerprint,
   error,
   onChangeText,
+  onRemove,
   ref,
 }: PrivateKeyFieldProps): ReactElement {
   async function paste(): Promise<void> {
@@ -53,7 +55,7 @@ export function PrivateKeyField({
         }
       />
       {fingerprint ? (
-        <Notice tone="success" icon="key-outline" text="Key added" detail={`Fingerprint ${fingerprint}`} />
+        <Notice tone="success" icon="key-outline" text="Key added" detail={`Fingerprint ${fingerprint}`} action={{ label: 'Remove', onPress: onRemove }} />
       ) : null}
     </>
   );

@@ -31,8 +31,8 @@ export function enterId(draft: CredentialsDraft, field: keyof CredentialIds, tex
 
 /** People keep the ids and the key in one note, so this box takes either or both. */
 export function enterKey(draft: CredentialsDraft, text: string): CredentialsDraft {
-  // A stray Return, or the last dashes of a key that is typed in, must not drop the key.
-  if (draft.key?.value && /^[\s-]*$/.test(text)) return draft;
+  // Only another paste replaces a key. A stray keystroke must not drop it.
+  if (draft.key?.value && text.trim().length <= 1) return draft;
   if (text.trim() === '') return { ...draft, keyText: text, key: null };
 
   const key = parsePrivateKey(text);

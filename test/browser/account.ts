@@ -1,0 +1,25 @@
+import type { Locator, Page } from '@playwright/test';
+import { BILLING_KEY, type FakeStoreState } from '../../dev/app/billingFake';
+
+export function button(within: Page | Locator, name: string | RegExp) {
+  return within.getByRole('button', { name, exact: true });
+}
+
+export function storedItems(page: Page): Promise<Record<string, string>> {
+  return page.evaluate(() => ({ ...localStorage }));
+}
+
+export async function keychainItems(page: Page) {
+  return Object.entries(await storedItems(page)).filter(([key]) => key.startsWith('adtiller.dev.keychain.'));
+}
+
+export function setStore(page: Page, state: FakeStoreState) {
+  return page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [BILLING_KEY, JSON.stringify(state)],
+  );
+}
+
+export function openSettings(page: Page) {
+  return page.getByRole('tab', { name: /^Settings/ }).click();
+}

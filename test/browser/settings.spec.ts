@@ -1,0 +1,95 @@
+import { ACCOUNTS } from '../../dev/stand-in/standIn';
+import { version } from '../../package.json';
+import { button, keychainItems, openSettings, storedItems } from './account';
+import { confirm, connect, openOrg, row } from './support/actions';
+import { expect, test } from './support/test';
+
+const everythingStored = async (page) => JSON.stringify(await storedItems(page));
+
+test.beforeEach(async ({ page, standIn }) => {
+  await openOrg(page, standIn);
+  await expect(row(page, 'Pennywell US Generic')).toBeVisible();
+});
+
+test('Acceptance check 11: Delete credentials', async ({ page }) => {
+  await expect.poll(() => everythingStored(page)).toContain('Pennywell US Generic');
+  await openSettings(page);
+  await button(page, /^Delete credentials/).click();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  expect(await keychainItems(page)).not.toEqual([]);
+
+  await button(page, /^Delete credentials/).click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(button(page, 'Connect')).toBeVisible();
+  await expect.poll(async () => Object.keys(await storedItems(page))).toEqual(['device/install/']);
+
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Client ID' })).toHaveValue('');
+});
+
+test('deleting first names a change that is not confirmed', async ({ page, standIn }) => {
+  standIn.inject({ match: { method: 'PUT' }, fault: { type: 'late' } });
+  await button(page, 'Pause Pennywell US Generic').click();
+  await confirm(page);
+  await expect(page.getByText('Not confirmed').first()).toBeVisible();
+
+  await page.reload();
+  await openSettings(page);
+  await button(page, /^Delete credentials/).click();
+  await expect(page.getByRole('dialog')).toContainText(/1 change not confirmed.*Pennywell US Generic/);
+});
+
+test('a failed replacement keeps the old credentials working', async ({ page, standIn }) => {
+  const before = await keychainItems(page);
+  await openSettings(page);
+  await button(page, /^Replace credentials/).click();
+  await connect(page, { ...standIn.addLogin(), privateKeyPem: standIn.sampleLogin.privateKeyPem });
+  await expect(page.getByRole('alert')).toContainText('invalid_client');
+  expect((await keychainItems(page)).sort()).toEqual(before.sort());
+
+  await button(page, 'Back').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  standIn.expireTokens();
+  standIn.addAccount({ name: 'Newly Shared' });
+  await button(page, 'Fernleaf Apps, switch organization').click();
+  await expect(row(page, 'Newly Shared')).toBeVisible();
+});
+
+test('a replacement leaves nothing of what the new credentials cannot reach', async ({ page, standIn }) => {
+  await expect.poll(() => everythingStored(page)).toContain('Pennywell US Generic');
+  const login = standIn.addLogin({ accountIds: [ACCOUNTS.yen] });
+  await openSettings(page);
+  await button(page, /^Replace credentials/).click();
+  await connect(page, login);
+
+  await expect(row(page, 'Kotori Works')).toBeVisible();
+  await expect(page.getByText('Fernleaf')).toHaveCount(0);
+  await row(page, 'Kotori Works').click();
+  await expect(row(page, 'Sproutly JP Generic')).toBeVisible();
+  await openSettings(page);
+  await expect(button(page, /^Replace credentials/)).toContainText(login.keyId);
+  await expect.poll(() => everythingStored(page)).not.toMatch(/Pennywell US Generic|Fernleaf/);
+  expect(await everythingStored(page)).not.toContain(standIn.sampleLogin.keyId);
+});
+
+test('the default period and the appearance outlast a restart', async ({ page }) => {
+  const titleColour = () =>
+    page.getByRole('heading', { name: 'Settings' }).evaluate((title) => getComputedStyle(title).color);
+  await openSettings(page);
+  const inLight = await titleColour();
+  await page.getByRole('tablist', { name: 'Default period' }).getByRole('tab', { name: '30d' }).click();
+  await page.getByRole('tab', { name: 'Dark' }).click();
+  await expect.poll(titleColour).not.toBe(inLight);
+
+  await page.reload();
+  await expect(page.getByRole('tab', { name: '30d', selected: true })).toBeVisible();
+  await openSettings(page);
+  expect(await titleColour()).not.toBe(inLight);
+});
+
+test('Settings gives the version and the privacy statement', async ({ page }) => {
+  await openSettings(page);
+  await expect(page.getByText(version, { exact: true })).toBeVisible();
+  await button(page, 'Privacy statement').click();
+  await expect(page.getByText(/no analytics and no tracking/)).toBeVisible();
+});
