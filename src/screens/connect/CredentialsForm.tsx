@@ -78,7 +78,7 @@ export function CredentialsForm({ draft, onChange }: CredentialsFormProps): Reac
           fingerprint={draft.key?.value?.fingerprint}
           error={shown.key}
           onChangeText={(text) => onChange(enterKey(draft, text))}
- onRemove={() => onChange({ ...draft, key: null })}
+          onRemove={() => onChange({ ...draft, key: null })}
         />
         {failure && credentials && <SignInFailure {...failure} />}
         <Button label="Connect" busy={busy} onPress={submit} />

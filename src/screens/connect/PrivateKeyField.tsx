@@ -55,7 +55,13 @@ export function PrivateKeyField({
         }
       />
       {fingerprint ? (
-        <Notice tone="success" icon="key-outline" text="Key added" detail={`Fingerprint ${fingerprint}`} action={{ label: 'Remove', onPress: onRemove }} />
+        <Notice
+          tone="success"
+          icon="key-outline"
+          text="Key added"
+          detail={`Fingerprint ${fingerprint}`}
+          action={{ label: 'Remove', onPress: onRemove }}
+        />
       ) : null}
     </>
   );

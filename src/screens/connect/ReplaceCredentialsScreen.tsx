@@ -7,6 +7,7 @@ import { EMPTY_DRAFT } from '@/features/account/domain/credentialsForm.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { CredentialsForm } from './CredentialsForm';
+import { DiscardGuard } from './DiscardGuard';
 
 export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCredentials'>): ReactElement {
   const [draft, setDraft] = useState(EMPTY_DRAFT);
@@ -14,6 +15,7 @@ export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCre
     <FormScreen header={<InnerHeader title="Replace credentials" onBack={navigation.goBack} />}>
       <Notice tone="info" text="Your current credentials keep working until Apple accepts the new ones." />
       <CredentialsForm draft={draft} onChange={setDraft} />
+      <DiscardGuard unsaved={Object.values(draft).some(Boolean)} />
     </FormScreen>
   );
 }

@@ -8,7 +8,8 @@ const ids = {
   keyId: '3d9a2e74-6b2c-4f3b-9e55-7c4a0f8b9c23',
 };
 const block = `clientId ${ids.clientId}\nteamId ${ids.teamId}\nkeyId ${ids.keyId}`;
-const newPem = () => generateKeyPairSync('ec', { namedCurve: 'prime256v1' }).privateKey.export({ type: 'sec1', format: 'pem' });
+const newPem = () =>
+  generateKeyPairSync('ec', { namedCurve: 'prime256v1' }).privateKey.export({ type: 'sec1', format: 'pem' });
 const pem = newPem();
 const filled = enterKey({ ...EMPTY_DRAFT, ...ids }, pem);
 
@@ -17,7 +18,10 @@ test.each(['clientId', 'teamId', 'keyId'])("Apple's block fills every id from th
 });
 
 test('one labelled line goes to its own box', () => {
-  expect(enterId(EMPTY_DRAFT, 'clientId', `keyId ${ids.keyId}`)).toEqual({ ...EMPTY_DRAFT, keyId: ids.keyId });
+  expect(enterId(EMPTY_DRAFT, 'clientId', `keyId ${ids.keyId}`)).toEqual({
+    ...EMPTY_DRAFT,
+    keyId: ids.keyId,
+  });
 });
 
 test('the key box takes the ids alone, or a note that holds everything', () => {
@@ -38,7 +42,10 @@ test('an unusable paste stays in the box, and the earlier key is not sent in its
 });
 
 test('a key can be typed one character at a time', () => {
-  const typed = [...pem].reduce((draft, character) => enterKey(draft, draft.keyText + character), EMPTY_DRAFT);
+  const typed = [...pem].reduce(
+    (draft, character) => enterKey(draft, draft.keyText + character),
+    EMPTY_DRAFT,
+  );
   expect(typed.key).toEqual(filled.key);
 });
 
@@ -55,5 +62,7 @@ test.each([
   ['a private key', pem, /at most 100 characters/],
   ['two ids', `${ids.teamId} ${ids.keyId}`, /only letters, digits/],
 ])('%s in an id box is never sent', (_case, clientId, reason) => {
-  expect(checkDraft({ ...filled, clientId })).toEqual({ problems: { clientId: expect.stringMatching(reason) } });
+  expect(checkDraft({ ...filled, clientId })).toEqual({
+    problems: { clientId: expect.stringMatching(reason) },
+  });
 });
