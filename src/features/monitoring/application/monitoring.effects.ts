@@ -1,7 +1,88 @@
-import type { AppThunk, StartListening } from '@/bootstrap/store.types';
+import type { AppThunk, RootState, StartListening } from '@/bootstrap/store.types';
+import {
+  selectActiveOrg,
+  selectDefaultPeriod,
+  selectForeground,
+  selectReachable,
+} from '@/features/account/application/account.selectors';
 
-export function addMonitoringEffects(_startListening: StartListening): void {}
+import { shownParts } from '../domain/plan.rules';
+import type { Scope } from '../domain/scope.types';
+import { addCacheEffects } from './cache.effects';
+import { openStored, readCards } from './cache.thunks';
+import { selectHoldings } from './holdings.selectors';
+import { guessAhead, loadScope } from './scope.thunks';
+import { selectPeriod } from './spend.selectors';
+import { clockRead, periodChosen, refreshAsked, refreshEnded } from './view.slice';
 
+const MINUTE_MS = 60_000;
+
+type Selector = (state: RootState) => unknown;
+
+function anyChanged(selectors: Selector[], state: RootState, before: RootState): boolean {
+  return selectors.some((select) => select(state) !== select(before));
+}
+
+function selectWatched(state: RootState): Scope | undefined {
+  return selectForeground(state) ? state.monitoring.view.shown?.scope : undefined;
+}
+
+function selectOrgAndDate(state: RootState): string | undefined {
+  const org = selectActiveOrg(state);
+  return org && `${org.orgId}:${selectHoldings(state, org.orgId).today}`;
+}
+
+/** Whatever the user is looking at is loaded again when its dates change, or when it can be. */
+function keepScreenLoaded(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, before) =>
+      refreshAsked.match(action) ||
+      anyChanged([selectWatched, selectPeriod, selectOrgAndDate, selectReachable], state, before),
+    async effect(action, { dispatch, getState, cancelActiveListeners, signal }) {
+      cancelActiveListeners();
+      const scope = selectWatched(getState());
+      if (scope) await dispatch(loadScope(scope, { force: refreshAsked.match(action), signal }));
+      if (signal.aborted) return;
+      if (getState().monitoring.view.refreshing) dispatch(refreshEnded());
+      if (scope) await dispatch(guessAhead(scope, signal));
+    },
+  });
+}
+
+/** Midnight falls on a whole minute in every zone, and a short wait survives a change of the phone's clock. */
+function watchForMidnight(startListening: StartListening): void {
+  let stop: (() => void) | undefined;
+  startListening({
+    predicate: (_action, state, before) => anyChanged([selectWatched, selectForeground], state, before),
+    effect(_action, { dispatch, getState, extra: { clock } }) {
+      const tick = (): void => {
+        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
+        dispatch(clockRead(clock.now()));
+      };
+      stop?.();
+      tick();
+    },
+  });
+}
+
+export function addMonitoringEffects(startListening: StartListening): void {
+  watchForMidnight(startListening);
+  keepScreenLoaded(startListening);
+  addCacheEffects(startListening);
+  startListening({
+    predicate: (_action, state, before) => anyChanged([selectDefaultPeriod], state, before),
+    effect: (_action, { dispatch }) => void dispatch(periodChosen(null)),
+  });
+}
+
+/** Reads only what the first screen shows. The rest of the cache is read when it is needed. */
 export function restoreMonitoring(): AppThunk<Promise<void>> {
-  return async () => {};
+  return async (dispatch, getState, { clock }) => {
+    dispatch(clockRead(clock.now()));
+    await dispatch(readCards());
+    const state = getState();
+    const orgId = selectActiveOrg(state)?.orgId;
+    if (orgId === undefined) return;
+    await dispatch(openStored(orgId, shownParts(selectHoldings(state, orgId), { of: 'account' }, selectPeriod(state))));
+  };
 }

@@ -11,7 +11,8 @@ import type {
 } from '@/features/ads/domain/object.types';
 
 import { adGroupIdOf, listKey, shelfKey } from '../domain/copies.rules';
-import type { ListState, OrgObjects, Shelf } from './objects.slice';
+import type { Stamp } from '../domain/holdings.types';
+import type { OrgObjects, Shelf } from './objects.slice';
 
 const liveObjects = weakMapMemoize((shelf: Shelf | undefined, adGroupId: number | undefined): AdObject[] =>
   Object.values(shelf ?? {})
@@ -33,6 +34,6 @@ export function selectObjects(state: RootState, orgId: number): ObjectView {
 }
 
 /** Undefined until that list has been read. */
-export function selectListState(state: RootState, orgId: number, scope: ListScope): ListState | undefined {
+export function selectListState(state: RootState, orgId: number, scope: ListScope): Stamp | undefined {
   return state.monitoring.objects[orgId]?.lists[listKey(scope)];
 }

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountWiped, orgsListed } from '@/features/account/application/account.actions';
 import { objectKey } from '@/features/ads/domain/object.rules';
 import type { AdObject, ListScope, ObjectRef } from '@/features/ads/domain/object.types';
 
@@ -8,23 +7,21 @@ import {
   amend,
   inScope,
   listKey,
+  listKeysOf,
   replaces,
   shelfKey,
   type Amendment,
   type Copy,
 } from '../domain/copies.rules';
+import type { Stamp } from '../domain/holdings.types';
+import { forgetLostOrgs } from './orgs.reducers';
 
 /** The campaigns, or one campaign's objects at one level, by id. */
 export type Shelf = Record<number, Copy>;
 
-export interface ListState {
-  fetchedAt: number;
-  complete: boolean;
-}
-
 export interface OrgObjects {
   shelves: Record<string, Shelf>;
-  lists: Record<string, ListState>;
+  lists: Record<string, Stamp>;
   amendments: Record<string, Amendment>;
 }
 
@@ -62,8 +59,8 @@ export const objectsSlice = createSlice({
   name: 'objects',
   initialState,
   reducers: {
-    objectsListed(state, { payload }: PayloadAction<Arrival & ListState & { scope: ListScope }>) {
-      const { scope, objects, order, fetchedAt, complete } = payload;
+    objectsListed(state, { payload }: PayloadAction<Arrival & Stamp & { scope: ListScope }>) {
+      const { scope, objects, order, fetchedAt, complete, cut } = payload;
       const org = orgIn(state, payload.orgId);
       if (complete) {
         const listed = new Set(objects.map((object) => String(object.id)));
@@ -74,12 +71,19 @@ export const objectsSlice = createSlice({
         }
       }
       keep(org, objects, order);
-      org.lists[listKey(scope)] = { fetchedAt, complete };
+      org.lists[listKey(scope)] = { fetchedAt, complete, cut };
     },
     objectsSeen(state, { payload }: PayloadAction<Arrival & { gone?: readonly ObjectRef[] }>) {
       const org = orgIn(state, payload.orgId);
       for (const ref of payload.gone ?? []) markDeleted(org.shelves[shelfKey(ref)]?.[ref.id], payload.order);
       keep(org, payload.objects, payload.order);
+    },
+    /** Storage can be slower than Apple, and must not bring back what a fresh list has left out. */
+    objectsRestored(state, { payload }: PayloadAction<Omit<Arrival, 'order'> & Pick<OrgObjects, 'lists'>>) {
+      const org = orgIn(state, payload.orgId);
+      const unlisted = payload.objects.filter((object) => !listKeysOf(object).some((key) => org.lists[key]?.complete));
+      keep(org, unlisted, 0);
+      org.lists = { ...payload.lists, ...org.lists };
     },
     /** Takes amendments oldest first. */
     objectsAmended(state, { payload }: PayloadAction<{ orgId: number; amendments: Amendment[] }>) {
@@ -93,14 +97,7 @@ export const objectsSlice = createSlice({
       }
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(accountWiped, () => initialState)
-      .addCase(orgsListed, (state, { payload: orgs }) => {
-        for (const orgId of Object.keys(state).map(Number)) {
-          if (!orgs.some((org) => org.orgId === orgId)) delete state[orgId];
-        }
-      }),
+  extraReducers: forgetLostOrgs,
 });
 
-export const { objectsListed, objectsSeen, objectsAmended } = objectsSlice.actions;
+export const { objectsListed, objectsSeen, objectsRestored, objectsAmended } = objectsSlice.actions;

@@ -18,7 +18,8 @@ export function readList<S extends ListScope>(
     const began = { order: ++lastOrder, fetchedAt: clock.now() };
     const listing = await ads.listObjects(call, scope, options);
     const { rows: objects, complete } = listing;
-    dispatch(objectsListed({ orgId: call.orgId, scope, objects, complete, ...began }));
+    const cut = options?.firstPageOnly && !complete;
+    dispatch(objectsListed({ orgId: call.orgId, scope, objects, complete, cut, ...began }));
     return listing;
   };
 }

@@ -5,12 +5,16 @@ import type { Campaign } from '@/features/ads/domain/object.types';
 import { periodRange, shiftDay } from '@/features/ads/domain/period.rules';
 import type { Metrics, ReportRequest, ReportRow, ReportScope } from '@/features/ads/domain/report.types';
 
-import type { FiguresPart, Report } from './holdings.types';
+import type { ChartPart, FiguresPart, Holdings, Report } from './holdings.types';
+import { reportPart, reportUpTo } from './parts.rules';
 
 /** How many rows a guess asks for. */
-export const GUESSED_ROWS = 1000;
+const GUESSED_ROWS = 1000;
 const CHART_WINDOW = 60;
 const SEARCH_WINDOW = 200;
+const ROWS_IN_MEMORY = 100_000;
+/** One screen can hold keywords and terms for each of the three periods. */
+const LONG_REPORTS_IN_USE = 6;
 
 type Window = NonNullable<ReportRequest['window']>;
 export type Series = NonNullable<ReportRow['series']>;
@@ -31,15 +35,25 @@ export function requestFor(part: FiguresPart, today: string, currency: string): 
   return { ...request, granularity: 'HOURLY', range: { start: shiftDay(today, -1), end: today } };
 }
 
+/** Where the row of a chart stands among the totals, and among how many. */
+function placeOf(holdings: Holdings, { scope, period, rowKey = '' }: ChartPart): { index: number; count: number } {
+  const report = reportUpTo(holdings, reportPart(scope, period));
+  return { index: indexOfRow(report, rowKey) ?? 0, count: report?.totalCount ?? 0 };
+}
+
 /** Apple cannot filter a report to one row, so its chart is looked for near its place among the totals. */
-export function windowAround(index: number): Window {
-  return { offset: Math.max(0, index - CHART_WINDOW / 2), size: CHART_WINDOW };
+export function windowFor(holdings: Holdings, part: FiguresPart, startOnly?: boolean): Window | undefined {
+  if (part.kind === 'chart' && part.rowKey) {
+    return { offset: Math.max(0, placeOf(holdings, part).index - CHART_WINDOW / 2), size: CHART_WINDOW };
+  }
+  return startOnly ? { offset: 0, size: GUESSED_ROWS } : undefined;
 }
 
 /** Windows over a whole report, nearest to a row's last known place first. */
-export function windowsFrom(index: number, totalCount: number): Window[] {
+export function searchWindows(holdings: Holdings, part: ChartPart): Window[] {
+  const { index, count } = placeOf(holdings, part);
   const distance = ({ offset, size }: Window): number => Math.abs(offset + size / 2 - index);
-  return Array.from({ length: Math.ceil(totalCount / SEARCH_WINDOW) }, (_, page) => ({
+  return Array.from({ length: Math.ceil(count / SEARCH_WINDOW) }, (_, page) => ({
     offset: page * SEARCH_WINDOW,
     size: SEARCH_WINDOW,
   })).sort((a, b) => distance(a) - distance(b));
@@ -117,4 +131,18 @@ export function totalOf(report: Report | undefined, currency: string): ReportRow
 /** A series leaves out the days and hours that had no activity. */
 export function metricsAt(series: Series | undefined, at: string, currency: string): Metrics {
   return series?.find((point) => point.at === at)?.metrics ?? idleMetrics(currency);
+}
+
+export function isLong(report: Report | undefined): boolean {
+  return report !== undefined && report.totalCount > GUESSED_ROWS;
+}
+
+/** The keys of the long reports to let go of, oldest first, so that memory has room for one more. */
+export function surplusReports(reports: Readonly<Record<string, Report>>, arriving: Report): string[] {
+  let rows = arriving.rows.length;
+  return Object.entries(reports)
+    .filter(([, report]) => isLong(report))
+    .sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt)
+    .filter(([, report], rank) => (rows += report.rows.length) > ROWS_IN_MEMORY && rank >= LONG_REPORTS_IN_USE)
+    .map(([key]) => key);
 }

@@ -10,6 +10,6 @@ export type Scope =
   | ({ of: 'terms'; searchMatchOnly?: boolean } & InAdGroup)
   | ({ of: 'term'; termKey: string } & InAdGroup)
   | { of: 'allKeywords' }
-  | { of: 'attention' };
+  | { of: 'attention'; everyCampaign?: boolean };
 
 export type ScopeOf<Name extends Scope['of']> = Extract<Scope, { of: Name }>;

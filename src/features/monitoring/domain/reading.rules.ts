@@ -1,0 +1,135 @@
+import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
+import type { Money } from '@/features/ads/domain/money.types';
+import type { Campaign } from '@/features/ads/domain/object.types';
+import { shiftDay } from '@/features/ads/domain/period.rules';
+import type { Period } from '@/features/ads/domain/period.types';
+import type { Metrics, ReportScope } from '@/features/ads/domain/report.types';
+
+import type { FiguresPart, Holdings, Report } from './holdings.types';
+import { deletedLines, joinLines, reportedLines, searchMatchLines, termLines, type ChildScope, type Line } from './lines.rules';
+import { CAMPAIGNS, partKey, reportPart, reportUpTo } from './parts.rules';
+import { levelSeriesPart, seriesPart, shownParts, subjectOf } from './plan.rules';
+import { findRow, metricsAt, metricsOf, sharedCurrency, totalOf, type Series } from './reports.rules';
+import type { Scope } from './scope.types';
+import { denseSeries } from './series.rules';
+import { activeCampaigns } from './sweep.rules';
+
+/** What is held, seen through one screen's label. A report for any other dates counts as not loaded. */
+export interface Reading {
+  holdings: Holdings;
+  scope: Scope;
+  period: Period;
+  /** The last day of the dates shown: today, unless all that is held is from an earlier day. */
+  day: string;
+}
+
+export function readingOf(holdings: Holdings, scope: Scope, period: Period): Reading {
+  const { today, reports } = holdings;
+  const ends = shownParts(holdings, scope, period)
+    .flatMap((part) => (part.kind === 'report' && reports[partKey(part)]?.range.end) || [])
+    .sort();
+  const current = scope.of === 'attention' || ends.includes(today);
+  return { holdings, scope, period, day: current ? today : (ends.at(-1) ?? today) };
+}
+
+export function reportIn({ holdings, period, day }: Reading, scope: ReportScope): Report | undefined {
+  return reportUpTo(holdings, reportPart(scope, period), day);
+}
+
+export function childLines(reading: Reading, scope: ChildScope): Line[] {
+  return joinLines(reading.holdings.objects, scope, reportIn(reading, scope));
+}
+
+function activeKeywordLines(reading: Reading): Line[] {
+  const { holdings, period, day } = reading;
+  const campaigns = activeCampaigns(holdings, period, day).map(({ campaignId }) => {
+    const scope = { level: 'keyword', campaignId } as const;
+    return reportedLines(holdings.objects, scope, reportIn(reading, scope));
+  });
+  const deleted = campaigns.flatMap((lines) => lines.deleted);
+  return [...campaigns.flatMap((lines) => lines.live), ...deletedLines('keyword', deleted)];
+}
+
+/** The list on a screen, in no particular order. */
+export function linesOf(reading: Reading): Line[] {
+  const { scope, holdings } = reading;
+  if (scope.of === 'account') return childLines(reading, CAMPAIGNS);
+  if (scope.of === 'allKeywords') return activeKeywordLines(reading);
+  if (scope.of === 'attention' || scope.of === 'term') return [];
+
+  const { campaignId } = scope;
+  if (scope.of === 'campaign') return childLines(reading, { level: 'adGroup', campaignId });
+  const terms = reportIn(reading, { level: 'searchTerm', campaignId });
+  if (scope.of !== 'adGroup') return termLines(scope, terms);
+  return [
+    ...childLines(reading, { level: 'keyword', campaignId, adGroupId: scope.adGroupId }),
+    ...searchMatchLines(holdings.objects, scope, terms),
+  ];
+}
+
+export interface Summary {
+  metrics: Metrics | null;
+  series: Series | null;
+  /** Where the series comes from. Null where Apple has none. */
+  source: FiguresPart | null;
+  /** The source has been read, and this row was not among those that came. */
+  missed: boolean;
+}
+
+/** The totals and the chart of what a detail screen is about. */
+export function summaryOf(reading: Reading, timeZone: string): Summary | null {
+  const { holdings, scope, period, day } = reading;
+  const subject = subjectOf(scope);
+  const campaign = 'campaignId' in scope && holdings.objects.find(campaignRef(scope.campaignId));
+  if (!subject || !campaign) return null;
+
+  const currency = currencyOf(campaign);
+  const report = reportIn(reading, subject.scope);
+  const metrics = metricsOf(report, subject.rowKey, currency);
+  const source = seriesPart(subject, period);
+  const idle = report?.complete && !findRow(report, subject.rowKey);
+  const charted = source && (idle ? report : reportUpTo(holdings, source, day));
+  if (!charted) return { metrics, source, series: null, missed: false };
+
+  const points = idle ? [] : findRow(charted, subject.rowKey)?.series;
+  return { metrics, source, series: points ? denseSeries(charted, points, currency, timeZone) : null, missed: !points };
+}
+
+export interface Overview {
+  metrics: Metrics | null;
+  series: Series | null;
+  /** The spend of the last day shown, and of the day before it. */
+  lastDay: Money | null;
+  dayBefore: Money | null;
+}
+
+/** The account's total. There is none when its campaigns differ in currency. */
+export function overviewOf(reading: Reading, timeZone: string): Overview | null {
+  const { holdings, period, day } = reading;
+  const report = reportIn(reading, CAMPAIGNS);
+  const currency = sharedCurrency(holdings.objects.list(CAMPAIGNS), report);
+  if (!currency) return null;
+
+  const metrics = totalOf(report, currency)?.metrics ?? null;
+  const charted = reportUpTo(holdings, levelSeriesPart(CAMPAIGNS, period), day);
+  const points = totalOf(charted, currency)?.series;
+  const days = period === 'TODAY' ? totalOf(reportIn({ ...reading, period: '7D' }, CAMPAIGNS), currency)?.series : points;
+  const spendOn = (date: string): Money | null => (days ? metricsAt(days, date, currency).spend : null);
+  return {
+    metrics,
+    series: charted && points ? denseSeries(charted, points, currency, timeZone) : null,
+    lastDay: period === 'TODAY' ? (metrics?.spend ?? null) : spendOn(day),
+    dayBefore: spendOn(shiftDay(day, -1)),
+  };
+}
+
+/** Feeds the budget bar, which last night's figures never do. */
+export function spentToday(reading: Reading, campaign: Campaign): Money | null {
+  const { holdings, period, day } = reading;
+  if (day !== holdings.today) return null;
+  const report = reportIn(reading, CAMPAIGNS);
+  const key = String(campaign.id);
+  const row = period === 'TODAY' ? undefined : findRow(report, key);
+  const currency = currencyOf(campaign);
+  return (row ? metricsAt(row.series, day, currency) : metricsOf(report, key, currency))?.spend ?? null;
+}

@@ -1,0 +1,77 @@
+import type { Failure } from '@/core/api/failure';
+import { campaignRef } from '@/features/ads/domain/object.rules';
+
+import type { Part } from './holdings.types';
+import { keywordReportPart, stampOf } from './parts.rules';
+import { shownParts, type ScreenPart } from './plan.rules';
+import type { Reading } from './reading.rules';
+import { isSwept, sweepOf, wavesOf } from './sweep.rules';
+
+/** What has become of the latest try to get a part, from Apple or from storage. */
+export interface Attempt {
+  underWay: boolean;
+  failure?: Failure;
+}
+
+/** How far an account-wide load has come. */
+export interface Coverage {
+  loaded: number;
+  total: number;
+  /** The names of the campaigns whose reports failed. */
+  failed: string[];
+}
+
+/** How far a screen can be trusted. */
+export interface Standing {
+  /** When its oldest part was read. */
+  age: number | null;
+  loading: boolean;
+  failure: Failure | undefined;
+  /** Some part is not held at all for the dates shown. */
+  lacking: boolean;
+  /** A list is not held, so rows could only come from a report. */
+  unlisted: boolean;
+  /** Why some rows are absent: we kept only the first, or Apple did not give them all. */
+  shortfall: 'cut' | 'incomplete' | null;
+  chart: Attempt;
+  coverage: Coverage;
+}
+
+export function standingOf(reading: Reading, attemptOf: (part: Part) => Attempt, reachable: boolean): Standing {
+  const { holdings, scope, period, day } = reading;
+  const inspect = (part: ScreenPart) => {
+    const stamp = stampOf(holdings, part, day);
+    const { underWay, failure } = attemptOf(part);
+    // What is missing and has not failed is about to be asked for.
+    const due = reachable && !failure && (!stamp || stamp.cut === true);
+    return { part, stamp, failure, underWay: underWay || due };
+  };
+
+  const shown = shownParts(holdings, scope, period).map(inspect);
+  // A chart that fails costs only the chart.
+  const chart = shown.find(({ part }) => part.kind === 'chart');
+  const needed = shown.filter((each) => each !== chart);
+  const failure = needed.find((each) => each.failure)?.failure;
+
+  const sweep = isSwept(scope) ? sweepOf(holdings, scope, period, day) : null;
+  const swept = sweep?.campaignIds.map((id) => ({ id, ...inspect(keywordReportPart(id, sweep.period)) })) ?? [];
+  const owners = sweep ? wavesOf(sweep).map(attemptOf) : [];
+  const stamps = [...needed, ...swept].flatMap(({ stamp }) => stamp ?? []);
+  const ages = [...stamps, chart?.stamp].flatMap((stamp) => stamp?.fetchedAt ?? []);
+  const short = stamps.find((stamp) => !stamp.complete);
+
+  return {
+    age: ages.length > 0 ? Math.min(...ages) : null,
+    loading: [...needed, ...(failure ? [] : [...swept, ...owners])].some((each) => each.underWay),
+    failure: failure ?? [...swept, ...owners].find((each) => each.failure)?.failure,
+    lacking: [...needed, ...swept].some(({ stamp }) => !stamp),
+    unlisted: needed.some(({ part, stamp }) => part.kind === 'list' && !stamp),
+    shortfall: short ? (short.cut ? 'cut' : 'incomplete') : null,
+    chart: { underWay: chart?.underWay ?? false, failure: chart?.failure },
+    coverage: {
+      loaded: swept.filter(({ stamp }) => stamp).length,
+      total: swept.length,
+      failed: swept.flatMap((each) => (each.failure && holdings.objects.find(campaignRef(each.id))?.name) || []),
+    },
+  };
+}
