@@ -17,7 +17,8 @@ const STORE_AFTER_MS = 300;
 
 function changedBy(action: UnknownAction): { orgId: number; part: ScreenPart }[] {
   if (reportArrived.match(action)) return [action.payload];
-  if (objectsListed.match(action)) return [{ orgId: action.payload.orgId, part: listPart(action.payload.scope) }];
+  if (objectsListed.match(action))
+    return [{ orgId: action.payload.orgId, part: listPart(action.payload.scope) }];
   if (!objectsSeen.match(action)) return [];
   const { orgId, objects, gone = [] } = action.payload;
   const refs: ObjectRef[] = [...objects, ...gone];
@@ -47,7 +48,9 @@ export function addCacheEffects(startListening: StartListening): void {
   startListening({
     actionCreator: orgsListed,
     effect({ payload: orgs }, { dispatch, getState }) {
-      const lost = getState().monitoring.cache.cards.filter((card) => !orgs.some((org) => org.orgId === card.orgId));
+      const lost = getState().monitoring.cache.cards.filter(
+        (card) => !orgs.some((org) => org.orgId === card.orgId),
+      );
       return dispatch(removeEntries(lost.map(({ id }) => id)));
     },
   });

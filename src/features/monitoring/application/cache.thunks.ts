@@ -18,7 +18,10 @@ function orNull<Result>(storageCall: Promise<Result>): Promise<Result | null> {
 /** Learns what is stored, without reading it. An entry that the index lost track of is removed. */
 export function readCards(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { records }) => {
-    const [index, ids] = await Promise.all([orNull(records.read(INDEX_FORMAT)), orNull(records.ids(ENTRY_FORMAT))]);
+    const [index, ids] = await Promise.all([
+      orNull(records.read(INDEX_FORMAT)),
+      orNull(records.ids(ENTRY_FORMAT)),
+    ]);
     const strays = new Set(ids);
     dispatch(cardsFound((index ?? []).filter(({ id }) => strays.delete(id))));
     await dispatch(removeEntries([...strays]));
@@ -45,7 +48,12 @@ export function openStored(orgId: number, parts: readonly Part[]): AppThunk<Prom
       if (entry?.kind === 'objects') dispatch(objectsRestored({ orgId, ...entry }));
       dispatch(entryOpened(id));
     };
-    return Promise.all(parts.flatMap((part) => entryIds(orgId, part)).filter(isUnopened).map(open));
+    return Promise.all(
+      parts
+        .flatMap((part) => entryIds(orgId, part))
+        .filter(isUnopened)
+        .map(open),
+    );
   };
 }
 
@@ -54,7 +62,8 @@ export function storePart(orgId: number, part: ScreenPart): AppThunk<Promise<voi
     // The stored entry may hold objects that this launch has not needed yet.
     await dispatch(openStored(orgId, [part]));
     const state = getState();
-    const entry = selectOrg(state, orgId) && entryFor(selectHoldings(state, orgId), part, selectPeriod(state));
+    const entry =
+      selectOrg(state, orgId) && entryFor(selectHoldings(state, orgId), part, selectPeriod(state));
     if (!entry) return;
 
     const card = cardFor(orgId, part, entry);

@@ -83,6 +83,8 @@ export function restoreMonitoring(): AppThunk<Promise<void>> {
     const state = getState();
     const orgId = selectActiveOrg(state)?.orgId;
     if (orgId === undefined) return;
-    await dispatch(openStored(orgId, shownParts(selectHoldings(state, orgId), { of: 'account' }, selectPeriod(state))));
+    await dispatch(
+      openStored(orgId, shownParts(selectHoldings(state, orgId), { of: 'account' }, selectPeriod(state))),
+    );
   };
 }

@@ -81,7 +81,9 @@ export const objectsSlice = createSlice({
     /** Storage can be slower than Apple, and must not bring back what a fresh list has left out. */
     objectsRestored(state, { payload }: PayloadAction<Omit<Arrival, 'order'> & Pick<OrgObjects, 'lists'>>) {
       const org = orgIn(state, payload.orgId);
-      const unlisted = payload.objects.filter((object) => !listKeysOf(object).some((key) => org.lists[key]?.complete));
+      const unlisted = payload.objects.filter(
+        (object) => !listKeysOf(object).some((key) => org.lists[key]?.complete),
+      );
       keep(org, unlisted, 0);
       org.lists = { ...payload.lists, ...org.lists };
     },

@@ -43,7 +43,9 @@ function readFigures(call: ReadCall, part: FiguresPart, read: PartRead): AppThun
     const listing = await ads.report(call, { ...requestFor(part, today, currency), window });
     // A reply from before midnight must not replace one from after it.
     if (selectHoldings(getState(), orgId).today !== today) return;
-    dispatch(reportArrived({ orgId, part, report: toReport(part, listing, { today, fetchedAt, startOnly }) }));
+    dispatch(
+      reportArrived({ orgId, part, report: toReport(part, listing, { today, fetchedAt, startOnly }) }),
+    );
   };
 }
 
@@ -52,7 +54,15 @@ function readOwners(call: ReadCall, part: OwnersPart): AppThunk<Promise<unknown>
     const refs = ownerRefs(selectHoldings(getState(), call.orgId), part);
     const levels = [...new Set(refs.map((ref) => ref.level))];
     return Promise.all(
-      levels.map((level) => dispatch(readObjects(call, level, refs.filter((ref) => ref.level === level)))),
+      levels.map((level) =>
+        dispatch(
+          readObjects(
+            call,
+            level,
+            refs.filter((ref) => ref.level === level),
+          ),
+        ),
+      ),
     );
   };
 }

@@ -43,7 +43,8 @@ function loadPart(part: Part, { maxAge, ...demand }: Demand): AppThunk<Promise<v
 
     const running = readPart.select(read)(getState());
     if (running.isLoading) {
-      const promoted = demand.lane !== 'guess' && ![demand.lane, 'screen'].includes(running.originalArgs?.lane ?? 'screen');
+      const promoted =
+        demand.lane !== 'guess' && ![demand.lane, 'screen'].includes(running.originalArgs?.lane ?? 'screen');
       if (promoted) ads.hurry(ticketOf(read));
       await dispatch(readPart.initiate(read, { subscribe: false }));
       // A guess can be refused, or stop at the start of a list. Any other read's outcome is ours too.

@@ -20,11 +20,21 @@ const sameAttention = weakMapMemoize(findAttention);
 
 /** The result stays the same for as long as `scope` is the same object and nothing new is held. */
 export function selectReading(state: RootState, orgId: number, scope: Scope, period: Period): Reading {
-  return sameReading(selectHoldings(state, orgId), scope, scope.of === 'attention' ? ATTENTION_PERIOD : period);
+  return sameReading(
+    selectHoldings(state, orgId),
+    scope,
+    scope.of === 'attention' ? ATTENTION_PERIOD : period,
+  );
 }
 
 const sameStanding = weakMapMemoize(
-  (reading: Reading, reads: RootState['reads'], unopened: object, orgId: number, reachable: boolean): Standing => {
+  (
+    reading: Reading,
+    reads: RootState['reads'],
+    unopened: object,
+    orgId: number,
+    reachable: boolean,
+  ): Standing => {
     const attemptOf = (part: Part): Attempt => {
       const read = readPart.select({ orgId, part, today: reading.holdings.today })({ reads });
       // Offline has its own banner, and nobody was waiting for a guess.

@@ -66,7 +66,9 @@ export function loadScope(scope: Scope, { force, signal }: LoadOptions = {}): Ap
     }
 
     if (!isSwept(scope) || reading().day !== reading().holdings.today) return;
-    await dispatch(runSweep(sweepOf(reading().holdings, scope, period), { orgId, lane: 'sweep', maxAge }, signal));
+    await dispatch(
+      runSweep(sweepOf(reading().holdings, scope, period), { orgId, lane: 'sweep', maxAge }, signal),
+    );
   };
 }
 

@@ -45,4 +45,5 @@ export const viewSlice = createSlice({
   extraReducers: (builder) => builder.addCase(accountWiped, ({ now }) => ({ ...initialState, now })),
 });
 
-export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, refreshEnded } = viewSlice.actions;
+export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, refreshEnded } =
+  viewSlice.actions;

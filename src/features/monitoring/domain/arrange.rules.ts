@@ -14,7 +14,16 @@ export interface Arrangement {
 export const BY_SPEND: Arrangement = { search: '', sortBy: 'spend', descending: true, status: 'ALL' };
 
 /** Letters that Unicode does not split into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
 
 /** Text without case or accents. */
 function fold(text: string): string {
@@ -51,7 +60,11 @@ function compare<Value>(a: Value, b: Value): number {
   return a < b ? -1 : 1;
 }
 
-export function sortLines(lines: readonly Line[], sortBy: Arrangement['sortBy'], descending: boolean): Line[] {
+export function sortLines(
+  lines: readonly Line[],
+  sortBy: Arrangement['sortBy'],
+  descending: boolean,
+): Line[] {
   const direction = descending ? -1 : 1;
   return lines
     .map((line) => sortKey(line, sortBy))
@@ -66,7 +79,11 @@ export function sortLines(lines: readonly Line[], sortBy: Arrangement['sortBy'],
     .map(({ line }) => line);
 }
 
-export function filterLines(lines: readonly Line[], search: string, status: Arrangement['status']): readonly Line[] {
+export function filterLines(
+  lines: readonly Line[],
+  search: string,
+  status: Arrangement['status'],
+): readonly Line[] {
   const sought = fold(search);
   if (!sought && status === 'ALL') return lines;
   return lines.filter(
@@ -79,5 +96,8 @@ export function keepOrder(lines: readonly Line[], earlier: readonly Line[]): rea
   if (lines === earlier) return lines;
   const byKey = new Map(lines.map((line) => [line.key, line]));
   const placed = new Set(earlier.map((line) => line.key));
-  return [...earlier.flatMap((line) => byKey.get(line.key) ?? []), ...lines.filter((line) => !placed.has(line.key))];
+  return [
+    ...earlier.flatMap((line) => byKey.get(line.key) ?? []),
+    ...lines.filter((line) => !placed.has(line.key)),
+  ];
 }

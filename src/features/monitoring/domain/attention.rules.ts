@@ -36,11 +36,16 @@ export function isSuspect({ taps, installs, tapInstalls }: Metrics): boolean {
 
 function fruitlessEvidence({ spend, taps, installs }: Metrics, reference: Money | null): string | null {
   if (installs > 0 || taps < (reference ? FRUITLESS.taps : FRUITLESS.tapsWithNoReference)) return null;
-  if (reference && compareMoney(spend, multiplyMoney(reference, FRUITLESS.timesReference)) === -1) return null;
+  if (reference && compareMoney(spend, multiplyMoney(reference, FRUITLESS.timesReference)) === -1)
+    return null;
   return `${moneyText(spend, 'metric')}, ${countOf(taps, 'tap')}, no installs in 7d`;
 }
 
-function costlyEvidence({ spend, tapInstalls }: Metrics, goal: Money | null, goalName: string): string | null {
+function costlyEvidence(
+  { spend, tapInstalls }: Metrics,
+  goal: Money | null,
+  goalName: string,
+): string | null {
   const each = averageMoney(spend, tapInstalls);
   if (!goal || !each || tapInstalls < COSTLY.tapInstalls) return null;
   if (!exceeds(spend, multiplyMoney(goal, COSTLY.timesGoal * tapInstalls))) return null;

@@ -76,7 +76,11 @@ const CUT = { complete: false, cut: true };
 
 function figuresEntry(key: string, report: Report): CacheEntry {
   const rows = fitting(report.rows, { key, ...report, rows: [] });
-  return { kind: 'figures', key, report: rows.length < report.rows.length ? { ...report, ...CUT, rows } : report };
+  return {
+    kind: 'figures',
+    key,
+    report: rows.length < report.rows.length ? { ...report, ...CUT, rows } : report,
+  };
 }
 
 function bySpend(holdings: Holdings, scope: ListScope, period: Period): readonly AdObject[] {
@@ -93,11 +97,18 @@ function bySpend(holdings: Holdings, scope: ListScope, period: Period): readonly
 }
 
 function objectsEntry(holdings: Holdings, scope: ListScope, period: Period): CacheEntry {
-  const stamps = Object.entries(holdings.lists).filter(([key]) => `${key}:`.startsWith(`${shelfKey(scope)}:`));
+  const stamps = Object.entries(holdings.lists).filter(([key]) =>
+    `${key}:`.startsWith(`${shelfKey(scope)}:`),
+  );
   const all = bySpend(holdings, scope, period);
-  const objects = fitting(all, stamps.map((stamp) => [stamp, CUT]));
+  const objects = fitting(
+    all,
+    stamps.map((stamp) => [stamp, CUT]),
+  );
   const shortened = new Set(all.slice(objects.length).flatMap(listKeysOf));
-  const lists = stamps.map(([key, stamp]) => [key, shortened.has(key) ? { ...stamp, ...CUT } : stamp] as const);
+  const lists = stamps.map(
+    ([key, stamp]) => [key, shortened.has(key) ? { ...stamp, ...CUT } : stamp] as const,
+  );
   return { kind: 'objects', objects, lists: Object.fromEntries(lists) };
 }
 

@@ -1,7 +1,13 @@
 import { adGroupRef } from '@/features/ads/domain/object.rules';
 import type { Campaign, Keyword } from '@/features/ads/domain/object.types';
 
-import { ATTENTION_PERIOD, isSuspect, stallEvidence, wasteEvidence, type Yardsticks } from './attention.rules';
+import {
+  ATTENTION_PERIOD,
+  isSuspect,
+  stallEvidence,
+  wasteEvidence,
+  type Yardsticks,
+} from './attention.rules';
 import type { Holdings } from './holdings.types';
 import { CAMPAIGNS, keywordReportPart, reportPart, reportUpTo, stampOf } from './parts.rules';
 import { shownParts } from './plan.rules';

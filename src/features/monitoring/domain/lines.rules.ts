@@ -65,7 +65,12 @@ export function reportedLines(
     const { adGroupId, metrics } = row;
     if (onlyAdGroupId !== undefined && adGroupId !== onlyAdGroupId) continue;
     const id = Number(row.key);
-    const ref = { level: scope.level, id, campaignId: scope.level === 'campaign' ? id : scope.campaignId, adGroupId };
+    const ref = {
+      level: scope.level,
+      id,
+      campaignId: scope.level === 'campaign' ? id : scope.campaignId,
+      adGroupId,
+    };
     const object = objects.find(ref);
     const name = object ? nameOf(object) : (row.name ?? row.key);
     if (object?.deleted ?? row.deleted) deleted.push(row);
@@ -116,13 +121,19 @@ export function termLines(scope: ScopeOf<'keyword' | 'terms'>, report: Report | 
 }
 
 /** Search Match spend belongs to no keyword. It has a line where it is on, or has been in the period. */
-export function searchMatchLines(objects: ObjectView, scope: ScopeOf<'adGroup'>, terms: Report | undefined): Line[] {
+export function searchMatchLines(
+  objects: ObjectView,
+  scope: ScopeOf<'adGroup'>,
+  terms: Report | undefined,
+): Line[] {
   const { campaignId, adGroupId } = scope;
   const rows = termRows({ of: 'terms', campaignId, adGroupId, searchMatchOnly: true }, terms);
   const currency = currencyIn(objects, campaignId);
   const switchedOn = objects.find({ level: 'adGroup', id: adGroupId, campaignId })?.searchMatch;
   if (!currency || (!switchedOn && rows.length === 0)) return [];
-  const metrics = terms?.complete ? (sumMetrics(rows.map((row) => row.metrics)) ?? idleMetrics(currency)) : null;
+  const metrics = terms?.complete
+    ? (sumMetrics(rows.map((row) => row.metrics)) ?? idleMetrics(currency))
+    : null;
   return [{ kind: 'searchMatch', key: 'searchMatch', name: 'Search Match', metrics, campaignId, adGroupId }];
 }
 

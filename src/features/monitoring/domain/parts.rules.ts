@@ -25,7 +25,8 @@ export function keywordReportPart(campaignId: number, period: Period): ReportPar
 /** Unique within an organization. */
 export function partKey(part: Part): string {
   if (part.kind === 'list') return `list:${listKey(part.scope)}`;
-  if (part.kind === 'owners') return ['owners', part.period, part.suspectsOnly, ...part.campaignIds].join(':');
+  if (part.kind === 'owners')
+    return ['owners', part.period, part.suspectsOnly, ...part.campaignIds].join(':');
   const id = part.scope.level === 'campaign' ? 'all' : part.scope.campaignId;
   const key = `${part.kind}:${part.scope.level}:${id}:${part.period}`;
   return part.kind === 'chart' && part.rowKey ? `${key}:${part.rowKey}` : key;

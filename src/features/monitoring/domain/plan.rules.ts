@@ -62,7 +62,9 @@ function accountParts(scope: Scope, period: Period): ScreenPart[] {
   const campaigns = listPart(CAMPAIGNS);
   if (scope.of === 'attention') return [campaigns, reportPart(CAMPAIGNS, '7D'), reportPart(CAMPAIGNS, '30D')];
   const parts = [campaigns, reportPart(CAMPAIGNS, period)];
-  return scope.of === 'account' && period === 'TODAY' ? [...parts, levelSeriesPart(CAMPAIGNS, period)] : parts;
+  return scope.of === 'account' && period === 'TODAY'
+    ? [...parts, levelSeriesPart(CAMPAIGNS, period)]
+    : parts;
 }
 
 /** What a screen shows, most wanted first. Reading these can reveal more. */

@@ -6,7 +6,15 @@ import type { Period } from '@/features/ads/domain/period.types';
 import type { Metrics, ReportScope } from '@/features/ads/domain/report.types';
 
 import type { FiguresPart, Holdings, Report } from './holdings.types';
-import { deletedLines, joinLines, reportedLines, searchMatchLines, termLines, type ChildScope, type Line } from './lines.rules';
+import {
+  deletedLines,
+  joinLines,
+  reportedLines,
+  searchMatchLines,
+  termLines,
+  type ChildScope,
+  type Line,
+} from './lines.rules';
 import { CAMPAIGNS, partKey, reportPart, reportUpTo } from './parts.rules';
 import { levelSeriesPart, seriesPart, shownParts, subjectOf } from './plan.rules';
 import { findRow, metricsAt, metricsOf, sharedCurrency, totalOf, type Series } from './reports.rules';
@@ -92,7 +100,12 @@ export function summaryOf(reading: Reading, timeZone: string): Summary | null {
   if (!charted) return { metrics, source, series: null, missed: false };
 
   const points = idle ? [] : findRow(charted, subject.rowKey)?.series;
-  return { metrics, source, series: points ? denseSeries(charted, points, currency, timeZone) : null, missed: !points };
+  return {
+    metrics,
+    source,
+    series: points ? denseSeries(charted, points, currency, timeZone) : null,
+    missed: !points,
+  };
 }
 
 export interface Overview {
@@ -113,7 +126,10 @@ export function overviewOf(reading: Reading, timeZone: string): Overview | null 
   const metrics = totalOf(report, currency)?.metrics ?? null;
   const charted = reportUpTo(holdings, levelSeriesPart(CAMPAIGNS, period), day);
   const points = totalOf(charted, currency)?.series;
-  const days = period === 'TODAY' ? totalOf(reportIn({ ...reading, period: '7D' }, CAMPAIGNS), currency)?.series : points;
+  const days =
+    period === 'TODAY'
+      ? totalOf(reportIn({ ...reading, period: '7D' }, CAMPAIGNS), currency)?.series
+      : points;
   const spendOn = (date: string): Money | null => (days ? metricsAt(days, date, currency).spend : null);
   return {
     metrics,

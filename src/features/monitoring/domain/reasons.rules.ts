@@ -79,7 +79,9 @@ const REASONS = new Map(
 
 /** Apple adds codes. An unknown one shows as words, and counts as a fault unless it says that it is pending. */
 export function reasonFor(code: string): Reason {
-  return REASONS.get(code) ?? { cause: code.includes('PENDING') ? 'passing' : 'fault', text: codeAsWords(code) };
+  return (
+    REASONS.get(code) ?? { cause: code.includes('PENDING') ? 'passing' : 'fault', text: codeAsWords(code) }
+  );
 }
 
 export function reasonsText(reasons: readonly Reason[]): string {

@@ -36,7 +36,10 @@ export function requestFor(part: FiguresPart, today: string, currency: string): 
 }
 
 /** Where the row of a chart stands among the totals, and among how many. */
-function placeOf(holdings: Holdings, { scope, period, rowKey = '' }: ChartPart): { index: number; count: number } {
+function placeOf(
+  holdings: Holdings,
+  { scope, period, rowKey = '' }: ChartPart,
+): { index: number; count: number } {
   const report = reportUpTo(holdings, reportPart(scope, period));
   return { index: indexOfRow(report, rowKey) ?? 0, count: report?.totalCount ?? 0 };
 }
@@ -143,6 +146,8 @@ export function surplusReports(reports: Readonly<Record<string, Report>>, arrivi
   return Object.entries(reports)
     .filter(([, report]) => isLong(report))
     .sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt)
-    .filter(([, report], rank) => (rows += report.rows.length) > ROWS_IN_MEMORY && rank >= LONG_REPORTS_IN_USE)
+    .filter(
+      ([, report], rank) => (rows += report.rows.length) > ROWS_IN_MEMORY && rank >= LONG_REPORTS_IN_USE,
+    )
     .map(([key]) => key);
 }

@@ -20,7 +20,8 @@ const NOT_A_HOLD = ['RUNNING', 'LIMITED', 'PAUSED', 'PAUSED_BY_USER', ...ABOUT_P
 function parentsOf(object: Pausable, objects: ObjectView): (Campaign | AdGroup)[] {
   if (object.level === 'campaign') return [];
   const { campaignId } = object;
-  const adGroup = object.level === 'keyword' ? objects.find(adGroupRef(campaignId, object.adGroupId)) : undefined;
+  const adGroup =
+    object.level === 'keyword' ? objects.find(adGroupRef(campaignId, object.adGroupId)) : undefined;
   return [objects.find(campaignRef(campaignId)), adGroup].filter((parent) => parent !== undefined);
 }
 
@@ -35,7 +36,9 @@ function ownServing(object: Pausable): Serving {
   if (object.status === 'PAUSED') return { state: 'paused', label, reasons: [] };
 
   const given = object.level === 'keyword' ? [] : object.servingReasons;
-  const codes = (given.length > 0 ? given : [object.servingStatus]).filter((code) => !NOT_A_HOLD.includes(code));
+  const codes = (given.length > 0 ? given : [object.servingStatus]).filter(
+    (code) => !NOT_A_HOLD.includes(code),
+  );
   if (codes.length > 0) return { state: 'held', label: heldLabel(codes), reasons: codes.map(reasonFor) };
 
   if (object.level !== 'keyword' && object.servingStatus === 'LIMITED') {

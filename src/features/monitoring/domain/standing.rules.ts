@@ -37,7 +37,11 @@ export interface Standing {
   coverage: Coverage;
 }
 
-export function standingOf(reading: Reading, attemptOf: (part: Part) => Attempt, reachable: boolean): Standing {
+export function standingOf(
+  reading: Reading,
+  attemptOf: (part: Part) => Attempt,
+  reachable: boolean,
+): Standing {
   const { holdings, scope, period, day } = reading;
   const inspect = (part: ScreenPart) => {
     const stamp = stampOf(holdings, part, day);
@@ -54,7 +58,8 @@ export function standingOf(reading: Reading, attemptOf: (part: Part) => Attempt,
   const failure = needed.find((each) => each.failure)?.failure;
 
   const sweep = isSwept(scope) ? sweepOf(holdings, scope, period, day) : null;
-  const swept = sweep?.campaignIds.map((id) => ({ id, ...inspect(keywordReportPart(id, sweep.period)) })) ?? [];
+  const swept =
+    sweep?.campaignIds.map((id) => ({ id, ...inspect(keywordReportPart(id, sweep.period)) })) ?? [];
   const owners = sweep ? wavesOf(sweep).map(attemptOf) : [];
   const stamps = [...needed, ...swept].flatMap(({ stamp }) => stamp ?? []);
   const ages = [...stamps, chart?.stamp].flatMap((stamp) => stamp?.fetchedAt ?? []);
@@ -71,7 +76,9 @@ export function standingOf(reading: Reading, attemptOf: (part: Part) => Attempt,
     coverage: {
       loaded: swept.filter(({ stamp }) => stamp).length,
       total: swept.length,
-      failed: swept.flatMap((each) => (each.failure && holdings.objects.find(campaignRef(each.id))?.name) || []),
+      failed: swept.flatMap(
+        (each) => (each.failure && holdings.objects.find(campaignRef(each.id))?.name) || [],
+      ),
     },
   };
 }

@@ -49,7 +49,10 @@ export function keywordRefOf(row: ReportRow, campaignId: number): ObjectRef<'key
 }
 
 /** The objects that an owners part stands for, going by the reports now held. */
-export function ownerRefs(holdings: Holdings, { campaignIds, period, suspectsOnly }: OwnersPart): ObjectRef[] {
+export function ownerRefs(
+  holdings: Holdings,
+  { campaignIds, period, suspectsOnly }: OwnersPart,
+): ObjectRef[] {
   return campaignIds.flatMap((campaignId) => {
     const rows = (reportUpTo(holdings, keywordReportPart(campaignId, period))?.rows ?? []).filter(
       (row) => !row.deleted && (!suspectsOnly || isSuspect(row.metrics)),
