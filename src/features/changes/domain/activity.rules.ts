@@ -1,0 +1,44 @@
+import type { ObjectView } from '@/features/ads/domain/object.types';
+
+import type { Batch, Item } from './activity.types';
+import { isProposable, kindOf } from './change.rules';
+import type { Change, ProposableChange } from './change.types';
+import type { CreateCampaign } from './kinds/createCampaign.kind';
+
+export const LARGEST_LOG_BYTES = 1_000_000;
+
+export function isUnsettled({ outcome }: Item): boolean {
+  return outcome === 'sending' || outcome === 'not-confirmed';
+}
+
+/** The first step of a new campaign, with the campaign's id once that is known. */
+export function creationOf({ items: [first] }: Batch): CreateCampaign | undefined {
+  if (first?.change.kind !== 'createCampaign') return undefined;
+  return { ...first.change, campaignId: first.createdId ?? first.change.campaignId };
+}
+
+/** The changes that would take back what a batch applied. */
+export function reversalsOf(batch: Batch): ProposableChange[] {
+  if (creationOf(batch)) return [];
+  return batch.items.flatMap(
+    ({ change, outcome }) =>
+      (outcome === 'applied' && isProposable(change) ? kindOf(change).reverse?.(change) : null) ?? [],
+  );
+}
+
+/** The oldest batches that must go for the log to fit. The newest, and any that is still open, always stay. */
+export function overflowOf(log: readonly Batch[], bytesOf: (batch: Batch) => number): Batch[] {
+  let excess = log.reduce((sum, batch) => sum + bytesOf(batch), 0) - LARGEST_LOG_BYTES;
+  const overflow: Batch[] = [];
+  for (const batch of log.slice(0, -1)) {
+    if (excess <= 0) break;
+    if (batch.unfinished || batch.items.some(isUnsettled)) continue;
+    overflow.push(batch);
+    excess -= bytesOf(batch);
+  }
+  return overflow;
+}
+
+export function sendingItem(change: Change, objects: ObjectView): Item {
+  return { change, outcome: 'sending', modifiedAt: kindOf(change).locate(change, objects)?.modifiedAt };
+}

@@ -1,0 +1,104 @@
+import * as v from 'valibot';
+
+import { sameMoney } from '@/features/ads/domain/money.rules';
+import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
+import { campaignRef } from '@/features/ads/domain/object.rules';
+import type { Campaign, ObjectView } from '@/features/ads/domain/object.types';
+
+import { totalBudgetConsequences } from '../editConsequences.rules';
+import type { ProposableKind } from '../kind.types';
+import { CampaignPlanSchema } from '../plan.types';
+import { planFacts } from '../planFacts.rules';
+import { phrase } from '../target.rules';
+
+export const CreateCampaignSchema = v.object({
+  kind: v.literal('createCampaign'),
+  plan: CampaignPlanSchema,
+  /** The campaigns that existed before the first attempt, which are never taken for ours. Null until then. */
+  priorIds: v.nullable(v.array(v.number())),
+  /** Set when finishing a campaign that an earlier attempt created. */
+  campaignId: v.nullable(v.number()),
+});
+
+/** The first step of a new campaign. It carries the plan from which the other steps follow. */
+export type CreateCampaign = v.InferOutput<typeof CreateCampaignSchema>;
+
+export function takenNameProblem(name: string, objects: ObjectView): string | undefined {
+  const taken = objects
+    .list({ level: 'campaign' })
+    .some((other) => other.name.toLowerCase() === name.toLowerCase());
+  return taken ? `A campaign named ${name} already exists. Choose another name.` : undefined;
+}
+
+/** The campaign that this change made, if it did. */
+export function createdCampaign(change: CreateCampaign, objects: ObjectView): Campaign | undefined {
+  const { plan, priorIds, campaignId } = change;
+  if (campaignId !== null) return objects.find(campaignRef(campaignId));
+  if (priorIds === null) return undefined;
+  const { name, adamId, dailyBudget } = plan.campaign;
+  return objects
+    .list({ level: 'campaign' })
+    .filter((campaign) => !priorIds.includes(campaign.id))
+    .find((made) => made.name === name && made.adamId === adamId && sameMoney(made.dailyBudget, dailyBudget));
+}
+
+export const createCampaignKind: ProposableKind<CreateCampaign> = {
+  subject: ({ plan }) => `campaign-named:${plan.campaign.name}`,
+  lookup: () => ({ list: { level: 'campaign' } }),
+  context: () => [],
+  locate: createdCampaign,
+
+  review(change, { objects }) {
+    const created = createdCampaign(change, objects);
+    if (created && !created.deleted) {
+      const warning =
+        created.status === 'ENABLED' ? 'It is enabled, so what is added can spend at once.' : undefined;
+      const { id, name, dailyBudget, endTime } = created;
+      const plan = { ...change.plan, campaign: { ...change.plan.campaign, name, dailyBudget, endTime } };
+      return { change: { ...change, plan, campaignId: id }, warning };
+    }
+    if (change.campaignId !== null) return { change, obstacle: 'This campaign has been deleted.' };
+
+    const priorIds = change.priorIds ?? objects.list({ level: 'campaign' }).map(({ id }) => id);
+    return {
+      change: { ...change, priorIds },
+      obstacle: takenNameProblem(change.plan.campaign.name, objects),
+    };
+  },
+
+  describe({ plan, campaignId }, world) {
+    const finishing = campaignId !== null;
+    const subject = phrase('campaign', plan.campaign.name);
+    const budget = `${moneyText(plan.campaign.dailyBudget, 'setting')} a day`;
+    const total = totalBudgetConsequences(plan.campaign, null, world);
+    const quiet = finishing
+      ? 'Only what is missing is added. The campaign’s status stays as it is.'
+      : 'It is created paused, and spends nothing until you resume it.';
+    return {
+      title: finishing ? 'Finish campaign' : 'Create campaign',
+      subject,
+      sentence: `${subject} will be ${finishing ? 'finished' : 'created'} at ${budget}, ${plan.startNow ? 'and started' : 'not started'}`,
+      shifts: [],
+      facts: [...planFacts(plan, world.timeZone), ...(total.facts ?? [])],
+      warnings: plan.startNow ? [`It starts as soon as every step has succeeded, at ${budget}.`] : [],
+      notes: [...(total.notes ?? []), ...(plan.startNow ? [] : [quiet])],
+    };
+  },
+
+  send: async ([{ plan, campaignId }], { writes }, call) => [
+    campaignId === null ? { object: await writes.createCampaign(call, plan.campaign) } : {},
+  ],
+
+  verify({ plan }, campaign) {
+    if (campaign?.level !== 'campaign') return { outcome: 'not-applied', reason: 'Apple did not create it.' };
+    if (sameMoney(campaign.dailyBudget, plan.campaign.dailyBudget)) return { outcome: 'applied' };
+    return { outcome: 'unverifiable', reason: 'Apple created the campaign, but shows another daily budget.' };
+  },
+
+  summarize: ({ plan, campaignId }) => ({
+    icon: 'add',
+    title: `${campaignId === null ? 'Create' : 'Finish'} ${plan.campaign.name}`,
+    detail: `Campaign · ${moneyText(plan.campaign.dailyBudget, 'setting')} a day`,
+    done: 'created',
+  }),
+};

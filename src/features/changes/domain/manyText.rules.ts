@@ -1,0 +1,84 @@
+import { countOf, formatNumber } from '@/core/format/numbers';
+import { LEVEL_LABELS, MATCH_LABELS, nameOf } from '@/features/ads/domain/object.rules';
+import type { ObjectView } from '@/features/ads/domain/object.types';
+
+import { manyTitle, PAUSE_ALL_TITLE } from './batchText.rules';
+import { isPause, kindOf } from './change.rules';
+import type { Change } from './change.types';
+import type { Description, Shift, Summary, World } from './kind.types';
+import { SERVING_LAG, stakeOf } from './resume.rules';
+import type { Line } from './review.rules';
+import { shiftOf, shiftSentence } from './shift.rules';
+import { parentsOf } from './target.rules';
+
+interface Many {
+  lines: readonly Line[];
+  going: readonly Line[];
+  orgName: string;
+  pauseAll?: unknown;
+  partialList?: boolean;
+  unticked?: readonly string[];
+}
+
+type ManyDescription = Pick<Description, 'title' | 'subject' | 'sentence' | 'warnings'> &
+  Pick<Summary, 'icon'> & { shift: Shift; note: string };
+
+function subjectText({ going, orgName, pauseAll }: Many): string {
+  if (!pauseAll) return `In ${orgName}`;
+  if (going.length === 0) return `Any enabled campaign in ${orgName}. None is known right now.`;
+  const these = going.length === 1 ? 'This one' : `These ${formatNumber(going.length)}`;
+  return `${these}, and any other enabled campaign in ${orgName}`;
+}
+
+function noteText({ pauseAll, unticked }: Many, pausing: boolean): string {
+  if (pauseAll) return `${SERVING_LAG} You can resume exactly these campaigns afterwards.`;
+  if (pausing) return SERVING_LAG;
+  const doubt = ' A campaign starts unticked if it may have been paused before Pause all.';
+  return `They can spend again as soon as Apple has resumed them.${unticked?.length ? doubt : ''}`;
+}
+
+function warningsOf({ lines, going, partialList }: Many): string[] {
+  const leftOut = lines.filter(({ obstacle }) => obstacle).length;
+  const warned = going.filter(({ warning }) => warning).length;
+  return [
+    partialList && 'The list was not fully loaded. Only what is named here will change.',
+    leftOut > 0 && `${countOf(leftOut, 'is', 'are')} left out, for the reason at the end of the list.`,
+    warned > 0 && `${countOf(warned, 'has', 'have')} a warning in the list.`,
+  ].filter((warning) => typeof warning === 'string');
+}
+
+export function describeMany(many: Many, { timeZone }: World): ManyDescription {
+  const first = many.lines[0]?.change;
+  const level = first?.kind === 'status' ? first.target.level : 'campaign';
+  const pausing = !first || isPause(first);
+  const [from, to] = pausing ? (['ENABLED', 'PAUSED'] as const) : (['PAUSED', 'ENABLED'] as const);
+  const shift = shiftOf({ status: from }, { status: to }, 'status', { level, timeZone });
+  return {
+    icon: pausing ? 'pause' : 'play',
+    title: first && !many.pauseAll ? manyTitle(first, many.going.length) : PAUSE_ALL_TITLE,
+    subject: subjectText(many),
+    sentence: shiftSentence(countOf(many.going.length, LEVEL_LABELS[level].toLowerCase()), [shift]),
+    shift,
+    warnings: warningsOf(many),
+    note: noteText(many, pausing),
+  };
+}
+
+/** One object in a list of changes: what it is, where it is, and what a resume turns back on. */
+export function describeLine(
+  change: Change,
+  objects: ObjectView,
+): { name: string; place: string; stake?: string } {
+  if (change.kind !== 'status') {
+    const { title, detail } = kindOf(change).summarize(change);
+    return { name: title, place: detail };
+  }
+  const object = objects.find(change.target);
+  const parents = parentsOf(change.target, objects).map(nameOf).join(' › ');
+  const stake = object && !isPause(change) ? stakeOf(object, objects) : undefined;
+  return {
+    name: change.target.name,
+    place: object?.level === 'keyword' ? `${MATCH_LABELS[object.matchType]} · ${parents}` : parents,
+    stake: stake && `${stake.label} ${stake.value}`,
+  };
+}

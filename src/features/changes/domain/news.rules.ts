@@ -1,0 +1,68 @@
+import { countOf } from '@/core/format/numbers';
+
+import { creationOf, reversalsOf } from './activity.rules';
+import type { Batch } from './activity.types';
+import { batchSummary, STANDING_LABELS, standingOf } from './batchText.rules';
+import { shortName } from './target.rules';
+
+/** What the change path has to tell the user in passing. */
+export interface News {
+  tone: 'success' | 'warning' | 'error' | 'info';
+  title: string;
+  detail?: string;
+  offer?: { action: 'undo' | 'retry'; batchId: string };
+}
+
+function appliedTitle(batch: Batch, stillRunning: number): string {
+  if (batch.pauseAll && stillRunning === 0) return 'All paused';
+  const { done, title, detail } = batchSummary(batch);
+  const capitalised = done.charAt(0).toUpperCase() + done.slice(1);
+  const first = batch.items[0]?.change;
+  if (first?.kind === 'createCampaign') return `${capitalised} ${first.plan.campaign.name}`;
+  if (!first || batch.items.length > 1) return detail;
+  if ('target' in first) return `${capitalised} ${shortName(first.target)}`;
+  return 'text' in first ? `${capitalised} ‘${first.text}’` : title;
+}
+
+export function stillRunningText(count: number): string {
+  return count > 0 ? `${countOf(count, 'campaign')} may still be running` : 'Pause all is not confirmed yet';
+}
+
+/** For a resume of ours that reached Apple after a later pause. Undoing it pauses again. */
+export function overtakenNews(batch: Batch): News {
+  return {
+    tone: 'error',
+    title: 'Running again',
+    detail: `${batchSummary(batch).title} reached Apple after your later pause.`,
+    offer: { action: 'undo', batchId: batch.id },
+  };
+}
+
+function setbackTitle(batch: Batch, stillRunning: number): string {
+  if (batch.pauseAll) return stillRunningText(stillRunning);
+  const { detail, done } = batchSummary(batch);
+  const standing = standingOf(batch);
+  if (standing === 'partly-applied' && creationOf(batch)) return 'Not finished';
+  if (batch.items.length > 1 && !creationOf(batch)) return detail;
+  return standing === 'not-applied' ? `Not ${done}` : STANDING_LABELS[standing];
+}
+
+/** `stillRunning` counts the campaigns that a Pause all has not certainly stopped. */
+export function batchNews(batch: Batch, stillRunning: number): News {
+  const { id: batchId, items } = batch;
+  const summary = batchSummary(batch);
+  const standing = standingOf(batch);
+
+  if (standing === 'applied') {
+    const title = appliedTitle(batch, stillRunning);
+    const offer = reversalsOf(batch).length > 0 ? ({ action: 'undo', batchId } as const) : undefined;
+    return { tone: 'success', title, detail: summary.detail === title ? undefined : summary.detail, offer };
+  }
+
+  const title = setbackTitle(batch, stillRunning);
+  const detail = `${summary.title}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
+  if (standing === 'not-applied' || standing === 'partly-applied') {
+    return { tone: 'error', title, detail, offer: { action: 'retry', batchId } };
+  }
+  return { tone: 'warning', title, detail: standing === 'not-confirmed' ? `${detail} Checking…` : detail };
+}

@@ -1,0 +1,42 @@
+import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
+import {
+  adGroupRef,
+  campaignRef,
+  effectiveBid,
+  LEVEL_LABELS,
+  nameOf,
+} from '@/features/ads/domain/object.rules';
+import type { ObjectView, Pausable } from '@/features/ads/domain/object.types';
+
+import type { Fact, World } from './kind.types';
+import { parentsOf } from './target.rules';
+
+export const SERVING_LAG = 'Apple can take some hours to stop serving.';
+
+/** The amount that a resume turns back on. */
+export function stakeOf(object: Pausable, objects: ObjectView): Fact | undefined {
+  if (object.level === 'campaign')
+    return { label: 'Daily budget', value: moneyText(object.dailyBudget, 'setting') };
+
+  const targetCpa = objects.find(campaignRef(object.campaignId))?.targetCpa;
+  if (targetCpa) return { label: 'Target CPA', value: moneyText(targetCpa, 'setting') };
+
+  const [label, bid] =
+    object.level === 'adGroup'
+      ? ['Default bid', object.defaultBid]
+      : ['Bid', effectiveBid(object, objects.find(adGroupRef(object.campaignId, object.adGroupId)))];
+  return bid ? { label, value: moneyText(bid, 'setting') } : undefined;
+}
+
+/** Why an object would not serve even once it is resumed. */
+export function idleWarning(object: Pausable, { objects, now }: World): string | undefined {
+  const parents = parentsOf(object, objects);
+  const its = (owner: Pausable): string => `its ${LEVEL_LABELS[owner.level].toLowerCase()}`;
+
+  const paused = parents.find((parent) => parent.status === 'PAUSED');
+  if (paused) return `Nothing will serve yet: ${its(paused)}, ${nameOf(paused)}, is paused.`;
+
+  const ended = [object, ...parents].find((owner) => 'endTime' in owner && (owner.endTime ?? now) < now);
+  if (!ended) return undefined;
+  return `Nothing will serve: ${ended === object ? 'its' : `${its(ended)}’s`} end date has passed.`;
+}
