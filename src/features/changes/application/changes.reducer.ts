@@ -1,3 +1,7 @@
-import { createReducer } from '@reduxjs/toolkit';
+import { combineSlices } from '@reduxjs/toolkit';
 
-export const changesReducer = createReducer({}, () => {});
+import { activitySlice } from './activity.slice';
+import { proposalSlice } from './proposal.slice';
+import { resumeSetSlice } from './resumeSet.slice';
+
+export const changesReducer = combineSlices(proposalSlice, activitySlice, resumeSetSlice);

@@ -1,0 +1,28 @@
+import type { AppThunk } from '@/bootstrap/store.types';
+import type { ReadCall } from '@/core/api/call.types';
+import { readList, readObjects } from '@/features/monitoring/application/objects.thunks';
+import { listKey } from '@/features/monitoring/domain/copies.rules';
+
+import type { Lookup } from '../domain/kind.types';
+
+/** Reads into the store, side by side: one query for each level, and each list once. Rejects with an `ApiError`. */
+export function runLookups(orgId: number, lookups: readonly Lookup[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const call: ReadCall = { orgId, lane: 'check' };
+    const refs = lookups.flatMap(({ object }) => object ?? []);
+    const levels = new Set(refs.map(({ level }) => level));
+    const lists = new Map(lookups.flatMap(({ list }) => (list ? [[listKey(list), list] as const] : [])));
+    await Promise.all([
+      ...[...levels].map((level) =>
+        dispatch(
+          readObjects(
+            call,
+            level,
+            refs.filter((ref) => ref.level === level),
+          ),
+        ),
+      ),
+      ...[...lists.values()].map((scope) => dispatch(readList(call, scope))),
+    ]);
+  };
+}
