@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '@/bootstrap/store.hooks';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { Button } from '@/components/inputs/Button';
+import { ButtonRow } from '@/components/inputs/ButtonRow';
+import { AppText } from '@/components/layout/AppText';
+import { formatNumber } from '@/core/format/numbers';
+import type { ObjectView } from '@/features/ads/domain/object.types';
+import { selectBatch, selectRunning } from '@/features/changes/application/activity.selectors';
+import { creationOf } from '@/features/changes/domain/activity.rules';
+import type { Batch, Item } from '@/features/changes/domain/activity.types';
+import { batchSummary, standingOf } from '@/features/changes/domain/batchText.rules';
+import { creationNote, creationSteps, type Step } from '@/features/changes/domain/creationSteps.rules';
+import { describeLine } from '@/features/changes/domain/manyText.rules';
+import { selectObjects } from '@/features/monitoring/application/objects.selectors';
+
+import { ItemRow } from './ItemRow';
+import { SheetList } from './SheetList';
+import { STANDING_TONES, StandingBadge } from './StandingBadge';
+import { useFollowUps } from './useFollowUps';
+
+const UNANSWERED = 'What Apple did not answer may still go through. Adtiller keeps checking for two minutes.';
+
+/** One line for each item. What went wrong comes first. */
+function itemSteps(items: readonly Item[], objects: ObjectView): (Step & { place: string })[] {
+  return [...items.filter(({ reason }) => reason), ...items.filter(({ reason }) => !reason)].map(
+    ({ change, outcome, reason }) => {
+      const { name, place } = describeLine(change, objects);
+      return { label: name, place, outcome, detail: reason };
+    },
+  );
+}
+
+function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): ReactElement {
+  const { id, orgId, items } = batch;
+  const running = useAppSelector((state) => selectRunning(state, id));
+  const objects = useAppSelector((state) => selectObjects(state, orgId));
+  const { retry, undo } = useFollowUps(batch);
+  const { icon, title, detail } = batchSummary(batch);
+  const plan = creationOf(batch)?.plan;
+  const answered = items.filter(({ outcome }) => outcome !== 'sending').length;
+  const notes = [
+    standingOf(batch) === 'not-confirmed' && UNANSWERED,
+    plan && !running && creationNote(batch),
+  ];
+
+  return (
+    <SheetList
+      icon={icon}
+      title={title}
+      subtitle={detail}
+      footer={
+        <ButtonRow>
+          <Button label={running ? 'Hide' : 'Close'} variant="secondary" onPress={onClose} />
+          {undo && <Button {...undo} variant="secondary" />}
+          {retry && <Button {...retry} />}
+        </ButtonRow>
+      }
+      rows={plan ? creationSteps(plan, batch) : itemSteps(items, objects)}
+      renderRow={({ label, place, outcome, detail: remark }: Step & { place?: string }) =>
+        outcome ? (
+          <ItemRow
+            name={label}
+            place={place}
+            badge={<StandingBadge standing={outcome} />}
+            remark={remark}
+            remarkTone={STANDING_TONES[outcome]}
+          />
+        ) : (
+          <ItemRow name={label} value={running ? 'Waiting' : 'Not done'} />
+        )
+      }
+    >
+      {running && !plan && items.length > 1 && (
+        <ProgressBar
+          label={`${formatNumber(answered)} of ${formatNumber(items.length)} answered`}
+          done={answered}
+          total={items.length}
+        />
+      )}
+      {notes.some(Boolean) && (
+        <AppText muted variant="detail">
+          {notes.filter(Boolean).join(' ')}
+        </AppText>
+      )}
+    </SheetList>
+  );
+}
+
+/** A batch's progress and its result, by item or by step. Closing it stops nothing. */
+export function BatchResult({ id, onClose }: { id: string; onClose: () => void }): ReactElement | null {
+  const batch = useAppSelector((state) => selectBatch(state, id));
+  return batch ? <Result batch={batch} onClose={onClose} /> : null;
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import { Notice } from '@/components/feedback/Notice';
+import { CheckRow } from '@/components/inputs/CheckRow';
+import { AppText } from '@/components/layout/AppText';
+import { selectOrg } from '@/features/account/application/account.selectors';
+import type { Review } from '@/features/changes/application/proposal.selectors';
+import { lineTicked } from '@/features/changes/application/proposal.slice';
+import { describeLine, describeMany } from '@/features/changes/domain/manyText.rules';
+import type { Line } from '@/features/changes/domain/review.rules';
+
+import { ConfirmFooter } from './ConfirmFooter';
+import { ItemRow } from './ItemRow';
+import { SheetList } from './SheetList';
+import { ShiftView } from './ShiftView';
+import { useSpendText } from './useSpendText';
+
+function LineRow({ line, review: { proposal, world } }: { line: Line; review: Review }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { subject, obstacle, warning } = line;
+  const { name, place, stake } = describeLine(line.change, world.objects);
+  const amount = useSpendText(proposal.orgId, line.change) ?? stake;
+
+  if (obstacle) return <ItemRow name={name} place={place} value="Left out" remark={obstacle} />;
+  if (!proposal.unticked) return <ItemRow name={name} place={place} value={amount} remark={warning} />;
+  return (
+    <CheckRow
+      label={name}
+      detail={[amount, warning].filter(Boolean).join('. ')}
+      checked={!proposal.unticked.includes(subject)}
+      onChange={(ticked) => dispatch(lineTicked({ subject, ticked }))}
+    />
+  );
+}
+
+/** The confirm sheet for pausing or resuming several objects, or every campaign. */
+export function ManyReview({ review }: { review: Review }): ReactElement {
+  const { proposal, lines, going, world } = review;
+  const orgName = useAppSelector((state) => selectOrg(state, proposal.orgId)?.name ?? '');
+  const { icon, title, subject, sentence, shift, warnings, note } = describeMany(
+    { ...proposal, lines, going, orgName },
+    world,
+  );
+
+  return (
+    <SheetList
+      icon={icon}
+      title={title}
+      subtitle={subject}
+      footer={<ConfirmFooter review={review} />}
+      rows={[...lines.filter(({ obstacle }) => !obstacle), ...lines.filter(({ obstacle }) => obstacle)]}
+      renderRow={(line) => <LineRow line={line} review={review} />}
+    >
+      <View accessible role="group" aria-label={sentence}>
+        <ShiftView shift={shift} />
+      </View>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
+      <AppText muted variant="detail">
+        {note}
+      </AppText>
+    </SheetList>
+  );
+}

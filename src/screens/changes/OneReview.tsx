@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch } from '@/bootstrap/store.hooks';
+import { Notice } from '@/components/feedback/Notice';
+import { CheckRow } from '@/components/inputs/CheckRow';
+import { AppText } from '@/components/layout/AppText';
+import { FactRow } from '@/components/layout/FactRow';
+import { SheetBody } from '@/components/layout/SheetBody';
+import type { Review } from '@/features/changes/application/proposal.selectors';
+import { startNowTicked } from '@/features/changes/application/proposal.slice';
+import { kindOf } from '@/features/changes/domain/change.rules';
+import type { Line } from '@/features/changes/domain/review.rules';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { space } from '@/theme/scales';
+
+import { ConfirmFooter } from './ConfirmFooter';
+import { ShiftView } from './ShiftView';
+import { useSpendText } from './useSpendText';
+
+/** The confirm sheet for a single change of any kind. */
+export function OneReview({ review, line }: { review: Review; line: Line }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { change, obstacle } = line;
+  const kind = kindOf(change);
+  const { title, subject, sentence, shifts, notes, ...told } = kind.describe(change, review.world);
+  const spend = useSpendText(review.proposal.orgId, change);
+  const facts = spend ? [{ label: 'Spent', value: spend }, ...told.facts] : told.facts;
+  const warnings = line.warning ? [line.warning, ...told.warnings] : told.warnings;
+  useAnnouncement(obstacle ?? [sentence, ...warnings].join('. '));
+
+  return (
+    <SheetBody
+      icon={change.kind === 'edit' ? 'shield-checkmark-outline' : kind.summarize(change).icon}
+      title={title}
+      subtitle={subject}
+      footer={<ConfirmFooter review={review} />}
+    >
+      {obstacle && <Notice tone="warning" text={obstacle} />}
+      {shifts.length > 0 && (
+        <View accessible role="group" aria-label={sentence} style={styles.shifts}>
+          {shifts.map((shift) => (
+            <ShiftView key={shift.label} shift={shift} />
+          ))}
+        </View>
+      )}
+      {change.kind === 'createCampaign' && review.proposal.finishes && (
+        <CheckRow
+          label="Start now"
+          checked={change.plan.startNow}
+          onChange={(on) => dispatch(startNowTicked(on))}
+        />
+      )}
+      {!obstacle && warnings.map((warning) => <Notice key={warning} tone="warning" text={warning} />)}
+      {facts.length > 0 && (
+        <View>
+          {facts.map((fact, index) => (
+            <FactRow key={index} {...fact} last={index === facts.length - 1} />
+          ))}
+        </View>
+      )}
+      {!obstacle &&
+        notes.map((note) => (
+          <AppText key={note} muted variant="detail">
+            {note}
+          </AppText>
+        ))}
+    </SheetBody>
+  );
+}
+
+const styles = StyleSheet.create({ shifts: { gap: space.md } });
