@@ -31,6 +31,5 @@ export function createTestClock(start = Date.now()) {
       offset += milliseconds;
       timers.forEach(arm);
     },
-    cancelAll: () => timers.forEach(cancel),
   };
 }

@@ -1,0 +1,57 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabHeaderProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
+import { Dock, type DockTab } from '@/components/layout/Dock';
+import { OrgChip } from '@/components/layout/OrgChip';
+import { TabHeader } from '@/components/layout/TabHeader';
+import { useActiveOrg } from '@/features/account/application/useActiveOrg';
+import { selectPremium } from '@/features/premium/application/premium.selectors';
+import { requirePremium } from '@/features/premium/application/premium.thunks';
+import { CreateScreen } from '@/screens/create/CreateScreen';
+import { CampaignsScreen } from '@/screens/monitoring/CampaignsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+import type { TabParams } from './routes.types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function Header({ route, navigation }: BottomTabHeaderProps): ReactElement {
+  const { name } = useActiveOrg();
+  return (
+    <TabHeader
+      title={route.name}
+      right={<OrgChip name={name} onPress={() => navigation.navigate('OrgPicker')} />}
+    />
+  );
+}
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const premium = useAppSelector(selectPremium);
+
+  const open = async (tab: DockTab): Promise<void> => {
+    if (tab !== 'Create' || (await dispatch(requirePremium()))) navigation.navigate(tab);
+  };
+
+  return <Dock active={state.routeNames[state.index] ?? ''} createLocked={!premium} onSelect={open} />;
+}
+
+export function TabsNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ header: (props) => <Header {...props} /> }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      <Tabs.Screen name="Campaigns" component={CampaignsScreen} />
+      <Tabs.Screen name="Create" component={CreateScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}
