@@ -12,7 +12,7 @@ import { Icon } from '@/components/layout/Icon';
 import { RowLabel } from '@/components/layout/RowLabel';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetBody } from '@/components/layout/SheetBody';
-import { promptDismissed } from '@/features/premium/application/premium.reducer';
+import { promptDismissed, setbackShown } from '@/features/premium/application/premium.reducer';
 import { selectPurchaseState } from '@/features/premium/application/premium.selectors';
 import { buyPremium } from '@/features/premium/application/premium.thunks';
 import { useLook, usePalette, type Look } from '@/theme/look';
@@ -37,8 +37,10 @@ export function PremiumSheet(): ReactElement | null {
   const { prompting, price, busy, setback } = useAppSelector(selectPurchaseState);
 
   useEffect(() => {
-    if (setback && !prompting) showToast(SETBACK_MESSAGES[setback]);
-  }, [setback, prompting]);
+    if (!setback || prompting) return;
+    showToast(SETBACK_MESSAGES[setback]);
+    dispatch(setbackShown());
+  }, [dispatch, setback, prompting]);
 
   if (!prompting) return null;
 

@@ -30,6 +30,7 @@ const premiumSlice = createSlice({
     },
     promptOpened: (state) => ({ ...state, prompting: true, setback: null, price: state.price ?? undefined }),
     promptDismissed: (state) => ({ ...state, prompting: false, setback: null }),
+    setbackShown: (state) => ({ ...state, setback: null }),
     priceRead: (state, { payload: price }: PayloadAction<string | null>) => ({ ...state, price }),
     storeAsked: (state, { payload: busy }: PayloadAction<'buying' | 'restoring'>) => ({
       ...state,
@@ -51,6 +52,7 @@ export const {
   premiumEnded,
   promptOpened,
   promptDismissed,
+  setbackShown,
   priceRead,
   storeAsked,
   storeAnswered,

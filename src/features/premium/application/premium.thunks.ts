@@ -1,6 +1,5 @@
-import { addListener } from '@reduxjs/toolkit';
-
-import type { AppDispatch, AppThunk, RootState } from '@/bootstrap/store.types';
+import { until } from '@/bootstrap/store.listeners';
+import type { AppThunk } from '@/bootstrap/store.types';
 import { selectReachable } from '@/features/account/application/account.selectors';
 
 import {
@@ -21,8 +20,6 @@ const RESTORE_SETBACKS = {
   cancelled: 'restore-cancelled',
 } as const;
 
-const addAppListener = addListener.withTypes<RootState, AppDispatch>();
-
 export function readPrice(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { billing }) => {
     dispatch(priceRead(await billing.price()));
@@ -35,17 +32,8 @@ export function requirePremium(): AppThunk<Promise<boolean>> {
     if (selectPremium(getState())) return true;
     dispatch(promptOpened());
     void dispatch(readPrice());
-    return new Promise((resolve) => {
-      dispatch(
-        addAppListener({
-          predicate: (_action, state) => !state.premium.prompting,
-          effect(_action, { unsubscribe }) {
-            unsubscribe();
-            resolve(selectPremium(getState()));
-          },
-        }),
-      );
-    });
+    await dispatch(until((state) => !state.premium.prompting));
+    return selectPremium(getState());
   };
 }
 
