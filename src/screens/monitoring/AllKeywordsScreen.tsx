@@ -1,3 +1,84 @@
-export function AllKeywordsScreen(): null {
-  return null;
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import { FilterChips } from '@/components/inputs/FilterChips';
+import { formatNumber } from '@/core/format/numbers';
+import { shareOfCampaigns } from '@/features/monitoring/domain/captions.rules';
+import { findingLines } from '@/features/monitoring/domain/findings.rules';
+import { countListed, objectOf } from '@/features/monitoring/domain/lines.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { ReportScreen, type ListProps } from './ReportScreen';
+import { SweepProgress } from './SweepProgress';
+import { useAttention } from './useAttention';
+import { useLines } from './useLines';
+import { useScope } from './useScope';
+
+const FILTERS = ['All', 'Needs attention', 'Paused'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const EMPTY: Record<Filter, ListProps['empty']> = {
+  All: {
+    icon: 'key-outline',
+    title: 'No keywords had activity in this period',
+    detail: 'Idle ones are in their ad groups.',
+  },
+  'Needs attention': {
+    icon: 'checkmark-circle-outline',
+    title: 'No keywords are flagged in the campaigns checked',
+  },
+  Paused: { icon: 'pause-circle-outline', title: 'No paused keywords had activity in this period' },
+};
+
+/** Every keyword with activity in the period, across the account. */
+export function AllKeywordsScreen({ route, navigation }: ScreenProps<'AllKeywords'>): ReactElement {
+  const view = useScope({ of: 'allKeywords' });
+  const { reading, standing } = view;
+  const { findings, evidence, checked, total } = useAttention(view);
+  const [filter, setFilter] = useState<Filter>(route.params?.needingAttention ? 'Needs attention' : 'All');
+
+  const all = useLines(reading);
+  const paused = useMemo(() => all.filter((line) => objectOf(line)?.status === 'PAUSED'), [all]);
+  const flagged = useMemo(
+    () =>
+      findingLines(
+        reading,
+        findings.filter(({ object }) => object.level === 'keyword'),
+      ),
+    [reading, findings],
+  );
+  const lines = { All: all, 'Needs attention': flagged, Paused: paused };
+
+  return (
+    <ReportScreen
+      view={view}
+      header={{ title: 'All keywords', subtitle: `With activity, across ${view.org.name}` }}
+      list={{
+        lines: lines[filter],
+        noun: 'keyword',
+        level: 'keyword',
+        empty: EMPTY[filter],
+        evidence,
+        filter,
+      }}
+    >
+      <FilterChips
+        label="Show"
+        options={FILTERS.map((value) => ({
+          value,
+          label: `${value} ${formatNumber(countListed(lines[value]))}`,
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <SweepProgress standing={standing} />
+      {filter === 'Needs attention' && checked < total && !standing.loading && (
+        <Notice
+          tone="neutral"
+          text={`${shareOfCampaigns(checked, total)} checked`}
+          onPress={() => navigation.navigate('Attention', undefined, { pop: true })}
+        />
+      )}
+    </ReportScreen>
+  );
 }

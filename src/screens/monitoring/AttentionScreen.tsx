@@ -1,3 +1,61 @@
-export function AttentionScreen(): null {
-  return null;
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/inputs/Button';
+import { shareOfCampaigns } from '@/features/monitoring/domain/captions.rules';
+import { findingLines } from '@/features/monitoring/domain/findings.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { ReportScreen, type ListProps } from './ReportScreen';
+import { SweepProgress } from './SweepProgress';
+import { useAttention } from './useAttention';
+import { useScope } from './useScope';
+
+const ALL_WELL: ListProps['empty'] = {
+  icon: 'checkmark-circle-outline',
+  tone: 'success',
+  title: 'Nothing needs attention',
+  detail: 'No campaign is stuck, and nothing is spending without results.',
+};
+const NONE_SO_FAR: ListProps['empty'] = {
+  icon: 'search-outline',
+  title: 'Nothing found so far',
+  detail: 'Part of the account has not been checked.',
+};
+
+/** What is stuck or wasting money, with the evidence. */
+export function AttentionScreen({ navigation }: ScreenProps<'Attention'>): ReactElement {
+  const [everyCampaign, setEveryCampaign] = useState(false);
+  const view = useScope({ of: 'attention', everyCampaign });
+  const { reading, standing, reachable } = view;
+  const { findings, evidence, checked, total, thorough } = useAttention(view);
+  const lines = useMemo(() => findingLines(reading, findings), [reading, findings]);
+
+  const manyKeywords = findings.filter(({ object }) => object.level === 'keyword').length > 1;
+  const openKeywords = (): void =>
+    navigation.navigate('AllKeywords', { needingAttention: true }, { pop: true });
+  const header = {
+    title: 'Needs attention',
+    subtitle: 'Judged on the last 7 days',
+    right: manyKeywords && (
+      <Button compact variant="secondary" icon="key-outline" label="Keywords" onPress={openKeywords} />
+    ),
+  };
+
+  return (
+    <ReportScreen
+      view={view}
+      header={header}
+      list={{ lines, noun: 'item', evidence, empty: thorough ? ALL_WELL : NONE_SO_FAR }}
+    >
+      <SweepProgress standing={standing} />
+      {standing.coverage.total < total && (
+        <Notice
+          tone="neutral"
+          text={`${shareOfCampaigns(checked, total)} checked`}
+          action={{ label: 'Check all', disabled: !reachable, onPress: () => setEveryCampaign(true) }}
+        />
+      )}
+    </ReportScreen>
+  );
 }

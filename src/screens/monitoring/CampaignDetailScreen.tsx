@@ -1,3 +1,23 @@
-export function CampaignDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { campaignRef } from '@/features/ads/domain/object.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { DetailScreen } from './DetailScreen';
+import { useScope } from './useScope';
+
+const AD_GROUPS = {
+  noun: 'ad group',
+  level: 'adGroup',
+  empty: {
+    icon: 'albums-outline',
+    title: 'No ad groups',
+    detail: 'Add one in Apple Ads, so that this campaign can run.',
+  },
+} as const;
+
+export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>): ReactElement {
+  const { campaignId } = route.params;
+  const view = useScope({ of: 'campaign', campaignId });
+  return <DetailScreen view={view} subject={campaignRef(campaignId)} list={AD_GROUPS} />;
 }

@@ -1,3 +1,32 @@
-export function SearchTermDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import { dotted, parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
+import { termName } from '@/features/monitoring/domain/lines.rules';
+import { knownTerm } from '@/features/monitoring/domain/reading.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { ReportScreen } from './ReportScreen';
+import { SummaryCard } from './SummaryCard';
+import { useScope } from './useScope';
+
+export function SearchTermDetailScreen({ route: { params } }: ScreenProps<'SearchTermDetail'>): ReactElement {
+  const view = useScope({ of: 'term', ...params });
+  const { holdings } = view.reading;
+  const row = knownTerm(holdings, params.campaignId, params.termKey);
+  const header = {
+    title: row ? termName(row) : 'Search term',
+    subtitle: dotted(row && sourceCaption(row), parentsCaption(params, holdings.objects)),
+  };
+  return (
+    <ReportScreen view={view} header={header}>
+      <SummaryCard view={view} />
+      {row?.name === null && (
+        <Notice
+          tone="neutral"
+          text="Apple withholds terms with few impressions, and reports their figures together."
+        />
+      )}
+    </ReportScreen>
+  );
 }

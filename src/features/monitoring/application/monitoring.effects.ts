@@ -13,7 +13,7 @@ import { openStored, readCards } from './cache.thunks';
 import { selectHoldings } from './holdings.selectors';
 import { guessAhead, loadScope } from './scope.thunks';
 import { selectPeriod } from './spend.selectors';
-import { clockRead, periodChosen, refreshAsked, refreshEnded } from './view.slice';
+import { clockRead, periodChosen, refreshAsked, stageReached } from './view.slice';
 
 const MINUTE_MS = 60_000;
 
@@ -38,13 +38,16 @@ function keepScreenLoaded(startListening: StartListening): void {
     predicate: (action, state, before) =>
       refreshAsked.match(action) ||
       anyChanged([selectWatched, selectPeriod, selectOrgAndDate, selectReachable], state, before),
-    async effect(action, { dispatch, getState, cancelActiveListeners, signal }) {
+    async effect(action, { dispatch, getState, cancelActiveListeners, pause, signal }) {
       cancelActiveListeners();
+      const force = refreshAsked.match(action);
+      if (!force) dispatch(stageReached('loading'));
       const scope = selectWatched(getState());
-      if (scope) await dispatch(loadScope(scope, { force: refreshAsked.match(action), signal }));
-      if (signal.aborted) return;
-      if (getState().monitoring.view.refreshing) dispatch(refreshEnded());
-      if (scope) await dispatch(guessAhead(scope, signal));
+      if (!scope) return;
+      await pause(dispatch(loadScope(scope, { force, signal })));
+      dispatch(stageReached('guessing'));
+      await pause(dispatch(guessAhead(scope, signal)));
+      dispatch(stageReached('settled'));
     },
   });
 }

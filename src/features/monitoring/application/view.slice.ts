@@ -12,11 +12,11 @@ interface ViewState {
   shown: { screenKey: string; scope: Scope } | null;
   /** The instant from which each organization's date is worked out. */
   now: number;
-  /** The user asked for a refresh, and it has not ended. */
-  refreshing: boolean;
+  /** How far the focused screen's load has come. `refreshing` is a load that the user asked for. */
+  stage: 'refreshing' | 'loading' | 'guessing' | 'settled';
 }
 
-const initialState: ViewState = { period: null, shown: null, now: 0, refreshing: false };
+const initialState: ViewState = { period: null, shown: null, now: 0, stage: 'loading' };
 
 export const viewSlice = createSlice({
   name: 'view',
@@ -36,14 +36,14 @@ export const viewSlice = createSlice({
       state.now = payload;
     },
     refreshAsked(state) {
-      state.refreshing = true;
+      state.stage = 'refreshing';
     },
-    refreshEnded(state) {
-      state.refreshing = false;
+    stageReached(state, { payload }: PayloadAction<ViewState['stage']>) {
+      state.stage = payload;
     },
   },
   extraReducers: (builder) => builder.addCase(accountWiped, ({ now }) => ({ ...initialState, now })),
 });
 
-export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, refreshEnded } =
+export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, stageReached } =
   viewSlice.actions;

@@ -5,13 +5,14 @@ import { foldKeywordText } from '@/features/ads/domain/text.rules';
 import { objectOf, type Line } from './lines.rules';
 
 export interface Arrangement {
-  search: string;
+  /** Null while the search field is closed. */
+  search: string | null;
   sortBy: MetricName | 'name';
   descending: boolean;
   status: Status | 'ALL';
 }
 
-export const BY_SPEND: Arrangement = { search: '', sortBy: 'spend', descending: true, status: 'ALL' };
+export const BY_SPEND: Arrangement = { search: null, sortBy: 'spend', descending: true, status: 'ALL' };
 
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {

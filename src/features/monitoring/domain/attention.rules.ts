@@ -4,8 +4,7 @@ import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import type { Metrics } from '@/features/ads/domain/report.types';
 
-import { reasonsText } from './reasons.rules';
-import type { Serving } from './serving.rules';
+import { servingRemark, type Serving } from './serving.rules';
 
 /** The rules judge these dates, whatever the period switch says. */
 export const ATTENTION_PERIOD = '7D';
@@ -26,7 +25,7 @@ export interface Yardsticks {
 /** Enabled but not serving, for a reason that the user did not choose and that waiting will not cure. */
 export function stallEvidence({ state, reasons }: Serving): string | null {
   const faults = reasons.filter((reason) => reason.cause === 'fault');
-  return state === 'held' && faults.length > 0 ? reasonsText(faults) : null;
+  return state === 'held' ? servingRemark({ state, reasons: faults }) : null;
 }
 
 /** Whether any yardstick could flag these figures. Only such keywords are worth reading from Apple. */

@@ -6,9 +6,9 @@ import { PERIODS, type Period } from '@/features/ads/domain/period.types';
 
 import { listKeysOf, shelfKey } from './copies.rules';
 import { ReportSchema, StampSchema, type Holdings, type Part, type Report } from './holdings.types';
-import { listPart, partKey, reportPart } from './parts.rules';
+import { keywordsOf, listPart, partKey, reportPart } from './parts.rules';
 import type { ScreenPart } from './plan.rules';
-import { indexOfRow } from './reports.rules';
+import { inReportOrder } from './reports.rules';
 
 export const ENTRY_LIMIT = 500_000;
 export const CACHE_LIMIT = 4_000_000;
@@ -85,15 +85,11 @@ function figuresEntry(key: string, report: Report): CacheEntry {
 
 function bySpend(holdings: Holdings, scope: ListScope, period: Period): readonly AdObject[] {
   if (scope.level !== 'keyword') return holdings.objects.list(scope);
-  const shelf = { level: scope.level, campaignId: scope.campaignId };
+  const shelf = keywordsOf(scope.campaignId);
   const report = [period, ...PERIODS]
     .map((each) => holdings.reports[partKey(reportPart(shelf, each))])
     .find((held) => held);
-  return holdings.objects
-    .list(shelf)
-    .map((object) => ({ object, rank: indexOfRow(report, String(object.id)) ?? Number.MAX_SAFE_INTEGER }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ object }) => object);
+  return inReportOrder(holdings.objects.list(shelf), report);
 }
 
 function objectsEntry(holdings: Holdings, scope: ListScope, period: Period): CacheEntry {

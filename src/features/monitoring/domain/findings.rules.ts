@@ -9,8 +9,10 @@ import {
   type Yardsticks,
 } from './attention.rules';
 import type { Holdings } from './holdings.types';
+import { objectLine, type Line } from './lines.rules';
 import { CAMPAIGNS, keywordReportPart, reportPart, reportUpTo, stampOf } from './parts.rules';
 import { shownParts } from './plan.rules';
+import { reportIn, type Reading } from './reading.rules';
 import { findRow } from './reports.rules';
 import { isServing, servingOf } from './serving.rules';
 import { activeCampaigns, keywordRefOf, ownersAreHeld } from './sweep.rules';
@@ -77,4 +79,11 @@ export function findAttention(holdings: Holdings): Attention {
     total: active.length,
     thorough: checked === active.length && basis.every((part) => stampOf(holdings, part)?.complete),
   };
+}
+
+/** The findings as rows, with the figures of the dates shown. */
+export function findingLines(reading: Reading, findings: readonly Finding[]): Line[] {
+  return findings.map(({ object }) =>
+    objectLine(reading.holdings.objects, object, reportIn(reading, object)),
+  );
 }

@@ -10,6 +10,11 @@ export const FRESH_MS = 2 * 60_000;
 
 export const CAMPAIGNS = { level: 'campaign' } as const;
 
+/** A campaign's keywords, or those of one of its ad groups. */
+export function keywordsOf(campaignId: number, adGroupId?: number): Extract<ListScope, { level: 'keyword' }> {
+  return { level: 'keyword', campaignId, adGroupId };
+}
+
 export function listPart(scope: ListScope): ListPart {
   return { kind: 'list', scope };
 }

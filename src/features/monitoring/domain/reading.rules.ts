@@ -1,9 +1,10 @@
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { Money } from '@/features/ads/domain/money.types';
 import type { Campaign } from '@/features/ads/domain/object.types';
+import type { Org } from '@/features/ads/domain/org.types';
 import { shiftDay } from '@/features/ads/domain/period.rules';
-import type { Period } from '@/features/ads/domain/period.types';
-import type { Metrics, ReportScope } from '@/features/ads/domain/report.types';
+import { PERIODS, type Period } from '@/features/ads/domain/period.types';
+import type { Metrics, ReportRow, ReportScope } from '@/features/ads/domain/report.types';
 
 import type { FiguresPart, Holdings, Report } from './holdings.types';
 import {
@@ -17,7 +18,7 @@ import {
 } from './lines.rules';
 import { CAMPAIGNS, partKey, reportPart, reportUpTo } from './parts.rules';
 import { levelSeriesPart, seriesPart, shownParts, subjectOf } from './plan.rules';
-import { findRow, metricsAt, metricsOf, sharedCurrency, totalOf, type Series } from './reports.rules';
+import { findRow, metricsAt, metricsOf, currenciesIn, totalOf, type Series } from './reports.rules';
 import type { Scope } from './scope.types';
 import { denseSeries } from './series.rules';
 import { activeCampaigns } from './sweep.rules';
@@ -117,11 +118,11 @@ export interface Overview {
 }
 
 /** The account's total. There is none when its campaigns differ in currency. */
-export function overviewOf(reading: Reading, timeZone: string): Overview | null {
+export function overviewOf(reading: Reading, { currency: usual, timeZone }: Org): Overview | null {
   const { holdings, period, day } = reading;
   const report = reportIn(reading, CAMPAIGNS);
-  const currency = sharedCurrency(holdings.objects.list(CAMPAIGNS), report);
-  if (!currency) return null;
+  const [currency = usual, another] = currenciesIn(holdings.objects.list(CAMPAIGNS), report);
+  if (another) return null;
 
   const metrics = totalOf(report, currency)?.metrics ?? null;
   const charted = reportUpTo(holdings, levelSeriesPart(CAMPAIGNS, period), day);
@@ -148,4 +149,22 @@ export function spentToday(reading: Reading, campaign: Campaign): Money | null {
   const row = period === 'TODAY' ? undefined : findRow(report, key);
   const currency = currencyOf(campaign);
   return (row ? metricsAt(row.series, day, currency) : metricsOf(report, key, currency))?.spend ?? null;
+}
+
+/** Everything that `linesOf` depends on. */
+export function lineSources(reading: Reading): unknown[] {
+  const { holdings, scope, period, day } = reading;
+  const campaigns = scope.of === 'allKeywords' ? activeCampaigns(holdings, period, day) : [];
+  const levels = 'adGroupId' in scope ? (['keyword', 'searchTerm'] as const) : (['adGroup'] as const);
+  const scopes: ReportScope[] =
+    'campaignId' in scope
+      ? levels.map((level) => ({ level, campaignId: scope.campaignId }))
+      : [CAMPAIGNS, ...campaigns.map(({ campaignId }) => ({ level: 'keyword' as const, campaignId }))];
+  return [scope, holdings.objects, ...scopes.map((each) => reportIn(reading, each))];
+}
+
+/** A term is no object, so in a period without activity only another period's report can name it. */
+export function knownTerm({ reports }: Holdings, campaignId: number, termKey: string): ReportRow | undefined {
+  const keys = PERIODS.map((period) => partKey(reportPart({ level: 'searchTerm', campaignId }, period)));
+  return keys.map((key) => findRow(reports[key], termKey)).find((row) => row);
 }

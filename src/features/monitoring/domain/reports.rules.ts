@@ -114,16 +114,26 @@ export function findRow(report: Report | undefined, key: string): ReportRow | un
   return index === undefined ? undefined : report?.rows[index];
 }
 
+/** Biggest spender first, then those with no activity as they were. */
+export function inReportOrder<Item extends { id: number }>(
+  items: readonly Item[],
+  report: Report | undefined,
+): Item[] {
+  return items
+    .map((item) => ({ item, rank: indexOfRow(report, String(item.id)) ?? Number.MAX_SAFE_INTEGER }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
+}
+
 /** A missing row means zero only in a complete report. Otherwise the figures are not known. */
 export function metricsOf(report: Report | undefined, key: string, currency: string): Metrics | null {
   return findRow(report, key)?.metrics ?? (report?.complete ? idleMetrics(currency) : null);
 }
 
-/** The one currency of all the campaigns, deleted spenders included. Without one there is no total. */
-export function sharedCurrency(campaigns: readonly Campaign[], report: Report | undefined): string | null {
+/** The currencies of all the campaigns, deleted spenders included. */
+export function currenciesIn(campaigns: readonly Campaign[], report: Report | undefined): Set<string> {
   const reported = report?.rows.map((row) => row.metrics.spend.currency) ?? [];
-  const [currency = null, other] = new Set([...campaigns.map(currencyOf), ...reported]);
-  return other ? null : currency;
+  return new Set([...campaigns.map(currencyOf), ...reported]);
 }
 
 export function totalOf(report: Report | undefined, currency: string): ReportRow | null {

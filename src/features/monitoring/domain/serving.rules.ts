@@ -61,9 +61,14 @@ export function servingOf(object: Pausable, objects: ObjectView): Serving {
   return own;
 }
 
+/** Deleting an object deletes everything under it. */
+export function exists(object: Pausable, objects: ObjectView): boolean {
+  return ![object, ...parentsOf(object, objects)].some(({ deleted }) => deleted);
+}
+
 export function isServing(object: Pausable, objects: ObjectView): boolean {
   const { state } = servingOf(object, objects);
-  return !object.deleted && (state === 'running' || state === 'limited');
+  return exists(object, objects) && (state === 'running' || state === 'limited');
 }
 
 /** What is wrong with the whole account, whether the account says so or its campaigns do. */
@@ -73,4 +78,10 @@ export function accountProblem(org: Org, campaigns: readonly Campaign[]): string
     .filter((reason) => reason.cause === 'account');
   const text = reasonsText([...org.problems.map(reasonFor), ...fromCampaigns]);
   return text || (org.active ? null : 'Apple has made the account inactive');
+}
+
+/** Why an enabled object is not serving, or not in full. */
+export function servingRemark({ state, reasons }: Pick<Serving, 'state' | 'reasons'>): string | null {
+  if (reasons.length === 0) return null;
+  return `${state === 'limited' ? 'Reach is limited' : 'Not running'}. ${reasonsText(reasons)}.`;
 }

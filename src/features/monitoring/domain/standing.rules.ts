@@ -33,6 +33,8 @@ export interface Standing {
   unlisted: boolean;
   /** Why some rows are absent: we kept only the first, or Apple did not give them all. */
   shortfall: 'cut' | 'incomplete' | null;
+  /** Objects that belong in the list may be missing from it. */
+  partial: boolean;
   chart: Attempt;
   coverage: Coverage;
 }
@@ -55,6 +57,7 @@ export function standingOf(
   // A chart that fails costs only the chart.
   const chart = shown.find(({ part }) => part.kind === 'chart');
   const needed = shown.filter((each) => each !== chart);
+  const lists = needed.filter(({ part }) => part.kind === 'list');
   const failure = needed.find((each) => each.failure)?.failure;
 
   const sweep = isSwept(scope) ? sweepOf(holdings, scope, period, day) : null;
@@ -70,7 +73,10 @@ export function standingOf(
     loading: [...needed, ...(failure ? [] : [...swept, ...owners])].some((each) => each.underWay),
     failure: failure ?? [...swept, ...owners].find((each) => each.failure)?.failure,
     lacking: [...needed, ...swept].some(({ stamp }) => !stamp),
-    unlisted: needed.some(({ part, stamp }) => part.kind === 'list' && !stamp),
+    unlisted: lists.some(({ stamp }) => !stamp),
+    partial:
+      [...lists, ...swept].some(({ stamp }) => !stamp?.complete) ||
+      owners.some((each) => each.underWay || each.failure),
     shortfall: short ? (short.cut ? 'cut' : 'incomplete') : null,
     chart: { underWay: chart?.underWay ?? false, failure: chart?.failure },
     coverage: {

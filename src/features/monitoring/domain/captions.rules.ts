@@ -1,0 +1,98 @@
+import { formatDay } from '@/core/format/dates';
+import { countOf, formatNumber } from '@/core/format/numbers';
+import { isKnownZone, phoneZone } from '@/core/format/zones';
+import type { Money } from '@/features/ads/domain/money.types';
+import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
+import {
+  adGroupRef,
+  campaignRef,
+  effectiveBid,
+  hasKeywords,
+  MATCH_LABELS,
+  placementsLabel,
+  STRATEGY_LABELS,
+} from '@/features/ads/domain/object.rules';
+import type { Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import { periodRange } from '@/features/ads/domain/period.rules';
+import type { ReportRow } from '@/features/ads/domain/report.types';
+
+import type { Attention } from './findings.rules';
+import type { Reading } from './reading.rules';
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function zoneCaption(timeZone: string): string | null {
+  if (!isKnownZone(timeZone)) return 'Dates are in UTC';
+  return timeZone === phoneZone() ? null : `${timeZone.replace(/^.*\//, '').replace(/_/g, ' ')} time`;
+}
+
+/** The dates that the figures really cover, with the account's zone when it is not the phone's. */
+export function datesCaption({ period, day, holdings }: Reading, timeZone: string): string {
+  const { start, end } = periodRange(period, day);
+  const dates = start === end ? formatDay(end) : `${formatDay(start)} – ${formatDay(end)}`;
+  const lag = period === 'TODAY' && 'Apple can lag up to 3 hours';
+  return dotted(dates, zoneCaption(timeZone), day === holdings.today ? lag : 'Today not included');
+}
+
+/** A bid under manual bidding. Otherwise Apple bids, and the target CPA shows in its place. */
+function bidCaption(campaign: Campaign | undefined, label: string, bid: Money | null): string | null {
+  if (campaign?.bidStrategy === 'MANUAL') return bid && `${label} ${moneyText(bid, 'setting')}`;
+  return campaign?.targetCpa ? `Target CPA ${moneyText(campaign.targetCpa, 'setting')}` : null;
+}
+
+/** How an object is set up, such as "Exact · Bid 1.20 USD". */
+export function settingsCaption(object: Pausable, objects: ObjectView): string {
+  const campaign = objects.find(campaignRef(object.campaignId));
+  switch (object.level) {
+    case 'campaign':
+      return dotted(
+        STRATEGY_LABELS[object.bidStrategy],
+        !hasKeywords(object) && placementsLabel(object.placements),
+      );
+    case 'adGroup':
+      return dotted(bidCaption(campaign, 'Default bid', object.defaultBid));
+    case 'keyword': {
+      const bid = effectiveBid(object, objects.find(adGroupRef(object.campaignId, object.adGroupId)));
+      return dotted(
+        MATCH_LABELS[object.matchType],
+        bidCaption(campaign, object.bid ? 'Bid' : 'Default bid', bid),
+      );
+    }
+  }
+}
+
+/** "Campaign › Ad group", of as much as is held. */
+export function parentsCaption(
+  { campaignId, adGroupId }: { campaignId: number; adGroupId?: number },
+  objects: ObjectView,
+): string {
+  const adGroup = adGroupId === undefined ? undefined : objects.find(adGroupRef(campaignId, adGroupId));
+  return [objects.find(campaignRef(campaignId)), adGroup].flatMap((parent) => parent?.name ?? []).join(' › ');
+}
+
+export function sourceCaption({ keyword }: ReportRow): string {
+  return keyword
+    ? `Keyword ‘${keyword.text}’ · ${MATCH_LABELS[keyword.matchType]}`
+    : 'Automatic · Search Match';
+}
+
+/** "8 of 12 campaigns". */
+export function shareOfCampaigns(count: number, total: number): string {
+  return `${formatNumber(count)} of ${countOf(total, 'campaign')}`;
+}
+
+/** "3 keywords need attention", or "4 need attention" when they are of both levels. */
+export function attentionCaption({ findings }: Attention): string {
+  const [level, otherLevel] = new Set(findings.map(({ object }) => object.level));
+  const count = level && !otherLevel ? countOf(findings.length, level) : formatNumber(findings.length);
+  return `${count} ${findings.length === 1 ? 'needs' : 'need'} attention`;
+}
+
+const MOST_NAMED = 5;
+
+export function failedCaption(names: readonly string[]): string {
+  const others = names.length > MOST_NAMED ? ` and ${formatNumber(names.length - MOST_NAMED)} more` : '';
+  return `Could not load ${names.slice(0, MOST_NAMED).join(', ')}${others}`;
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import { Segments } from '@/components/inputs/Segments';
+import { AppText } from '@/components/layout/AppText';
+import { formatMoment } from '@/core/format/dates';
+import { PERIOD_LABELS } from '@/features/ads/domain/period.rules';
+import { PERIODS } from '@/features/ads/domain/period.types';
+import { periodChosen } from '@/features/monitoring/application/view.slice';
+import { datesCaption } from '@/features/monitoring/domain/captions.rules';
+import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
+
+import type { ScopeView } from './useScope';
+
+const OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
+
+/** The period switch, over the real dates and the age of what is shown. */
+export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
+  const dispatch = useAppDispatch();
+  const now = useAppSelector((state) => state.monitoring.view.now);
+  const behind = reading.day !== reading.holdings.today;
+  const caption = { muted: true, variant: 'label', maxFontSizeMultiplier: FIXED_TEXT_SCALE } as const;
+
+  return (
+    <View style={[styles.bar, reading.scope.of === 'account' && styles.underTabHeader]}>
+      {reading.scope.of !== 'attention' && (
+        <Segments
+          label="Period"
+          options={OPTIONS}
+          value={reading.period}
+          onChange={(period) => dispatch(periodChosen(period))}
+        />
+      )}
+      <View style={styles.captions}>
+        <AppText {...caption} tone={behind ? 'warning' : undefined} style={styles.dates}>
+          {datesCaption(reading, org.timeZone)}
+        </AppText>
+        {standing.age !== null && (
+          <AppText {...caption}>{`Updated ${formatMoment(standing.age, now)}`}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.xs },
+  underTabHeader: { paddingTop: 10 },
+  captions: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
+  dates: { flex: 1 },
+});

@@ -1,0 +1,165 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { IconButton } from '@/components/inputs/IconButton';
+import { useDockClearance } from '@/components/layout/FloatingBar';
+import { InnerHeader } from '@/components/layout/InnerHeader';
+import { Screen } from '@/components/layout/Screen';
+import { countOf, formatNumber } from '@/core/format/numbers';
+import type { Keyword, Level } from '@/features/ads/domain/object.types';
+import { BY_SPEND } from '@/features/monitoring/domain/arrange.rules';
+import { countListed, type Line } from '@/features/monitoring/domain/lines.rules';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { usePalette } from '@/theme/look';
+import { space } from '@/theme/scales';
+
+import { LineRow } from './LineRow';
+import { ListHeading } from './ListHeading';
+import { Absence, LoadNotice } from './LoadState';
+import { PeriodBar } from './PeriodBar';
+import { SelectAllButton, SelectionActions, selectionCaption } from './SelectionControls';
+import { useArrangedLines } from './useArrangedLines';
+import type { ScopeView } from './useScope';
+import { useSelecting } from './useSelecting';
+import { useStillness } from './useStillness';
+
+export interface ListProps {
+  lines: readonly Line[];
+  /** What one row is, such as "ad group". Without it the list has no heading. */
+  noun?: string;
+  /** Set when the rows are objects of one level, which can be filtered by status and selected. */
+  level?: Level;
+  empty: ComponentProps<typeof EmptyState>;
+  /** Why rows need attention, by their keys. */
+  evidence?: ReadonlyMap<string, string>;
+  /** Names the screen's own filter, when it has one. */
+  filter?: string;
+}
+
+interface ReportScreenProps {
+  view: ScopeView;
+  /** A tab has none of its own. */
+  header?: Omit<ComponentProps<typeof InnerHeader>, 'onBack'>;
+  list?: ListProps;
+  /** What scrolls above the list. It steps aside for a search, so that the keyboard hides no results. */
+  children?: ReactNode;
+}
+
+const NO_LINES: readonly Line[] = [];
+const HALF_GAP = 5;
+
+/** The frame of every monitoring screen: the period switch over one list, with its tools and states. */
+export function ReportScreen({ view, header, list, children }: ReportScreenProps): ReactElement {
+  const { reading, standing, refresh, refreshing } = view;
+  const { goBack } = useNavigation();
+  const { accent } = usePalette();
+  const columns = useIsTablet() ? 2 : 1;
+  const paddingBottom = useDockClearance();
+  const [arrangement, setArrangement] = useState(BY_SPEND);
+  const [, setBidOn] = useState<Keyword | null>(null);
+  const selecting = useSelecting();
+  const stillness = useStillness();
+
+  // Rows wait for their list: a report alone would show them for a moment without their switches.
+  const lines = !list || (standing.unlisted && standing.loading) ? NO_LINES : list.lines;
+  const shown = useArrangedLines(lines, arrangement, {
+    still: stillness.still || selecting.active,
+    choice: `${reading.period}:${list?.filter}`,
+  });
+  const selection = selecting.among(shown);
+  const explained = list && lines.length === 0 && (standing.lacking || standing.shortfall);
+  const count = list?.noun ? countOf(countListed(lines), list.noun) : '';
+  const title = shown.length < lines.length ? `${formatNumber(countListed(shown))} of ${count}` : count;
+
+  const top = (
+    <View style={styles.top}>
+      {arrangement.search === null && children}
+      {!explained && <LoadNotice view={view} />}
+      {list?.noun !== undefined && !explained && (
+        <ListHeading
+          title={selection && !header ? selectionCaption(selection) : title}
+          level={list.level}
+          arrangement={arrangement}
+          onArrange={(change) => setArrangement({ ...arrangement, ...change })}
+        >
+          {selection && !header && <SelectAllButton selection={selection} />}
+          {!selection && list.level && (
+            <IconButton icon="checkmark-circle-outline" label="Select" onPress={selecting.start} />
+          )}
+          {!selection && (
+            <IconButton icon="refresh-outline" label="Refresh" busy={refreshing} onPress={refresh} />
+          )}
+        </ListHeading>
+      )}
+    </View>
+  );
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title="Nothing matches"
+      action={{
+        label: 'Show all',
+        onPress: () => setArrangement({ ...arrangement, search: null, status: 'ALL' }),
+      }}
+    />
+  );
+  const selectingHeader = selection && {
+    subtitle: selectionCaption(selection),
+    right: <SelectAllButton selection={selection} />,
+  };
+
+  return (
+    <Screen header={header ? <InnerHeader {...header} {...selectingHeader} onBack={goBack} /> : <View />}>
+      <PeriodBar view={view} />
+      <FlashList
+        {...stillness.listeners}
+        data={shown}
+        numColumns={columns}
+        keyExtractor={(line) => line.key}
+        getItemType={(line) => line.kind}
+        renderItem={({ item: line }) => (
+          <View style={styles.cell}>
+            <LineRow
+              line={line}
+              reading={reading}
+              loading={standing.loading}
+              evidence={list?.evidence?.get(line.key)}
+              selection={selection?.of(line)}
+              onBid={setBidOn}
+            />
+          </View>
+        )}
+        ListHeaderComponent={top}
+        ListEmptyComponent={
+          list && (
+            <View style={styles.cell}>
+              {lines.length > 0 ? (
+                noMatch
+              ) : (
+                <Absence view={view}>
+                  <EmptyState {...list.empty} />
+                </Absence>
+              )}
+            </View>
+          )
+        }
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={accent} colors={[accent]} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: space.gutter - HALF_GAP, paddingBottom }}
+      />
+      {selection && <SelectionActions selection={selection} view={view} onDone={selecting.end} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: 2 * HALF_GAP, padding: HALF_GAP },
+  cell: { flexGrow: 1, padding: HALF_GAP },
+});
