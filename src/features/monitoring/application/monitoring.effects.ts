@@ -5,17 +5,22 @@ import {
   selectForeground,
   selectReachable,
 } from '@/features/account/application/account.selectors';
+import type { Campaign } from '@/features/ads/domain/object.types';
 
+import { CAMPAIGNS } from '../domain/parts.rules';
 import { shownParts } from '../domain/plan.rules';
 import type { Scope } from '../domain/scope.types';
 import { addCacheEffects } from './cache.effects';
 import { openStored, readCards } from './cache.thunks';
 import { selectHoldings } from './holdings.selectors';
+import { selectObjects } from './objects.selectors';
 import { guessAhead, loadScope } from './scope.thunks';
 import { selectPeriod } from './spend.selectors';
 import { clockRead, periodChosen, refreshAsked, stageReached } from './view.slice';
 
 const MINUTE_MS = 60_000;
+/** What Pause all needs of the quota, beyond one request for each campaign. */
+const SPARE_REQUESTS = 20;
 
 type Selector = (state: RootState) => unknown;
 
@@ -68,9 +73,25 @@ function watchForMidnight(startListening: StartListening): void {
   });
 }
 
+function selectCampaigns(state: RootState): readonly Campaign[] | undefined {
+  const org = selectActiveOrg(state);
+  return org && selectObjects(state, org.orgId).list(CAMPAIGNS);
+}
+
+function keepQuotaForPausing(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, before) => anyChanged([selectCampaigns], state, before),
+    effect(_action, { getState, extra: { ads } }) {
+      const enabled = selectCampaigns(getState())?.filter(({ status }) => status === 'ENABLED') ?? [];
+      ads.reserveQuota(enabled.length + SPARE_REQUESTS);
+    },
+  });
+}
+
 export function addMonitoringEffects(startListening: StartListening): void {
   watchForMidnight(startListening);
   keepScreenLoaded(startListening);
+  keepQuotaForPausing(startListening);
   addCacheEffects(startListening);
   startListening({
     predicate: (_action, state, before) => anyChanged([selectDefaultPeriod], state, before),
