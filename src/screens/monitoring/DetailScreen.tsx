@@ -26,7 +26,7 @@ interface DetailProps {
 
 function subtitleOf(object: Pausable, objects: ObjectView): string {
   const settings = settingsCaption(object, objects);
-  if (object.level !== 'campaign') return dotted(settings, parentsCaption(object, objects));
+  if (object.level !== 'campaign') return `${settings}\n${parentsCaption(object, objects)}`.trim();
   const target = object.targetCpa && `Target CPA ${moneyText(object.targetCpa, 'setting')}`;
   return dotted(settings, `${moneyText(object.dailyBudget, 'setting')} a day`, target);
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/inputs/Button';
 import { AppText } from '@/components/layout/AppText';
 import { searchForChart } from '@/features/monitoring/application/parts.thunks';
 import type { ChartPart } from '@/features/monitoring/domain/holdings.types';
+import { isRowChart } from '@/features/monitoring/domain/plan.rules';
 import type { Summary } from '@/features/monitoring/domain/reading.rules';
 
 import type { ScopeView } from './useScope';
@@ -38,7 +39,7 @@ export function NoChart({ view, summary }: NoChartProps): ReactElement {
   }
 
   const { source, metrics } = summary;
-  const searchable = source?.kind === 'chart' && source.rowKey !== undefined && metrics && view.reachable;
+  const searchable = source !== null && isRowChart(source) && metrics && view.reachable;
   const text = progress
     ? `Reading page ${progress.done + 1} of ${progress.total}`
     : reasonOf({ view, summary });

@@ -5,7 +5,7 @@ import { selectActiveOrg } from '@/features/account/application/account.selector
 import { UNASKED_CHECK } from '../domain/attention.rules';
 import type { OwnersPart, Part } from '../domain/holdings.types';
 import { FRESH_MS, keywordReportPart, partKey } from '../domain/parts.rules';
-import { guessedParts, shownParts } from '../domain/plan.rules';
+import { guessedParts, partsToReadFirst, shownParts } from '../domain/plan.rules';
 import type { Scope } from '../domain/scope.types';
 import { isSwept, sweepOf, wavesOf } from '../domain/sweep.rules';
 import { openStored } from './cache.thunks';
@@ -59,7 +59,9 @@ export function loadScope(scope: Scope, { force, signal }: LoadOptions = {}): Ap
 
     const tried = new Set<string>();
     while (!signal?.aborted) {
-      const parts = shownParts(reading().holdings, scope, period).filter((part) => !tried.has(partKey(part)));
+      const { holdings } = reading();
+      const untried = shownParts(holdings, scope, period).filter((part) => !tried.has(partKey(part)));
+      const parts = partsToReadFirst(holdings, untried);
       if (parts.length === 0) break;
       for (const part of parts) tried.add(partKey(part));
       await dispatch(loadParts(parts, { orgId, lane: 'screen', maxAge }));

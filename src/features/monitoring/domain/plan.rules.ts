@@ -4,7 +4,15 @@ import { PERIODS, type Period } from '@/features/ads/domain/period.types';
 import type { ReportScope } from '@/features/ads/domain/report.types';
 
 import type { ChartPart, FiguresPart, Holdings, ListPart } from './holdings.types';
-import { CAMPAIGNS, keywordReportPart, listPart, reportPart, reportUpTo } from './parts.rules';
+import {
+  CAMPAIGNS,
+  keywordReportPart,
+  keywordsOf,
+  listPart,
+  reportPart,
+  reportUpTo,
+  stampOf,
+} from './parts.rules';
 import { comesWithDays, findRow } from './reports.rules';
 import type { Scope } from './scope.types';
 
@@ -44,6 +52,10 @@ export function seriesPart({ scope, rowKey }: Subject, period: Period): FiguresP
   return scope.level === 'searchTerm' && period === 'TODAY' ? null : { kind: 'chart', scope, period, rowKey };
 }
 
+export function isRowChart(part: ScreenPart): part is Required<ChartPart> {
+  return part.kind === 'chart' && part.rowKey !== undefined;
+}
+
 function chartParts(holdings: Holdings, subject: Subject, period: Period): ChartPart[] {
   const part = seriesPart(subject, period);
   if (part?.kind !== 'chart') return [];
@@ -74,19 +86,25 @@ export function shownParts(holdings: Holdings, scope: Scope, period: Period): Sc
   const campaign = holdings.objects.find(campaignRef(campaignId));
   if (!campaign || campaign.deleted) return [listPart(CAMPAIGNS)];
 
-  const parts: ScreenPart[] = [];
+  const adGroups = { level: 'adGroup', campaignId } as const;
+  const parts: ScreenPart[] = scope.of === 'campaign' ? [reportPart(adGroups, period)] : [];
   const terms = reportPart({ level: 'searchTerm', campaignId }, period);
   if ('adGroupId' in scope && hasKeywords(campaign)) {
     const { adGroupId } = scope;
     const searchMatch = holdings.objects.find(adGroupRef(campaignId, adGroupId))?.searchMatch;
-    const keywords = listPart({ level: 'keyword', campaignId, adGroupId });
+    const keywords = listPart(keywordsOf(campaignId, adGroupId));
     if (scope.of === 'adGroup') parts.push(keywords, keywordReportPart(campaignId, period));
     if (scope.of === 'keyword') parts.push(keywords, terms);
     if (scope.of === 'terms' || (scope.of === 'adGroup' && searchMatch)) parts.push(terms);
   }
   const subject = subjectOf(scope);
   if (subject) parts.push(reportPart(subject.scope, period), ...chartParts(holdings, subject, period));
-  return [...parts, listPart({ level: 'adGroup', campaignId }), listPart(CAMPAIGNS)];
+  return [...parts, listPart(adGroups), listPart(CAMPAIGNS)];
+}
+
+/** The rest of a long list, whose start already shows, is megabytes that would hold up a row's chart. */
+export function partsToReadFirst(holdings: Holdings, parts: ScreenPart[]): ScreenPart[] {
+  return parts.some(isRowChart) ? parts.filter((part) => !stampOf(holdings, part)?.cut) : parts;
 }
 
 function nextLevelParts({ objects }: Holdings, scope: Scope, period: Period): ScreenPart[] {
@@ -96,13 +114,13 @@ function nextLevelParts({ objects }: Holdings, scope: Scope, period: Period): Sc
   if (!campaign || campaign.deleted || !hasKeywords(campaign)) return [];
   const terms = reportPart({ level: 'searchTerm', campaignId }, period);
   if (scope.of === 'adGroup') return [terms];
-  return [listPart({ level: 'keyword', campaignId }), keywordReportPart(campaignId, period), terms];
+  return [listPart(keywordsOf(campaignId)), keywordReportPart(campaignId, period), terms];
 }
 
 /** What the user may want next: the level below, then the other periods. One row's chart is too big to guess. */
 export function guessedParts(holdings: Holdings, scope: Scope, period: Period): ScreenPart[] {
   const otherPeriods = PERIODS.filter((other) => other !== period)
     .flatMap((other) => shownParts(holdings, scope, other))
-    .filter((part) => part.kind === 'report' || (part.kind === 'chart' && !part.rowKey));
+    .filter((part) => part.kind !== 'list' && !isRowChart(part));
   return [...nextLevelParts(holdings, scope, period), ...otherPeriods];
 }
