@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { Failure } from '@/core/api/failure';
 import { objectKey } from '@/features/ads/domain/object.rules';
 import type { Negative, ObjectRef } from '@/features/ads/domain/object.types';
 
@@ -13,6 +14,12 @@ export const RemoveNegativeSchema = v.object({
 });
 
 export type RemoveNegative = v.InferOutput<typeof RemoveNegativeSchema>;
+
+const NOT_SEEN_GONE: Failure = {
+  kind: 'platform-fault',
+  message: 'Apple accepted the removal, but has not shown it yet.',
+  unanswered: true,
+};
 
 export function removeNegative({ id, campaignId, adGroupId, text, matchType }: Negative): RemoveNegative {
   return { kind: 'removeNegative', id, campaignId, adGroupId, text, matchType };
@@ -40,9 +47,13 @@ export const removeNegativeKind: ProposableKind<RemoveNegative> = {
       note: 'Your ads can show, and spend, for this search again.',
     }),
 
-  async send([change], { writes }, call) {
-    await writes.deleteNegative(call, change.id);
-    return [{ gone: refOf(change) }];
+  // Apple's reply to a delete is empty, so only a read can verify it.
+  async send([change], ads, call) {
+    await ads.writes.deleteNegative(call, change.id);
+    const left = await ads
+      .findObjects({ orgId: call.orgId, lane: 'check' }, 'negative', [change.id])
+      .catch(() => null);
+    return [left?.length === 0 ? { gone: refOf(change) } : { failure: NOT_SEEN_GONE }];
   },
 
   verify: (_change, negative) =>
