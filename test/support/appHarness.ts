@@ -17,6 +17,8 @@ import { createTestClock } from './testClock';
 const cleanUps: (() => unknown)[] = [];
 afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
+  // The store tells its subscribers of the last reset on the next frame.
+  await new Promise(requestAnimationFrame);
 });
 
 /** What outlives the app on a phone. Set `storageFault` to make storage fail. */

@@ -27,6 +27,11 @@ export class Table<T extends Row> {
     return (asOf ? versions?.filter((row) => row.modificationTime <= asOf) : versions)?.at(-1);
   }
 
+  /** Every state that the row has had, oldest first. */
+  history(id: number): readonly T[] {
+    return this.versions.get(id) ?? [];
+  }
+
   get(id: number): T {
     return this.lookUp(id) ?? missing({ id });
   }

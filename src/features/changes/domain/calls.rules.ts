@@ -1,3 +1,4 @@
+import { chunk } from '@/core/collections/chunk';
 import { BULK_SIZE } from '@/features/ads/domain/ads.api';
 
 import type { Item } from './activity.types';
@@ -10,20 +11,11 @@ export interface Entry {
   change: Change;
 }
 
-/** The items that wait to be sent, as one list for each request, in order. */
+/** The items that wait to be sent, which are all alike, as one list for each request. */
 export function callsOf(items: readonly Item[]): Entry[][] {
-  const calls: Entry[][] = [];
-  const filling = new Map<Change['kind'], Entry[]>();
-  items.forEach(({ change, outcome }, index) => {
-    if (outcome !== 'sending') return;
-    const bulk = kindOf(change).isBulk?.(change);
-    let call = bulk ? filling.get(change.kind) : undefined;
-    if (!call || call.length === BULK_SIZE) {
-      call = [];
-      calls.push(call);
-      if (bulk) filling.set(change.kind, call);
-    }
-    call.push({ index, change });
-  });
-  return calls;
+  const waiting = items.flatMap(({ change, outcome }, index) =>
+    outcome === 'sending' ? { index, change } : [],
+  );
+  const bulk = waiting.every(({ change }) => kindOf(change).isBulk?.(change));
+  return chunk(waiting, bulk ? BULK_SIZE : 1);
 }
