@@ -1,3 +1,68 @@
-export function EditCampaignScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+
+import { MoneyField } from '@/components/inputs/MoneyField';
+import { TextField } from '@/components/inputs/TextField';
+import { Card } from '@/components/layout/Card';
+import { SettingsRow } from '@/components/layout/SettingsRow';
+import { useActiveOrg } from '@/features/account/application/useActiveOrg';
+import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
+import type { Campaign } from '@/features/ads/domain/object.types';
+import { useForm } from '@/features/tuning/application/useForm';
+import { useNow } from '@/features/tuning/application/useNow';
+import { useObjects } from '@/features/tuning/application/useObjects';
+import { campaignEdit, campaignForm, totalBudgetField } from '@/features/tuning/domain/campaignForm.rules';
+import type { ScreenProps } from '@/navigation/routes.types';
+
+import { EditScreen, NothingToEdit } from './EditScreen';
+import { StatusPicker } from './pickers';
+
+export function EditCampaignScreen({ route }: ScreenProps<'EditCampaign'>): ReactElement {
+  const campaign = useObjects().find(campaignRef(route.params.campaignId));
+  return campaign ? <CampaignEditor campaign={campaign} /> : <NothingToEdit level="campaign" />;
+}
+
+function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
+  const [opened] = useState(campaign);
+  const form = useForm(campaignForm(opened));
+  const setting = { objects: useObjects(), now: useNow(), timeZone: useActiveOrg().timeZone };
+  const edit = campaignEdit(form.values, opened, setting);
+  const { problems } = edit;
+  const currency = currencyOf(opened);
+
+  return (
+    <EditScreen opened={opened} form={form} edit={edit}>
+      <Card>
+        <TextField label="Name" {...form.text('name', problems.name)} />
+        <StatusPicker
+          level="campaign"
+          value={form.values.status}
+          onChange={(status) => form.set('status', status)}
+        />
+      </Card>
+      <Card>
+        <MoneyField
+          label="Daily budget"
+          hint="An average: a single day can go over it."
+          currency={currency}
+          {...form.text('dailyBudget', problems.dailyBudget)}
+        />
+        <MoneyField
+          label="Total budget"
+          aside="Optional"
+          currency={currency}
+          {...form.text('totalBudget', problems.endTime)}
+          {...totalBudgetField(form.values, opened, setting)}
+        />
+        {opened.bidStrategy === 'MAX_CONVERSIONS' && (
+          <MoneyField
+            label="Target CPA"
+            hint="What Apple aims to pay for one tap-through install."
+            currency={currency}
+            {...form.text('targetCpa', problems.targetCpa)}
+          />
+        )}
+      </Card>
+      <SettingsRow icon="globe-outline" label="Countries (read-only)" detail={opened.countries.join(', ')} />
+    </EditScreen>
+  );
 }

@@ -1,0 +1,24 @@
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import { useActiveOrg } from '@/features/account/application/useActiveOrg';
+import { selectWriteAccess } from '@/features/changes/application/proposal.selectors';
+import { requestAccess } from '@/features/changes/application/proposal.thunks';
+import type { Change } from '@/features/changes/domain/change.types';
+
+export interface GatedPress {
+  locked: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** The props of a control that leads to a change. A locked one offers Premium, and a purchase carries on. */
+export function useGate(kind: Change['kind'], action: () => unknown): GatedPress {
+  const dispatch = useAppDispatch();
+  const { orgId } = useActiveOrg();
+  const access = useAppSelector((state) => selectWriteAccess(state, orgId, kind));
+
+  async function enter(): Promise<void> {
+    if (await dispatch(requestAccess(orgId, kind))) action();
+  }
+
+  return { locked: access === 'locked', disabled: access === 'offline', onPress: () => void enter() };
+}

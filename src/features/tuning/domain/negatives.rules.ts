@@ -1,0 +1,32 @@
+import type { NegativeDraft } from '@/features/ads/domain/draft.types';
+import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Negative, ObjectView } from '@/features/ads/domain/object.types';
+import { parseKeywordText } from '@/features/ads/domain/text.rules';
+import { sameNegative, type AddNegative } from '@/features/changes/domain/kinds/addNegative.kind';
+
+/** A campaign's negatives hold in every one of its ad groups. */
+export function appliesIn(negative: Negative, adGroupId: number | undefined): boolean {
+  return negative.adGroupId === null || negative.adGroupId === adGroupId;
+}
+
+/** Each level under its heading, newest first. With an ad group, only the negatives that hold there. */
+export function negativeSections(negatives: readonly Negative[], adGroupId?: number): (Negative | string)[] {
+  const shown = negatives
+    .filter((negative) => adGroupId === undefined || appliesIn(negative, adGroupId))
+    .sort((a, b) => b.id - a.id);
+  const sections = {
+    'Whole campaign': shown.filter((negative) => negative.adGroupId === null),
+    [adGroupId === undefined ? 'Single ad groups' : 'This ad group']: shown.filter(
+      (negative) => negative.adGroupId !== null,
+    ),
+  };
+  return Object.entries(sections).flatMap(([heading, rows]) => (rows.length > 0 ? [heading, ...rows] : []));
+}
+
+/** `typed` holds the text as it is in the field. */
+export function parseNegative(typed: NegativeDraft, objects: ObjectView): Parsed<AddNegative> {
+  const text = parseKeywordText(typed.text);
+  if (text.problem !== undefined) return text;
+  const change: AddNegative = { ...typed, kind: 'addNegative', text: text.value };
+  return sameNegative(change, objects) ? { problem: 'Already excluded.' } : { value: change };
+}

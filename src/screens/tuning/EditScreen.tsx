@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { showToast } from '@/components/feedback/toast';
+import { Button } from '@/components/inputs/Button';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { InnerHeader } from '@/components/layout/InnerHeader';
+import { Screen } from '@/components/layout/Screen';
+import { LEVEL_LABELS } from '@/features/ads/domain/object.rules';
+import type { AdGroup, Campaign, Level } from '@/features/ads/domain/object.types';
+import { submitEdit } from '@/features/changes/application/proposal.thunks';
+import { fieldsOf } from '@/features/changes/domain/patch.rules';
+import type { FormStatus } from '@/features/tuning/application/useForm';
+import { useSubmit } from '@/features/tuning/application/useSubmit';
+import type { Edit } from '@/features/tuning/domain/edit.rules';
+import { DiscardGuard } from '@/screens/connect/DiscardGuard';
+
+interface EditScreenProps {
+  /** The copy that the form started from. */
+  opened: Campaign | AdGroup;
+  form: FormStatus;
+  edit: Edit;
+  children: ReactNode;
+}
+
+function nounOf(level: Level): string {
+  return LEVEL_LABELS[level].toLowerCase();
+}
+
+/** The frame of an edit form. Save leads to the confirm sheet, and leaving with changes asks first. */
+export function EditScreen({ opened, form, edit, children }: EditScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const [problem] = Object.values(edit.problems);
+  const unsaved = problem !== undefined || fieldsOf(edit.patch).length > 0;
+
+  const { button, done } = useSubmit({
+    kind: 'edit',
+    submission: problem ? null : submitEdit(opened, edit.patch),
+    onDone: navigation.goBack,
+    onProblem() {
+      form.showProblems();
+      // Its field may be scrolled away, or under the keyboard.
+      showToast({ tone: 'warning', title: 'Check the form', detail: problem });
+    },
+  });
+
+  return (
+    <FormScreen
+      header={
+        <InnerHeader
+          title={`Edit ${nounOf(opened.level)}`}
+          subtitle={opened.name}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={<Button label="Save" {...button} disabled={button.disabled || !unsaved} />}
+    >
+      {children}
+      <DiscardGuard unsaved={unsaved && !done} />
+    </FormScreen>
+  );
+}
+
+export function NothingToEdit({ level }: { level: Level }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<InnerHeader title={`Edit ${nounOf(level)}`} onBack={navigation.goBack} />}>
+      <EmptyState
+        icon="hourglass-outline"
+        title={`This ${nounOf(level)} has not loaded`}
+        detail="Go back and refresh it, then try again."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/feedback/Badge';
+import { Button } from '@/components/inputs/Button';
+import type { ReportRow } from '@/features/ads/domain/report.types';
+import { useGate } from '@/features/tuning/application/useGate';
+import { useTermMarks } from '@/features/tuning/application/useTermMarks';
+import type { Term } from '@/features/tuning/domain/term.types';
+import { space } from '@/theme/scales';
+
+import { AddKeywordSheet } from './AddKeywordSheet';
+import { AddNegativeSheet } from './AddNegativeSheet';
+
+/** It holds its own term, because the list can hand this row to another while the sheet is open. */
+interface OpenSheet {
+  kind: 'addKeyword' | 'addNegative';
+  term: Term;
+}
+
+/** A search term's marks and its two actions. The low-volume terms have no text, and so get neither. */
+export function TermActions({ campaignId, row }: { campaignId: number; row: ReportRow }): ReactElement {
+  const [open, setOpen] = useState<OpenSheet>();
+  const close = (): void => setOpen(undefined);
+  return (
+    <>
+      {row.name !== null && (
+        <TermControls term={{ campaignId, adGroupId: row.adGroupId, text: row.name }} onOpen={setOpen} />
+      )}
+      {open?.kind === 'addKeyword' && <AddKeywordSheet term={open.term} onClose={close} />}
+      {open?.kind === 'addNegative' && (
+        <AddNegativeSheet title="Exclude search term" level="campaign" term={open.term} onClose={close} />
+      )}
+    </>
+  );
+}
+
+function TermControls({ term, onOpen }: { term: Term; onOpen: (sheet: OpenSheet) => void }): ReactElement {
+  const { isKeyword, isExcluded } = useTermMarks(term);
+  const add = useGate('addKeyword', () => onOpen({ kind: 'addKeyword', term }));
+  const exclude = useGate('addNegative', () => onOpen({ kind: 'addNegative', term }));
+  const look = { compact: true, variant: 'secondary', hint: term.text, style: styles.button } as const;
+  return (
+    <View style={styles.controls}>
+      {(isKeyword || isExcluded) && (
+        <View style={styles.row}>
+          {isKeyword && <Badge tone="info" label="Already a keyword" />}
+          {isExcluded && <Badge tone="neutral" label="Already excluded" />}
+        </View>
+      )}
+      <View style={styles.row}>
+        <Button icon="add" label="Add as keyword" {...look} {...add} />
+        <Button icon="ban-outline" label="Exclude" {...look} {...exclude} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});
