@@ -6,6 +6,7 @@ import type { ObjectRef } from '@/features/ads/domain/object.types';
 import type { Period } from '@/features/ads/domain/period.types';
 
 import { reportPart, reportUpTo } from '../domain/parts.rules';
+import { readingOf, spentToday } from '../domain/reading.rules';
 import { metricsOf } from '../domain/reports.rules';
 import { selectHoldings } from './holdings.selectors';
 import { selectReading, selectStanding } from './reading.selectors';
@@ -30,5 +31,8 @@ export function selectSpend(state: RootState, orgId: number, ref: ObjectRef, per
   const campaign = holdings.objects.find(campaignRef(campaignId));
   if (!campaign || level === 'negative') return null;
   const report = reportUpTo(holdings, reportPart({ level, campaignId }, period));
+  if (!report && level === 'campaign' && period === 'TODAY') {
+    return spentToday(readingOf(holdings, { of: 'account' }, selectPeriod(state)), campaign);
+  }
   return metricsOf(report, String(id), currencyOf(campaign))?.spend ?? null;
 }

@@ -75,7 +75,7 @@ function fitting<Item>(items: readonly Item[], rest: unknown): Item[] {
 const CUT = { complete: false, cut: true };
 
 function figuresEntry(key: string, report: Report): CacheEntry {
-  const rows = fitting(report.rows, { key, ...report, rows: [] });
+  const rows = fitting(report.rows, { kind: 'figures', key, report: { ...report, rows: [] } });
   return {
     kind: 'figures',
     key,

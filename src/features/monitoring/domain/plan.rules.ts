@@ -9,6 +9,7 @@ import {
   keywordReportPart,
   keywordsOf,
   listPart,
+  partKey,
   reportPart,
   reportUpTo,
   stampOf,
@@ -37,6 +38,7 @@ export function subjectOf(scope: Scope): Subject | null {
     case 'term':
       return { scope: { level: 'searchTerm', campaignId }, rowKey: scope.termKey };
     case 'terms':
+    case 'negatives':
       return null;
   }
 }
@@ -60,7 +62,7 @@ function chartParts(holdings: Holdings, subject: Subject, period: Period): Chart
   const part = seriesPart(subject, period);
   if (part?.kind !== 'chart') return [];
   // One row's chart is found by its place in the report. With no row there is nothing to ask for.
-  const report = reportUpTo(holdings, reportPart(subject.scope, period));
+  const report = holdings.reports[partKey(reportPart(subject.scope, period))];
   return !part.rowKey || findRow(report, part.rowKey) ? [part] : [];
 }
 
@@ -88,6 +90,7 @@ export function shownParts(holdings: Holdings, scope: Scope, period: Period): Sc
 
   const adGroups = { level: 'adGroup', campaignId } as const;
   const parts: ScreenPart[] = scope.of === 'campaign' ? [reportPart(adGroups, period)] : [];
+  if (scope.of === 'negatives') parts.push(listPart({ level: 'negative', campaignId }));
   const terms = reportPart({ level: 'searchTerm', campaignId }, period);
   if ('adGroupId' in scope && hasKeywords(campaign)) {
     const { adGroupId } = scope;
@@ -102,9 +105,15 @@ export function shownParts(holdings: Holdings, scope: Scope, period: Period): Sc
   return [...parts, listPart(adGroups), listPart(CAMPAIGNS)];
 }
 
-/** The rest of a long list, whose start already shows, is megabytes that would hold up a row's chart. */
+/** Parts are read together, except around one row's chart. */
 export function partsToReadFirst(holdings: Holdings, parts: ScreenPart[]): ScreenPart[] {
-  return parts.some(isRowChart) ? parts.filter((part) => !stampOf(holdings, part)?.cut) : parts;
+  const chart = parts.find(isRowChart);
+  if (!chart || parts.length === 1) return parts;
+  // The row's place in last night's report is no guide.
+  if (!reportUpTo(holdings, reportPart(chart.scope, chart.period)))
+    return parts.filter((part) => part !== chart);
+  // The rest of a long list, whose start already shows, is megabytes that would hold the chart up.
+  return parts.filter((part) => part === chart || !stampOf(holdings, part)?.cut);
 }
 
 function nextLevelParts({ objects }: Holdings, scope: Scope, period: Period): ScreenPart[] {

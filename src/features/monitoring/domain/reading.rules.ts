@@ -64,7 +64,7 @@ export function linesOf(reading: Reading): Line[] {
   const { scope, holdings } = reading;
   if (scope.of === 'account') return childLines(reading, CAMPAIGNS);
   if (scope.of === 'allKeywords') return activeKeywordLines(reading);
-  if (scope.of === 'attention' || scope.of === 'term') return [];
+  if (scope.of === 'attention' || scope.of === 'term' || scope.of === 'negatives') return [];
 
   const { campaignId } = scope;
   if (scope.of === 'campaign') return childLines(reading, { level: 'adGroup', campaignId });

@@ -9,6 +9,7 @@ export type Scope =
   | ({ of: 'keyword'; keywordId: number } & InAdGroup)
   | ({ of: 'terms'; searchMatchOnly?: boolean } & InAdGroup)
   | ({ of: 'term'; termKey: string } & InAdGroup)
+  | ({ of: 'negatives' } & InCampaign)
   | { of: 'allKeywords' }
   | { of: 'attention'; everyCampaign?: boolean };
 
