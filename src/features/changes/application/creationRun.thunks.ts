@@ -1,12 +1,57 @@
-import type { AppThunk } from '@/bootstrap/store.types';
+import { createAction } from '@reduxjs/toolkit';
+
+import type { AppThunk, RootState } from '@/bootstrap/store.types';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
 import { creationOf } from '../domain/activity.rules';
-import { isDeadEnd, lookupsBeforeSteps, nextSteps } from '../domain/creation.rules';
-import { selectBatch } from './activity.selectors';
-import { batchClosed } from './activity.slice';
+import type { Batch, Item } from '../domain/activity.types';
+import { resumes } from '../domain/change.rules';
+import type { Change } from '../domain/change.types';
+import { isDeadEnd, isInPlace, lookupsBeforeSteps, nextStep } from '../domain/creation.rules';
+import { creationSteps } from '../domain/creationSteps.rules';
+import { unsentResult } from '../domain/outcome.rules';
+import { selectBatch, selectLog } from './activity.selectors';
+import { batchClosed, itemsAppended } from './activity.slice';
 import { runLookups } from './lookups.thunks';
+import { proposalClosed } from './proposal.slice';
 import { sendMore } from './send.thunks';
+
+const PAUSED_ALL_SINCE = 'You paused all campaigns while it was being created.';
+
+/** The campaign exists, and nothing is left to do for it. `id` is its batch's. */
+export const creationFinished = createAction<{ id: string; orgId: number; campaignId: number }>(
+  'changes/creationFinished',
+);
+
+function closeCreation(batch: Batch): AppThunk {
+  return (dispatch) => {
+    const { id, orgId, unfinished } = batch;
+    if (!unfinished) return;
+    const campaignId = creationOf(batch)?.campaignId;
+    dispatch(batchClosed(id));
+    if (campaignId) dispatch(creationFinished({ id, orgId, campaignId }));
+  };
+}
+
+/** Ends a creation once every step is applied, whether a reply or a later read showed that. */
+export function closeIfComplete(id: string): AppThunk {
+  return (dispatch, getState) => {
+    const batch = selectBatch(getState(), id);
+    const plan = batch && creationOf(batch)?.plan;
+    if (!plan || creationSteps(plan, batch).some(({ outcome }) => outcome !== 'applied')) return;
+    dispatch(closeCreation(batch));
+    dispatch(proposalClosed(id));
+  };
+}
+
+/** The item for a change that needs no request, or must not get one. */
+function settledItem(state: RootState, { orgId, serial }: Batch, change: Change): Item | undefined {
+  if (isInPlace(change, selectObjects(state, orgId))) return { change, outcome: 'applied' };
+  const overruled =
+    resumes(change) &&
+    selectLog(state).some((other) => other.pauseAll && other.orgId === orgId && other.serial > serial);
+  return overruled ? { change, ...unsentResult(PAUSED_ALL_SINCE) } : undefined;
+}
 
 /** Carries a new campaign on from its first step. It stops at the first step that is not applied. */
 export function runCreation(id: string): AppThunk<Promise<void>> {
@@ -17,7 +62,7 @@ export function runCreation(id: string): AppThunk<Promise<void>> {
     const { orgId, items } = batch;
     const { plan, campaignId } = creation;
 
-    if (items.some(isDeadEnd)) dispatch(batchClosed(id));
+    if (items.some(isDeadEnd)) dispatch(closeCreation(batch));
     if (campaignId === null || items.some(({ outcome }) => outcome !== 'applied')) return;
 
     try {
@@ -27,13 +72,13 @@ export function runCreation(id: string): AppThunk<Promise<void>> {
       return;
     }
 
-    const done = items.map(({ change }) => change);
-    const steps = nextSteps(plan, campaignId, selectObjects(getState(), orgId), done);
-    if (steps.length === 0) {
-      dispatch(batchClosed(id));
-      return;
-    }
-    await dispatch(sendMore(id, orgId, steps));
+    const changes = nextStep(plan, campaignId, selectObjects(getState(), orgId), items);
+    if (changes.length === 0) return dispatch(closeIfComplete(id));
+
+    const settled = changes.flatMap((change) => settledItem(getState(), batch, change) ?? []);
+    const missing = changes.filter((change) => settled.every((item) => item.change !== change));
+    dispatch(itemsAppended({ id, items: settled }));
+    await dispatch(sendMore(id, orgId, missing));
     await dispatch(runCreation(id));
   };
 }

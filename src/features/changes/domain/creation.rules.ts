@@ -5,53 +5,51 @@ import type { Item } from './activity.types';
 import type { Change } from './change.types';
 import type { Lookup } from './kind.types';
 import { sameKeyword } from './kinds/addKeyword.kind';
-import { sameAdGroup, type CreateAdGroup } from './kinds/createAdGroup.kind';
+import { plannedGroups, sameAdGroup, type CreateAdGroup } from './kinds/createAdGroup.kind';
 import { statusChange } from './kinds/status.kind';
 import type { CampaignPlan } from './plan.types';
 
-/** Maximize Conversions runs on an automated group, which takes neither keywords nor a page. */
-function plannedGroups(
-  { campaign, adGroup, keywords, page }: CampaignPlan,
-  campaignId: number,
-): CreateAdGroup[] {
-  const ordinary: CreateAdGroup = { kind: 'createAdGroup', campaignId, automated: false, ...adGroup };
-  if (campaign.bidding.bidStrategy === 'MANUAL') return [ordinary];
-
-  const automated = { ...ordinary, automated: true, searchMatch: true, startTime: null };
-  if (keywords.length === 0 && !page) return [automated];
-  return [{ ...automated, name: /^automated$/i.test(adGroup.name) ? 'Automated 2' : 'Automated' }, ordinary];
-}
-
 /**
- * The next changes of a new campaign, from what exists so far. Starting it comes last, so nothing spends
- * until every other step has succeeded.
+ * The changes of a new campaign's next step. Starting it comes last, so nothing spends until every other step
+ * has succeeded. Empty when what the step builds on is not there.
  */
-export function nextSteps(
+export function nextStep(
   plan: CampaignPlan,
   campaignId: number,
   objects: ObjectView,
-  done: readonly Change[],
+  items: readonly Item[],
 ): Change[] {
-  const isDone = (kind: Change['kind']): boolean => done.some((change) => change.kind === kind);
+  const isDue = (kind: Change['kind']): boolean => items.every(({ change }) => change.kind !== kind);
 
-  const groups = plannedGroups(plan, campaignId);
-  const missingGroups = groups.filter((group) => !sameAdGroup(group, objects));
-  if (missingGroups.length > 0) return isDone('createAdGroup') ? [] : missingGroups;
+  const groups = plannedGroups(plan).map((group): CreateAdGroup => ({
+    kind: 'createAdGroup',
+    campaignId,
+    ...group,
+  }));
+  if (isDue('createAdGroup')) return groups;
 
-  const home = groups.filter((group) => !group.automated).map((group) => sameAdGroup(group, objects))[0];
-  if (home) {
+  const ordinary = groups.find((group) => !group.automated);
+  if (ordinary) {
+    const home = sameAdGroup(ordinary, objects);
+    if (!home) return [];
     const place = { campaignId, adGroupId: home.id };
-    const missingKeywords = plan.keywords
-      .map((keyword) => ({ kind: 'addKeyword' as const, ...place, ...keyword }))
-      .filter((keyword) => !sameKeyword(keyword, objects));
-    if (missingKeywords.length > 0 && !isDone('addKeyword')) return missingKeywords;
-    if (plan.page && !isDone('addPage')) {
+    if (plan.keywords.length > 0 && isDue('addKeyword')) {
+      return plan.keywords.map((keyword) => ({ kind: 'addKeyword', ...place, ...keyword }));
+    }
+    if (plan.page && isDue('addPage')) {
       return [{ kind: 'addPage', ...place, adamId: plan.campaign.adamId, page: plan.page }];
     }
   }
 
   const campaign = objects.find(campaignRef(campaignId));
-  return plan.startNow && campaign?.status === 'PAUSED' ? [statusChange(campaign, 'ENABLED')] : [];
+  return campaign && plan.startNow && isDue('status') ? [statusChange(campaign, 'ENABLED')] : [];
+}
+
+/** True of what an earlier attempt, or Apple itself, has already done. */
+export function isInPlace(change: Change, objects: ObjectView): boolean {
+  if (change.kind === 'createAdGroup') return sameAdGroup(change, objects) !== undefined;
+  if (change.kind === 'addKeyword') return sameKeyword(change, objects) !== undefined;
+  return change.kind === 'status' && objects.find(change.target)?.status === change.to.status;
 }
 
 /** An earlier attempt may have made some of it, and Apple may make the automated group by itself. */

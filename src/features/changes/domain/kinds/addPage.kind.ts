@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { ReadCall } from '@/core/api/call.types';
+import { failureOf } from '@/core/api/failure';
 import { adGroupRef } from '@/features/ads/domain/object.rules';
 
 import type { ChangeKind } from '../kind.types';
@@ -25,7 +26,11 @@ export const addPageKind: ChangeKind<AddPage> = {
   // It looks before each write, so sending it again after a lost reply doubles nothing.
   async send([{ adGroupId, adamId, page }], ads, call) {
     const read: ReadCall = { orgId: call.orgId, lane: 'check' };
-    const [creatives, existing] = await Promise.all([ads.listCreatives(read), ads.listAds(read, adGroupId)]);
+    const seen = await Promise.all([ads.listCreatives(read), ads.listAds(read, adGroupId)]).catch(failureOf);
+    // Nothing has been written yet, so there is no lost write to wait for.
+    if (!Array.isArray(seen)) return [{ failure: { kind: seen.kind, message: seen.message } }];
+
+    const [creatives, existing] = seen;
     const creative =
       creatives.find(({ productPageId }) => productPageId === page.id) ??
       (await ads.writes.createCreative(call, adamId, page));

@@ -1,0 +1,55 @@
+import type { Parsed } from '@/features/ads/domain/input.types';
+
+export interface ListedKeyword {
+  text: string;
+  /** Written in square brackets, as Apple's console writes an exact match. */
+  exact: boolean;
+}
+
+const LINE_BREAK = /\r\n|[\n\r\v\u0085\u2028\u2029]/;
+/** What stands between commas, semicolons or tabs, in any script. The comma of "10,000 steps" divides nothing. */
+const ENTRY = /(?:\d,(?=\d{2,3}\b)|[^,;\t，、；،؛])+/g;
+/** The two joiners are not here: Persian spelling and emoji need them. */
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const BULLET = /^\s*(?:[•◦▪・]|[-–*+]\s|\d{1,2}[.)]\s)/;
+const HEADING = /^(?:Keywords?|KEYWORDS?):?$/;
+const MATCH_TYPE_OR_BID = /^(?:exact|broad|[$€£]?\d+[.,]\d\d)$/i;
+
+function entriesOf(line: string): string[] {
+  return (line.match(ENTRY) ?? [])
+    .map((entry) => entry.replace(/["“”„\s]+/g, ' ').trim())
+    .map((entry) => entry.replace(/^['‘](.*)['’]$/, '$1').trim())
+    .filter((entry) => entry !== '');
+}
+
+function isTableRow(line: string, amongOthers: boolean): boolean {
+  const cells = line.split('\t').filter((cell) => cell.trim() !== '');
+  const [, ...later] = entriesOf(line);
+  return (amongOthers && cells.length > 1) || later.some((entry) => MATCH_TYPE_OR_BID.test(entry));
+}
+
+function keywordOf(entry: string): ListedKeyword {
+  const bracketed = /^\[(.*)\]$/.exec(entry)?.[1];
+  return { text: bracketed?.trim() ?? entry, exact: bracketed !== undefined };
+}
+
+/** Reads keywords by lines or commas, as copied from notes, a spreadsheet's column or App Store Connect. */
+export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
+  const typed = list.replace(INVISIBLE, '').split(LINE_BREAK);
+  const several = typed.filter((line) => line.trim() !== '').length > 1;
+  // One line such as "1. fc köln" is no numbered list.
+  const bulleted = typed.filter((line) => BULLET.test(line)).length > 1;
+  const lines = bulleted ? typed.map((line) => line.replace(BULLET, '')) : typed;
+
+  const tableRow = lines.findIndex((line) => isTableRow(line, several));
+  if (tableRow >= 0) {
+    return {
+      problem: `Line ${tableRow + 1} looks like a row of a table. Paste only the column of keywords.`,
+    };
+  }
+
+  const entries = lines.flatMap(entriesOf);
+  const headed = several && HEADING.test(entries[0] ?? '');
+  const keywords = entries.slice(headed ? 1 : 0).map(keywordOf);
+  return { value: keywords.filter(({ text }) => text !== '') };
+}

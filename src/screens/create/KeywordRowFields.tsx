@@ -1,0 +1,119 @@
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+
+import { FilterChips } from '@/components/inputs/FilterChips';
+import { IconButton } from '@/components/inputs/IconButton';
+import { TextBox } from '@/components/inputs/TextBox';
+import { AppText } from '@/components/layout/AppText';
+import type { KeywordRow } from '@/features/wizard/domain/wizard.types';
+import { size, space } from '@/theme/scales';
+
+import { MATCH_CHOICES } from './matchChoices';
+import type { RowActions } from './useKeywordRows';
+
+interface KeywordRowFieldsProps {
+  row: KeywordRow;
+  number: number;
+  /** Undefined where Apple sets the bids. */
+  currency?: string;
+  textProblem?: string;
+  bidProblem?: string;
+  /** Turning true moves the caret here. */
+  current: boolean;
+  actions: RowActions;
+}
+
+/** Memoized, so that a keystroke redraws one row and not fifty. */
+export const KeywordRowFields = memo(function KeywordRowFields({
+  row: { id, text, matchType, bid },
+  number,
+  currency,
+  textProblem,
+  bidProblem,
+  current,
+  actions,
+}: KeywordRowFieldsProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (current) input.current?.focus();
+  }, [current]);
+
+  function type(typed: string): void {
+    actions.edit(id, { text: typed });
+    if (typed.includes('\n') && !text.includes('\n')) actions.submit(id);
+  }
+
+  return (
+    <View style={styles.row}>
+      {/* A box of one line would join the lines of a pasted list into a single keyword. */}
+      <TextBox
+        ref={input}
+        multiline
+        numberOfLines={Platform.OS === 'web' ? 1 : undefined}
+        submitBehavior="submit"
+        enterKeyHint="next"
+        autoCapitalize="none"
+        autoCorrect={false}
+        aria-label={`Keyword ${number}`}
+        accessibilityHint={textProblem}
+        placeholder="Keyword"
+        invalid={Boolean(textProblem)}
+        value={text}
+        onChangeText={type}
+        onSubmitEditing={() => actions.submit(id)}
+        onFocus={() => actions.enter(id)}
+        onBlur={() => actions.leave(id)}
+        style={styles.text}
+        left={
+          <AppText muted variant="control">
+            {number}
+          </AppText>
+        }
+        right={
+          <View style={styles.remove}>
+            <IconButton icon="close" label={`Remove keyword ${number}`} onPress={() => actions.remove(id)} />
+          </View>
+        }
+      />
+      <View style={styles.terms}>
+        <FilterChips
+          label={`Match type of keyword ${number}`}
+          options={MATCH_CHOICES}
+          value={matchType}
+          onChange={(chosen) => actions.edit(id, { matchType: chosen })}
+        />
+        {currency && (
+          <View style={styles.bid}>
+            <TextBox
+              inputMode="decimal"
+              aria-label={`Bid for keyword ${number}`}
+              accessibilityHint={bidProblem}
+              placeholder="Own bid"
+              invalid={Boolean(bidProblem)}
+              value={bid}
+              onChangeText={(typed) => actions.edit(id, { bid: typed })}
+              right={
+                <AppText muted variant="control">
+                  {currency}
+                </AppText>
+              }
+            />
+          </View>
+        )}
+      </View>
+      {(textProblem ?? bidProblem) && (
+        <AppText variant="labelStrong" tone="error">
+          {[textProblem, bidProblem].filter(Boolean).join(' ')}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: 6, marginBottom: space.sm },
+  text: { minHeight: size.control - 2, paddingVertical: space.card },
+  remove: { marginRight: -10 },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  bid: { flexGrow: 1, flexBasis: 140 },
+});
