@@ -4,9 +4,10 @@ import { Notice } from '@/components/feedback/Notice';
 import { ActionTile } from '@/components/inputs/ActionTile';
 import { adGroupRef, campaignRef, hasKeywords, placementsLabel } from '@/features/ads/domain/object.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
+import { EditTile } from '@/screens/tuning/EditTile';
+import { NegativesTile } from '@/screens/tuning/NegativesTile';
 
 import { DetailScreen } from './DetailScreen';
-import { useAttention } from './useAttention';
 import { useScope } from './useScope';
 
 const KEYWORDS = {
@@ -22,12 +23,13 @@ const KEYWORDS = {
 export function AdGroupDetailScreen({ route, navigation }: ScreenProps<'AdGroupDetail'>): ReactElement {
   const { campaignId, adGroupId } = route.params;
   const view = useScope({ of: 'adGroup', campaignId, adGroupId });
-  const { evidence } = useAttention(view);
   const campaign = view.reading.holdings.objects.find(campaignRef(campaignId));
   const keywordless = campaign && !hasKeywords(campaign);
 
   const tiles = (
     <>
+      <EditTile {...route.params} />
+      {!keywordless && <NegativesTile {...route.params} />}
       {!keywordless && (
         <ActionTile
           icon="search-outline"
@@ -41,7 +43,7 @@ export function AdGroupDetailScreen({ route, navigation }: ScreenProps<'AdGroupD
     <DetailScreen
       view={view}
       subject={adGroupRef(campaignId, adGroupId)}
-      list={keywordless ? undefined : { ...KEYWORDS, evidence }}
+      list={keywordless ? undefined : KEYWORDS}
       tiles={tiles}
     >
       {keywordless && (

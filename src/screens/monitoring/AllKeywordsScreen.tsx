@@ -34,7 +34,7 @@ const EMPTY: Record<Filter, ListProps['empty']> = {
 export function AllKeywordsScreen({ route, navigation }: ScreenProps<'AllKeywords'>): ReactElement {
   const view = useScope({ of: 'allKeywords' });
   const { reading, standing } = view;
-  const { findings, evidence, checked, total } = useAttention(view);
+  const { findings, checked, total } = useAttention(view);
   const [filter, setFilter] = useState<Filter>(route.params?.needingAttention ? 'Needs attention' : 'All');
 
   const all = useLines(reading);
@@ -58,7 +58,6 @@ export function AllKeywordsScreen({ route, navigation }: ScreenProps<'AllKeyword
         noun: 'keyword',
         level: 'keyword',
         empty: EMPTY[filter],
-        evidence,
         filter,
       }}
     >

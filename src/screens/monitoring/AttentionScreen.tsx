@@ -28,7 +28,7 @@ export function AttentionScreen({ navigation }: ScreenProps<'Attention'>): React
   const [everyCampaign, setEveryCampaign] = useState(false);
   const view = useScope({ of: 'attention', everyCampaign });
   const { reading, standing, reachable } = view;
-  const { findings, evidence, checked, total, thorough } = useAttention(view);
+  const { findings, checked, total, thorough } = useAttention(view);
   const lines = useMemo(() => findingLines(reading, findings), [reading, findings]);
 
   const manyKeywords = findings.filter(({ object }) => object.level === 'keyword').length > 1;
@@ -46,7 +46,7 @@ export function AttentionScreen({ navigation }: ScreenProps<'Attention'>): React
     <ReportScreen
       view={view}
       header={header}
-      list={{ lines, noun: 'item', evidence, empty: thorough ? ALL_WELL : NONE_SO_FAR }}
+      list={{ lines, noun: 'item', empty: thorough ? ALL_WELL : NONE_SO_FAR }}
     >
       <SweepProgress standing={standing} />
       {standing.coverage.total < total && (

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { campaignRef } from '@/features/ads/domain/object.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
+import { EditTile } from '@/screens/tuning/EditTile';
+import { NegativesTile } from '@/screens/tuning/NegativesTile';
 
 import { DetailScreen } from './DetailScreen';
 import { useScope } from './useScope';
@@ -19,5 +21,11 @@ const AD_GROUPS = {
 export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>): ReactElement {
   const { campaignId } = route.params;
   const view = useScope({ of: 'campaign', campaignId });
-  return <DetailScreen view={view} subject={campaignRef(campaignId)} list={AD_GROUPS} />;
+  const tiles = (
+    <>
+      <EditTile campaignId={campaignId} />
+      <NegativesTile campaignId={campaignId} />
+    </>
+  );
+  return <DetailScreen view={view} subject={campaignRef(campaignId)} list={AD_GROUPS} tiles={tiles} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionRow, ActionTile } from '@/components/inputs/ActionTile';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import { LEVEL_LABELS, nameOf } from '@/features/ads/domain/object.rules';
+import { LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
 import { dotted, parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
@@ -12,6 +12,7 @@ import { exists, servingOf, servingRemark } from '@/features/monitoring/domain/s
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { StatusBadge } from './StatusBadge';
 import { SummaryCard } from './SummaryCard';
+import { useAttention } from './useAttention';
 import { useLines } from './useLines';
 import type { ScopeView } from './useScope';
 
@@ -42,7 +43,7 @@ function ObjectDetail({
   const lines = useLines(view.reading);
   const control = useStatusControl(object);
   const serving = servingOf(object, objects);
-  const remark = servingRemark(serving);
+  const remark = useAttention(view).evidence.get(objectKey(object)) ?? servingRemark(serving);
   const header = {
     title: nameOf(object),
     subtitle: subtitleOf(object, objects),

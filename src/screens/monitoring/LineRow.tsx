@@ -5,6 +5,7 @@ import { IconButton } from '@/components/inputs/IconButton';
 import { ReportRow } from '@/components/reports/ReportRow';
 import { sourceCaption } from '@/features/monitoring/domain/captions.rules';
 import type { Line } from '@/features/monitoring/domain/lines.rules';
+import { TermActions } from '@/screens/tuning/TermActions';
 
 import { NamedRow, ObjectRow, type RowProps } from './ObjectRow';
 
@@ -27,6 +28,7 @@ export const LineRow = memo(function LineRow({ line, ...props }: RowProps & { li
           {...figures}
           subtitle={sourceCaption(row)}
           onPress={open}
+          footer={<TermActions campaignId={campaignId} row={row} />}
           buttons={
             <IconButton outlined icon="analytics-outline" label={`Chart of ${line.name}`} onPress={open} />
           }

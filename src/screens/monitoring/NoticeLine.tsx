@@ -6,7 +6,6 @@ import { useAppSelector } from '@/bootstrap/store.hooks';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/inputs/Button';
 import { countOf } from '@/core/format/numbers';
-import { selectAttention } from '@/features/monitoring/application/reading.selectors';
 import { UNASKED_CHECK } from '@/features/monitoring/domain/attention.rules';
 import { attentionCaption, dotted } from '@/features/monitoring/domain/captions.rules';
 import { CAMPAIGNS } from '@/features/monitoring/domain/parts.rules';
@@ -14,13 +13,15 @@ import { accountProblem } from '@/features/monitoring/domain/serving.rules';
 import { useChangeNotices } from '@/screens/changes/useChangeNotices';
 import { space } from '@/theme/scales';
 
+import { useAttention } from './useAttention';
 import type { ScopeView } from './useScope';
 
 type Entry = ComponentProps<typeof Notice> & { key: string };
 
-function useOwnNotices({ org, reading }: ScopeView): Entry[] {
+function useOwnNotices(view: ScopeView): Entry[] {
+  const { org, reading } = view;
   const { navigate } = useNavigation();
-  const attention = useAppSelector((state) => selectAttention(state, org.orgId));
+  const attention = useAttention(view);
   const settled = useAppSelector((state) => state.monitoring.view.stage === 'settled');
   const notices: Entry[] = [];
 

@@ -13,6 +13,7 @@ import type { Keyword, Level } from '@/features/ads/domain/object.types';
 import { BY_SPEND } from '@/features/monitoring/domain/arrange.rules';
 import { countListed, type Line } from '@/features/monitoring/domain/lines.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { BidSheet } from '@/screens/tuning/BidSheet';
 import { usePalette } from '@/theme/look';
 import { space } from '@/theme/scales';
 
@@ -22,6 +23,7 @@ import { Absence, LoadNotice } from './LoadState';
 import { PeriodBar } from './PeriodBar';
 import { SelectAllButton, SelectionActions, selectionCaption } from './SelectionControls';
 import { useArrangedLines } from './useArrangedLines';
+import { useAttention } from './useAttention';
 import type { ScopeView } from './useScope';
 import { useSelecting } from './useSelecting';
 import { useStillness } from './useStillness';
@@ -33,8 +35,6 @@ export interface ListProps {
   /** Set when the rows are objects of one level, which can be filtered by status and selected. */
   level?: Level;
   empty: ComponentProps<typeof EmptyState>;
-  /** Why rows need attention, by their keys. */
-  evidence?: ReadonlyMap<string, string>;
   /** Names the screen's own filter, when it has one. */
   filter?: string;
 }
@@ -59,7 +59,8 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   const columns = useIsTablet() ? 2 : 1;
   const paddingBottom = useDockClearance();
   const [arrangement, setArrangement] = useState(BY_SPEND);
-  const [, setBidOn] = useState<Keyword | null>(null);
+  const [bidOn, setBidOn] = useState<Keyword | null>(null);
+  const { evidence } = useAttention(view);
   const selecting = useSelecting();
   const stillness = useStillness();
 
@@ -126,7 +127,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
               line={line}
               reading={reading}
               loading={standing.loading}
-              evidence={list?.evidence?.get(line.key)}
+              evidence={evidence.get(line.key)}
               selection={selection?.of(line)}
               onBid={setBidOn}
             />
@@ -155,6 +156,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
         contentContainerStyle={{ paddingHorizontal: space.gutter - HALF_GAP, paddingBottom }}
       />
       {selection && <SelectionActions selection={selection} view={view} onDone={selecting.end} />}
+      {bidOn && <BidSheet keyword={bidOn} onClose={() => setBidOn(null)} />}
     </Screen>
   );
 }

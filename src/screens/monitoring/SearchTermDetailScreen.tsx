@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { dotted, parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
 import { termName } from '@/features/monitoring/domain/lines.rules';
 import { knownTerm } from '@/features/monitoring/domain/reading.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
+import { TermActions } from '@/screens/tuning/TermActions';
 
 import { ReportScreen } from './ReportScreen';
 import { SummaryCard } from './SummaryCard';
@@ -14,13 +15,14 @@ export function SearchTermDetailScreen({ route: { params } }: ScreenProps<'Searc
   const view = useScope({ of: 'term', ...params });
   const { holdings } = view.reading;
   const row = knownTerm(holdings, params.campaignId, params.termKey);
-  const header = {
-    title: row ? termName(row) : 'Search term',
-    subtitle: dotted(row && sourceCaption(row), parentsCaption(params, holdings.objects)),
-  };
+  const parents = parentsCaption(params, holdings.objects);
+  const header = row
+    ? { title: termName(row), subtitle: `${sourceCaption(row)}\n${parents}` }
+    : { title: 'Search term', subtitle: parents };
   return (
     <ReportScreen view={view} header={header}>
       <SummaryCard view={view} />
+      {row && <TermActions campaignId={params.campaignId} row={row} />}
       {row?.name === null && (
         <Notice
           tone="neutral"

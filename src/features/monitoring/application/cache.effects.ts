@@ -8,7 +8,7 @@ import type { ObjectRef } from '@/features/ads/domain/object.types';
 import { entryId } from '../domain/cache.rules';
 import { listPart } from '../domain/parts.rules';
 import type { ScreenPart } from '../domain/plan.rules';
-import { removeEntries, storePart } from './cache.thunks';
+import { removeOrgsExcept, storePart } from './cache.thunks';
 import { objectsListed, objectsSeen } from './objects.slice';
 import { reportArrived } from './reports.slice';
 
@@ -47,11 +47,6 @@ export function addCacheEffects(startListening: StartListening): void {
 
   startListening({
     actionCreator: orgsListed,
-    effect({ payload: orgs }, { dispatch, getState }) {
-      const lost = getState().monitoring.cache.cards.filter(
-        (card) => !orgs.some((org) => org.orgId === card.orgId),
-      );
-      return dispatch(removeEntries(lost.map(({ id }) => id)));
-    },
+    effect: ({ payload: orgs }, { dispatch }) => dispatch(removeOrgsExcept(orgs.map(({ orgId }) => orgId))),
   });
 }

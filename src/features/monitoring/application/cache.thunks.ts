@@ -28,11 +28,22 @@ export function readCards(): AppThunk<Promise<void>> {
   };
 }
 
-export function removeEntries(ids: readonly string[]): AppThunk<Promise<void>> {
+function removeEntries(ids: readonly string[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { records }) => {
     if (ids.length === 0) return;
     dispatch(cardsDropped(ids));
     await orNull(records.remove(ENTRY_FORMAT, ids));
+  };
+}
+
+export function removeOrgsExcept(orgIds: readonly number[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { records }) => {
+    const lost = getState().monitoring.cache.cards.filter(({ orgId }) => !orgIds.includes(orgId));
+    if (lost.length === 0) return;
+    await Promise.all([
+      dispatch(removeEntries(lost.map(({ id }) => id))),
+      orNull(records.write(INDEX_FORMAT, getState().monitoring.cache.cards)),
+    ]);
   };
 }
 

@@ -68,8 +68,14 @@ export function entryIds(orgId: number, part: Part): string[] {
 /** The first items, as many as fit into an entry beside the rest of it. */
 function fitting<Item>(items: readonly Item[], rest: unknown): Item[] {
   let room = ENTRY_LIMIT - OVERHEAD - storedBytes(rest);
-  const overflow = items.findIndex((item) => (room -= storedBytes(item) + 1) < 0);
-  return items.slice(0, overflow < 0 ? undefined : overflow);
+  const fit: Item[] = [];
+  for (const item of items) {
+    const comma = fit.length > 0 ? 1 : 0;
+    room -= comma + storedBytes(item);
+    if (room < 0) break;
+    fit.push(item);
+  }
+  return fit;
 }
 
 const CUT = { complete: false, cut: true };
