@@ -11,6 +11,7 @@ import { useForm } from '@/features/tuning/application/useForm';
 import { useNow } from '@/features/tuning/application/useNow';
 import { useObjects } from '@/features/tuning/application/useObjects';
 import { campaignEdit, campaignForm, totalBudgetField } from '@/features/tuning/domain/campaignForm.rules';
+import { countryName } from '@/features/wizard/domain/countries.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { EditScreen, NothingToEdit } from './EditScreen';
@@ -62,7 +63,11 @@ function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
           />
         )}
       </Card>
-      <SettingsRow icon="globe-outline" label="Countries (read-only)" detail={opened.countries.join(', ')} />
+      <SettingsRow
+        icon="globe-outline"
+        label="Countries (read-only)"
+        detail={opened.countries.map(countryName).join(', ')}
+      />
     </EditScreen>
   );
 }
