@@ -51,11 +51,14 @@ function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): Reac
       title={title}
       subtitle={detail}
       footer={
-        <ButtonRow>
-          <Button label={running ? 'Hide' : 'Close'} variant="secondary" onPress={onClose} />
-          {undo && <Button {...undo} variant="secondary" />}
-          {retry && <Button {...retry} />}
-        </ButtonRow>
+        <>
+          {retry && undo && <Button {...undo} variant="text" compact />}
+          <ButtonRow>
+            <Button label={running ? 'Hide' : 'Close'} variant="secondary" onPress={onClose} />
+            {undo && !retry && <Button {...undo} variant="secondary" />}
+            {retry && <Button {...retry} />}
+          </ButtonRow>
+        </>
       }
       rows={plan ? creationSteps(plan, batch) : itemSteps(items, objects)}
       renderRow={({ label, place, outcome, detail: remark }: Step & { place?: string }) =>

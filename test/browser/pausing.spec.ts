@@ -1,0 +1,200 @@
+import { button, PUT, test, toast, TOP, writes } from './control';
+import { confirm, countTaps, row, swipe } from './support/actions';
+import { expect } from './support/test';
+
+test('Acceptance check 5: Pause confirmation', async ({ page, standIn, account }) => {
+  const sheet = page.getByRole('dialog');
+  await swipe(page, row(page, TOP));
+  await expect(sheet.getByLabel(`Campaign '${TOP}' status Enabled → Paused`)).toBeVisible();
+  await button(sheet, 'Cancel').click();
+  await expect(sheet).toBeHidden();
+  await expect(button(page, `Pause ${TOP}`)).toBeVisible();
+  expect(writes(standIn)).toEqual([]);
+
+  await swipe(page, row(page, TOP));
+  await confirm(page);
+  await expect(toast(page, `Paused ${TOP}`)).toBeVisible();
+  await Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Refresh').click()]);
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+  expect(account.campaigns.find({ name: TOP }).status).toBe('PAUSED');
+});
+
+for (const [level, name, path, find] of [
+  ['a campaign', TOP, [], (account) => account.campaigns.find({ name: TOP })],
+  ['an ad group', 'Budgeting Core', [TOP], (account) => account.adGroups.find({ name: 'Budgeting Core' })],
+  [
+    'a keyword',
+    'budget planner',
+    [TOP, 'Budgeting Core'],
+    (account) => account.keywords.find({ text: 'budget planner' }),
+  ],
+] as const) {
+  test(`${level} is paused in 2 taps, and resumed in 2`, async ({ page, account }) => {
+    for (const parent of path) await row(page, parent).click();
+    const taps = await countTaps(page);
+
+    await button(page, `Pause ${name}`).click();
+    await expect(page.getByRole('dialog')).toContainText(/Spent[\d.]+ USD in 7d.*some hours to stop serving/);
+    await confirm(page);
+    await expect(button(page, `Resume ${name}`)).toBeVisible();
+    expect([find(account).status, await taps()]).toEqual(['PAUSED', 2]);
+
+    await button(page, `Resume ${name}`).click();
+    await expect(page.getByRole('dialog')).toContainText(
+      /(Daily budget60\.00|Default bid1\.00|Bid1\.20) USD/,
+    );
+    await confirm(page);
+    await expect(toast(page, 'Resumed')).toBeVisible();
+    expect([find(account).status, await taps()]).toEqual(['ENABLED', 4]);
+  });
+}
+
+test('from launch, the top-spending keyword is paused in 3 taps', async ({ page, account }) => {
+  await page.reload();
+  const taps = await countTaps(page);
+
+  await button(page, 'All keywords').click();
+  await expect(button(page, 'Pause budget planner').first()).toBeInViewport();
+  await button(page, 'Pause budget planner').first().click();
+  await confirm(page);
+  await expect(toast(page, 'Paused ‘budget planner’')).toBeVisible();
+  expect([account.keywords.find({ text: 'budget planner' }).status, await taps()]).toEqual(['PAUSED', 3]);
+});
+
+test('a row says "Pausing…", and not "Paused", until Apple answers', async ({ page, standIn }) => {
+  const write = standIn.inject({ match: PUT, fault: { type: 'hold-reply' } });
+  await button(page, `Pause ${TOP}`).click();
+  await confirm(page);
+
+  await expect(page.getByText('Pausing…')).toBeVisible();
+  await expect(button(page, `Resume ${TOP}`)).toBeHidden();
+  write.release();
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+  await expect(page.getByText('Pausing…')).toBeHidden();
+});
+
+test('a reply lost after Apple applied it is "Not confirmed" until a read shows it', async ({
+  page,
+  standIn,
+}) => {
+  standIn.inject({ match: PUT, fault: { type: 'lost', applied: true } });
+  const reads = standIn.inject({
+    match: { path: '/campaigns/query' },
+    times: 2,
+    fault: { type: 'hold-reply' },
+  });
+  await button(page, `Pause ${TOP}`).click();
+  await confirm(page);
+
+  await expect(button(page, '1 change is not confirmed')).toBeVisible();
+  await expect(button(page, `Pause ${TOP}`)).toBeVisible();
+  reads.release();
+  await expect(toast(page, `Paused ${TOP}`)).toBeVisible();
+  await expect(page.getByText(/not confirmed/i)).toBeHidden();
+  expect(writes(standIn)).toHaveLength(1);
+});
+
+test('a 200 that changed nothing is told as not paused, and can be tried again', async ({
+  page,
+  standIn,
+}) => {
+  standIn.inject({ match: PUT, fault: { type: 'ignored' } });
+  await button(page, `Pause ${TOP}`).click();
+  await confirm(page);
+
+  await expect(toast(page, 'Not paused')).toContainText('Apple left the status unchanged.');
+  await expect(button(page, `Pause ${TOP}`)).toBeVisible();
+  await button(page, 'Try again').click();
+  await confirm(page);
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+});
+
+test('a slow list read that lands after the pause does not undo it on screen', async ({ page, standIn }) => {
+  const slow = standIn.inject({ match: { path: '/campaigns/query' }, fault: { type: 'hold-reply' } });
+  await button(page, 'Refresh').click();
+  await slow.reached;
+  await button(page, `Pause ${TOP}`).click();
+  await confirm(page);
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+
+  await expect(button(page, 'Refresh')).toHaveAttribute('aria-busy', 'true');
+  slow.release();
+  await expect(button(page, 'Refresh')).not.toHaveAttribute('aria-busy', 'true');
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+});
+
+test('a double tap on Confirm sends one write, and presses nothing behind the sheet', async ({
+  page,
+  standIn,
+}) => {
+  await button(page, `Pause ${TOP}`).click();
+  await button(page, 'Confirm').dblclick();
+
+  await expect(toast(page, `Paused ${TOP}`)).toBeVisible();
+  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+  expect(writes(standIn)).toHaveLength(1);
+});
+
+test('a swiped row that the list recycles acts on the object that it shows now', async ({
+  page,
+  account,
+}) => {
+  await button(page, 'All keywords').click();
+  await swipe(page, row(page, 'budget planner').first());
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('money manager');
+  await expect(row(page, 'budget planner')).toHaveCount(0);
+  await expect
+    .poll(async () => (await row(page, 'money manager').first().boundingBox()).x)
+    .toBeGreaterThan(0);
+  await swipe(page, row(page, 'money manager').first());
+  await confirm(page);
+
+  await expect(toast(page, 'Paused ‘money manager’')).toBeVisible();
+  expect(account.keywords.find({ text: 'budget planner' }).status).toBe('ENABLED');
+});
+
+test('the sheet says when someone else has paused it already', async ({ page, account }) => {
+  account.campaigns.edit(account.campaigns.find({ name: TOP }).id, { status: 'PAUSED' });
+  await button(page, `Pause ${TOP}`).click();
+
+  await expect(page.getByRole('dialog')).toContainText('It is already paused.');
+  await expect(button(page, 'Confirm')).toBeDisabled();
+});
+
+test('the control of an automated ad group says why it cannot be paused', async ({ page, standIn }) => {
+  await row(page, 'Pennywell Discovery').click();
+  await button(page, 'Pause Automated').click();
+
+  await expect(toast(page, 'only its name can change')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(writes(standIn)).toEqual([]);
+});
+
+test('Undo goes through the sheet, from the toast and from Activity, which reads offline', async ({
+  page,
+  standIn,
+  account,
+}) => {
+  await button(page, `Pause ${TOP}`).click();
+  await confirm(page);
+  await button(page, 'Undo').click();
+  await confirm(page);
+  await expect(toast(page, `Resumed ${TOP}`)).toBeVisible();
+
+  await button(page, 'Activity').click();
+  await button(page, `Undo: Resume ${TOP}`).click();
+  await confirm(page);
+  await expect(toast(page, `Paused ${TOP}`)).toBeVisible();
+  expect(account.campaigns.find({ name: TOP }).status).toBe('PAUSED');
+
+  standIn.inject({ fault: { type: 'unreachable' } });
+  await page.reload();
+  await button(page, 'Refresh').click();
+  await button(page, 'Activity').click();
+  await expect(page.getByText('Campaign · Enabled → Paused')).toHaveCount(2);
+  await expect(button(page, `Undo: Resume ${TOP}`)).toBeDisabled();
+});
