@@ -4,6 +4,7 @@ import {
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { CrashBoundary } from '@/components/feedback/CrashBoundary';
@@ -47,7 +48,12 @@ export function TabsNavigator(): ReactElement {
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ header: (props) => <Header {...props} /> }}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children }) => (
+        // A tab starts under the header, so its insets and its distance from the top are measured anew.
+        <SafeAreaProvider>
+          <CrashBoundary>{children}</CrashBoundary>
+        </SafeAreaProvider>
+      )}
     >
       <Tabs.Screen name="Campaigns" component={CampaignsScreen} />
       <Tabs.Screen name="Create" component={CreateScreen} />

@@ -6,6 +6,7 @@ import { showToast } from '@/components/feedback/toast';
 import { proposeRetry, proposeUndo } from '@/features/changes/application/followUp.thunks';
 import { announced } from '@/features/changes/application/news.actions';
 import { haptics } from '@/hooks/haptics';
+import { useCreationLanding } from '@/screens/create/useCreationLanding';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -17,6 +18,7 @@ const OFFERS = {
 /** The change path's part of every screen: the confirm sheet, and the toasts and haptics that follow it. */
 export function ChangesHost(): ReactElement {
   const dispatch = useAppDispatch();
+  useCreationLanding();
 
   useEffect(
     () =>

@@ -11,7 +11,6 @@ import { selectPremium } from '@/features/premium/application/premium.selectors'
 import { requirePremium } from '@/features/premium/application/premium.thunks';
 
 import { UnfinishedCreation } from './UnfinishedCreation';
-import { useCreationLanding } from './useCreationLanding';
 import { Wizard } from './Wizard';
 
 export function CreateScreen(): ReactElement {
@@ -19,7 +18,6 @@ export function CreateScreen(): ReactElement {
   const org = useActiveOrg();
   const premium = useAppSelector(selectPremium);
   const unfinished = useAppSelector((state) => selectUnfinishedCreation(state, org.orgId));
-  useCreationLanding();
 
   if (unfinished) return <UnfinishedCreation batch={unfinished} />;
   if (premium && !isReadOnly(org)) return <Wizard />;

@@ -11,10 +11,16 @@ export function isUnsettled({ outcome }: Item): boolean {
   return outcome === 'sending' || outcome === 'not-confirmed';
 }
 
-/** The first step of a new campaign, with the campaign's id once that is known. */
-export function creationOf({ items: [first] }: Batch): CreateCampaign | undefined {
+/** The first step of a new campaign, with the ids of what it has made so far. */
+export function creationOf({ items }: Batch): CreateCampaign | undefined {
+  const [first] = items;
   if (first?.change.kind !== 'createCampaign') return undefined;
-  return { ...first.change, campaignId: first.createdId ?? first.change.campaignId };
+  const adGroup = items.find(({ change }) => change.kind === 'createAdGroup' && !change.automated);
+  return {
+    ...first.change,
+    campaignId: first.createdId ?? first.change.campaignId,
+    adGroupId: adGroup?.createdId ?? first.change.adGroupId,
+  };
 }
 
 /** The changes that would take back what a batch applied. */
