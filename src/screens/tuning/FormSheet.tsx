@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { DiscardSheet } from '@/components/feedback/DiscardSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/inputs/Button';
 import type { IconName } from '@/components/layout/Icon';
@@ -9,8 +10,6 @@ import type { Change } from '@/features/changes/domain/change.types';
 import { ACCESS_REASONS } from '@/features/changes/domain/gate.rules';
 import type { FormStatus } from '@/features/tuning/application/useForm';
 import { useSubmit, type Submission } from '@/features/tuning/application/useSubmit';
-
-import { DiscardSheet } from './DiscardSheet';
 
 interface FormSheetProps {
   icon: IconName;
