@@ -69,3 +69,7 @@ export async function until(condition) {
     await new Promise((resolve) => setTimeout(resolve, 2));
   }
 }
+
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+export const euros = (amount) => ({ amount, currency: 'EUR' });

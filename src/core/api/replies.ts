@@ -28,15 +28,17 @@ function throttledMessage(reply: Reply): string {
   return `Apple is limiting requests. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`;
 }
 
+/** A server can quote the request back. */
+function without(secret: string, body: unknown): unknown {
+  return JSON.parse(JSON.stringify(body ?? null), (_key, value: unknown) =>
+    typeof value === 'string' ? value.split(secret).join('…') : value,
+  );
+}
+
 function errorOf(reply: Reply, secret: string): ApiError {
   const { status } = reply;
-  // A server can quote the request back.
-  const body: unknown = JSON.parse(
-    JSON.stringify(reply.data ?? null)
-      .split(secret)
-      .join('…'),
-  );
-  const { message, code, mentions } = readComplaint(body);
+
+  const { message, code, mentions } = readComplaint(without(secret, reply.data));
 
   if (status === 429) {
     return new ApiError({

@@ -1,10 +1,12 @@
+import { asPlainText } from './pastedText';
+
 export interface PemBlock {
   /** Such as "EC PRIVATE KEY". Empty for base64 that came with no BEGIN or END line. */
   label: string;
   base64: string;
 }
 
-// Found by its words, because keyboards and editors turn the dashes into other ones.
+// Found by its words, because keyboards and editors merge the dashes.
 const BOUNDARY = /(BEGIN|END)\s+((?:[A-Z0-9]+\s+){0,3}?(?:KEY|PARAMETERS|CERTIFICATE))/i;
 
 function base64Within(text: string): string {
@@ -13,7 +15,7 @@ function base64Within(text: string): string {
 
 /** The blocks of a PEM file, however its lines were joined, escaped or quoted on the way here. */
 export function findPemBlocks(text: string): PemBlock[] {
-  const [lead = '', ...parts] = text.replace(/\\+[nrt]/g, '\n').split(BOUNDARY);
+  const [lead = '', ...parts] = asPlainText(text).split(BOUNDARY);
   if (parts.length === 0) return [{ label: '', base64: base64Within(lead) }];
 
   const blocks: PemBlock[] = [];

@@ -10,6 +10,9 @@ import { signClientSecret } from './clientSecret';
 import type { Credentials } from './credentials.types';
 import type { Token } from './tokenKeeper';
 
+/** Apple refuses credentials with an error code, under one of these. */
+const REFUSING_STATUSES = [200, 400, 401, 403];
+
 const GrantSchema = v.object({
   access_token: v.pipe(v.string(), v.nonEmpty()),
   expires_in: v.nullish(v.number(), 3600),
@@ -26,8 +29,10 @@ function formBody(fields: Record<string, string>): string {
 
 function asSignInFailure(failure: Failure): Failure {
   if (failure.kind !== 'refused' || failure.status === undefined) return failure;
-  // A refusal with no code is a proxy's or a login portal's, and says nothing about the credentials.
-  if (failure.code === undefined) return { ...failure, kind: 'platform-fault' };
+  // Any other refusal is a proxy's or a login portal's, and says nothing about the credentials.
+  if (failure.code === undefined || !REFUSING_STATUSES.includes(failure.status)) {
+    return { ...failure, kind: 'platform-fault' };
+  }
   const words = failure.message === failure.code ? failure.code : `${failure.code} (${failure.message})`;
   return { ...failure, kind: 'signed-out', message: `Apple refused the credentials: ${words}` };
 }

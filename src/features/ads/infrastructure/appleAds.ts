@@ -26,8 +26,8 @@ export function createAppleAds(settings: ClientSettings): AdsApi {
     readOrg: (org) => readOrg(run, org),
 
     listObjects: (call, scope, options) =>
-      read(call, (send) => listObjects(send, scope, options?.firstPageOnly)),
-    findObjects: (call, level, ids) => read(call, (send) => findObjects(send, level, ids)),
+      read(call, (send) => listObjects(send, call.orgId, scope, options?.firstPageOnly)),
+    findObjects: (call, level, ids) => read(call, (send) => findObjects(send, call.orgId, level, ids)),
     report: (call, request) => read(call, (send) => readReport(send, request)),
 
     listApps: (call) => read(call, listApps),

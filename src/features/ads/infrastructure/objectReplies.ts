@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { isZeroMoney } from '../domain/money.rules';
-import { MoneySchema, type Money } from '../domain/money.types';
+import { isZeroMoney, zeroMoney } from '../domain/money.rules';
+import type { Money } from '../domain/money.types';
 import type { AdGroup, AdObject, Campaign, Keyword, Level, Negative, ObjectAt } from '../domain/object.types';
 import { codes, flag, id, instantOrNull, looseId, matchType, moneyOrNull, text, type Resource } from './wire';
 
@@ -58,7 +58,7 @@ const campaign = v.pipe(
   v.object({
     ...container,
     promotedObjectId: looseId,
-    dailyBudget: v.object({ value: v.pipe(moneyOrNull, v.nonNullable(v.nullable(MoneySchema))) }),
+    dailyBudget: v.nullish(v.object({ value: moneyOrNull }), {}),
     targeting: v.nullish(v.object({ countryOrRegion: included, supplyPlacement: included }), {}),
   }),
   v.transform((wire): Campaign => {
@@ -74,7 +74,8 @@ const campaign = v.pipe(
       placements: wire.targeting.supplyPlacement.include,
       bidStrategy: strategy,
       targetCpa: strategy === 'MAX_CONVERSIONS' ? wire.bidStrategy.bid : null,
-      dailyBudget: wire.dailyBudget.value,
+      // `budgetFiller` supplies the currency of a campaign that has none.
+      dailyBudget: wire.dailyBudget.value ?? zeroMoney(''),
     };
   }),
 );

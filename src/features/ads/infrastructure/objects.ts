@@ -4,6 +4,7 @@ import { UNREADABLE } from '@/core/api/replies';
 
 import type { Listing } from '../domain/ads.api';
 import type { Level, ListScope, ObjectAt } from '../domain/object.types';
+import { budgetFiller } from './budgets';
 import { RESOURCES } from './objectReplies';
 import { joinListings, readAllPages, readOnePage } from './paging';
 import { equals, QUERY_PAGE_SIZE, queryById, type Filter } from './queries';
@@ -24,6 +25,7 @@ function queriesFor(scope: ListScope): Filter[][] {
 
 async function runQueries<L extends Level>(
   send: Send,
+  orgId: number,
   level: L,
   queries: readonly Filter[][],
   read: typeof readAllPages,
@@ -33,16 +35,19 @@ async function runQueries<L extends Level>(
   );
   const { rows, totalCount, complete } = joinListings(listings);
   const living = rows.filter((row) => !row.deleted);
-  return { rows: living, totalCount: totalCount - (rows.length - living.length), complete };
+  const withBudget = await budgetFiller(send, orgId, living);
+  return { rows: living.map(withBudget), totalCount: totalCount - (rows.length - living.length), complete };
 }
 
 export function listObjects<S extends ListScope>(
   send: Send,
+  orgId: number,
   scope: S,
   firstPageOnly = false,
 ): Promise<Listing<ObjectAt<S['level']>>> {
   return runQueries<S['level']>(
     send,
+    orgId,
     scope.level,
     queriesFor(scope),
     firstPageOnly ? readOnePage : readAllPages,
@@ -51,6 +56,7 @@ export function listObjects<S extends ListScope>(
 
 export async function findObjects<L extends Level>(
   send: Send,
+  orgId: number,
   level: L,
   ids: readonly number[],
 ): Promise<ObjectAt<L>[]> {
@@ -59,7 +65,7 @@ export async function findObjects<L extends Level>(
   while (unasked.length > 0) {
     queries.push([{ field: 'id', operator: 'IN', value: unasked.splice(0, QUERY_PAGE_SIZE) }]);
   }
-  const { rows, complete } = await runQueries(send, level, queries, readAllPages);
+  const { rows, complete } = await runQueries(send, orgId, level, queries, readAllPages);
   // The caller takes a missing id for a deleted object, so part of the answer is no answer.
   if (!complete) throw new ApiError(UNREADABLE);
   return rows;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Run } from '@/core/api/errands';
+import type { Run, Send } from '@/core/api/errands';
 import { failureOf } from '@/core/api/failure';
 
 import type { ListedOrg } from '../domain/org.types';
@@ -33,10 +33,12 @@ function unsupportedProduct(features: readonly string[]): 'basic' | 'maps' | nul
   return features.includes('BUSINESS_BRAND_MANUAL') ? 'maps' : null;
 }
 
+export function readAccount(send: Send, orgId: number): Promise<v.InferOutput<typeof AccountReply>> {
+  return send({ method: 'GET', url: `/ad-accounts/${orgId}` }, AccountReply);
+}
+
 export async function readOrg(run: Run, { orgId, name, roles }: Identity): Promise<ListedOrg> {
-  const account = await run(inAccount({ orgId, lane: 'screen' }), (send) =>
-    send({ method: 'GET', url: `/ad-accounts/${orgId}` }, AccountReply),
-  );
+  const account = await run(inAccount({ orgId, lane: 'screen' }), (send) => readAccount(send, orgId));
   const known = { orgId, name: account.name || name, roles, currency: account.currency };
   const product = unsupportedProduct(account.productFeatures);
   if (product) return { ...known, access: 'unsupported', product };

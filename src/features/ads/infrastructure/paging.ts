@@ -37,8 +37,11 @@ export function pageOf<Row>(
         const parsed = v.safeParse(row, each);
         return parsed.success ? [parsed.output] : [];
       });
-      return { rows: keyed(rows), received: sent.length, totalCount: reply.pagination?.totalCount ?? null };
+      const count = reply.pagination?.totalCount ?? -1;
+      // A count that its own page exceeds is no count.
+      return { rows: keyed(rows), received: sent.length, totalCount: count >= sent.length ? count : null };
     }),
+    v.check(({ rows, received }) => rows.size > 0 || received === 0),
   );
 }
 
@@ -63,15 +66,15 @@ export async function readOnePage<Row>(readPage: ReadPage<Row>, offset = 0): Pro
 /** Once the first page gives the count, the others load side by side. With no count they load in turn. */
 export async function readAllPages<Row>(readPage: ReadPage<Row>): Promise<Listing<Row>> {
   const pages: (Page<Row> & { offset: number })[] = [];
-  const seen = new Set<unknown>();
+  const firstKeys = new Set<unknown>();
   let stopped = false;
 
   async function take(offset: number): Promise<Page<Row>> {
     const page = await readPage(offset);
-    const seenBefore = seen.size;
-    page.rows.forEach((_row, key) => seen.add(key));
-    // Nothing new means the end, or a platform that repeats one page for ever.
-    if (seen.size === seenBefore) stopped = true;
+    const [firstKey] = page.rows.keys();
+    // A page that starts as an earlier one did means that the offset is being ignored.
+    if (page.received === 0 || firstKeys.has(firstKey)) stopped = true;
+    firstKeys.add(firstKey);
     pages.push({ ...page, offset });
     return page;
   }

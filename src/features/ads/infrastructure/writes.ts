@@ -8,6 +8,7 @@ import type { Clock } from '@/core/time/clock';
 import type { AdsWrites } from '../domain/ads.api';
 import type { AdGroupDraft } from '../domain/draft.types';
 import type { AdGroup } from '../domain/object.types';
+import { budgetFiller } from './budgets';
 import { sendKeywords } from './bulk';
 import { ADS, CREATIVES } from './catalog';
 import { RESOURCES } from './objectReplies';
@@ -59,7 +60,11 @@ export function createWrites(run: Run, clock: Clock): AdsWrites {
 
   return {
     updateCampaign: (call, id, patch) =>
-      write(call, (send) => update(send, RESOURCES.campaign, id, bodies.campaignChanges(patch))),
+      write(call, async (send) => {
+        const campaign = await update(send, RESOURCES.campaign, id, bodies.campaignChanges(patch));
+        const withBudget = await budgetFiller(send, call.orgId, [campaign]);
+        return withBudget(campaign);
+      }),
     updateAdGroup: (call, id, patch) =>
       write(call, (send) => update(send, RESOURCES.adGroup, id, bodies.adGroupChanges(patch))),
     updateKeywords: (call, updates) =>
