@@ -1,0 +1,76 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { ACCOUNTS, startStandIn } from '../stand-in/standIn';
+
+let standIn;
+let folder;
+beforeEach(async () => {
+  standIn = await startStandIn();
+  folder = mkdtempSync(path.join(tmpdir(), 'check-account-'));
+});
+afterEach(() => {
+  rmSync(folder, { recursive: true });
+  return standIn.close();
+});
+
+const asPasted = ({ clientId, teamId, keyId, privateKeyPem }) =>
+  `clientId ${clientId}\nteamId ${teamId}\nkeyId ${keyId}\n${privateKeyPem}`;
+const loginTo = (...accountIds) => standIn.addLogin({ accountIds });
+
+function check(text, origin = standIn.url) {
+  writeFileSync(path.join(folder, 'credentials.txt'), text);
+  const command = ['--import', 'tsx', path.join(__dirname, 'main.ts'), 'credentials.txt', '--origin', origin];
+  return new Promise((resolve) => {
+    execFile(process.execPath, command, { env: { ...process.env, INIT_CWD: folder } }, (error, out, err) =>
+      resolve({ status: error?.code ?? 0, output: out + err }),
+    );
+  });
+}
+
+test('every read passes, nothing is written, and the output gives nothing away', async () => {
+  const login = loginTo(ACCOUNTS.typical, ACCOUNTS.yen, ACCOUNTS.empty, ACCOUNTS.basic);
+  const { status, output } = await check(asPasted(login));
+
+  expect(output).toContain('passed   search terms add up to their campaign');
+  expect(output).toContain('skipped  the rest: not an App Store Advanced account');
+  expect(output).toMatch(/\d\d passed, 0 failed/);
+  expect(status).toBe(0);
+  expect(standIn.requests.filter((request) => request.isWrite)).toEqual([]);
+
+  const findings = output.replace(/^Ad account \d of 4$|^\d+ passed, .*$/gm, '');
+  expect(findings).not.toMatch(/\d|Fernleaf|Pennywell|Kotori|budget planner|SEARCHADS/);
+});
+
+test("a failed call shows its status and code, and not Apple's sentence", async () => {
+  const fault = { type: 'error', status: 400, code: 'INVALID_INPUT', message: 'Pennywell spent 12.50' };
+  standIn.inject({ match: { path: '/reports/apps/searchterms/query' }, fault });
+  const { status, output } = await check(JSON.stringify(loginTo(ACCOUNTS.typical)));
+
+  expect(output).toContain('FAILED   report search terms: refused, HTTP 400, INVALID_INPUT');
+  expect(output).toContain('passed   list product pages');
+  expect(output).not.toMatch(/Pennywell|12\.50/);
+  expect(status).toBe(1);
+});
+
+test('levels that do not add up fail', async () => {
+  const fault = { type: 'reply', body: { result: {} } };
+  standIn.inject({ match: { path: '/reports/apps/adgroups/query' }, fault });
+  const { status, output } = await check(asPasted(loginTo(ACCOUNTS.euro)));
+
+  expect(output).toContain('FAILED   ad groups add up to their campaign: spend too low');
+  expect(status).toBe(1);
+});
+
+test('an unusable file or origin is refused before any request', async () => {
+  const login = standIn.sampleLogin;
+  const refusal = (words) => ({ status: 2, output: expect.stringContaining(words) });
+
+  expect(await check(login.privateKeyPem)).toEqual(refusal('needs one clientId'));
+  expect(await check(asPasted({ ...login, privateKeyPem: '' }))).toEqual(refusal('not a private key'));
+  expect(await check(asPasted(login), standIn.url.replace('127.0.0.1', 'localhost'))).toEqual(
+    refusal('HTTPS'),
+  );
+  expect(standIn.requests).toEqual([]);
+});
