@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/scripts/browser';
@@ -10,6 +11,8 @@ export default defineConfig({
   outputDir: path.join(buildDir, 'browser-results'),
   reporter: [['list'], ['json', { outputFile: path.join(reportsDir, 'browser.json') }]],
   fullyParallel: true,
+  // Playwright's default counts cores that a container may not be allowed to use.
+  workers: Math.ceil(availableParallelism() / 2),
   retries: 0,
   // Long enough for a busy two-core machine. Only a failing test waits them out.
   timeout: 120_000,

@@ -48,7 +48,7 @@ export async function confirm(page: Page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Confirm', exact: true }).click();
 }
 
-/** Drags a row to the left, uncovering its action. */
+/** Drags a row to the left, which proposes its pause or resume. */
 export async function swipe(page: Page, target: Locator) {
   // Hovering waits until the row is in view, still and uncovered.
   await target.hover();
