@@ -31,11 +31,11 @@ const EMPTY: Record<Filter, ListProps['empty']> = {
 };
 
 /** Every keyword with activity in the period, across the account. */
-export function AllKeywordsScreen({ route, navigation }: ScreenProps<'AllKeywords'>): ReactElement {
+export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): ReactElement {
   const view = useScope({ of: 'allKeywords' });
   const { reading, standing } = view;
   const { findings, checked, total } = useAttention(view);
-  const [filter, setFilter] = useState<Filter>(route.params?.needingAttention ? 'Needs attention' : 'All');
+  const [filter, setFilter] = useState<Filter>('All');
 
   const all = useLines(reading);
   const paused = useMemo(() => all.filter((line) => objectOf(line)?.status === 'PAUSED'), [all]);
@@ -75,7 +75,7 @@ export function AllKeywordsScreen({ route, navigation }: ScreenProps<'AllKeyword
         <Notice
           tone="neutral"
           text={`${shareOfCampaigns(checked, total)} checked`}
-          onPress={() => navigation.navigate('Attention', undefined, { pop: true })}
+          onPress={() => navigation.navigate('Attention')}
         />
       )}
     </ReportScreen>

@@ -1,10 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { Button } from '@/components/inputs/Button';
 import { shareOfCampaigns } from '@/features/monitoring/domain/captions.rules';
 import { findingLines } from '@/features/monitoring/domain/findings.rules';
-import type { ScreenProps } from '@/navigation/routes.types';
 
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { SweepProgress } from './SweepProgress';
@@ -24,28 +22,17 @@ const NONE_SO_FAR: ListProps['empty'] = {
 };
 
 /** What is stuck or wasting money, with the evidence. */
-export function AttentionScreen({ navigation }: ScreenProps<'Attention'>): ReactElement {
+export function AttentionScreen(): ReactElement {
   const [everyCampaign, setEveryCampaign] = useState(false);
   const view = useScope({ of: 'attention', everyCampaign });
   const { reading, standing, reachable } = view;
   const { findings, checked, total, thorough } = useAttention(view);
   const lines = useMemo(() => findingLines(reading, findings), [reading, findings]);
 
-  const manyKeywords = findings.filter(({ object }) => object.level === 'keyword').length > 1;
-  const openKeywords = (): void =>
-    navigation.navigate('AllKeywords', { needingAttention: true }, { pop: true });
-  const header = {
-    title: 'Needs attention',
-    subtitle: 'Judged on the last 7 days',
-    right: manyKeywords && (
-      <Button compact variant="secondary" icon="key-outline" label="Keywords" onPress={openKeywords} />
-    ),
-  };
-
   return (
     <ReportScreen
       view={view}
-      header={header}
+      header={{ title: 'Needs attention', subtitle: 'Judged on the last 7 days' }}
       list={{ lines, noun: 'item', empty: thorough ? ALL_WELL : NONE_SO_FAR }}
     >
       <SweepProgress standing={standing} />

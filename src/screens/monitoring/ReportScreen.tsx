@@ -32,7 +32,7 @@ export interface ListProps {
   lines: readonly Line[];
   /** What one row is, such as "ad group". Without it the list has no heading. */
   noun?: string;
-  /** Set when the rows are objects of one level, which can be filtered by status and selected. */
+  /** Set when the rows are objects of one level, which can be filtered by status. */
   level?: Level;
   empty: ComponentProps<typeof EmptyState>;
   /** Names the screen's own filter, when it has one. */
@@ -87,7 +87,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
           onArrange={(change) => setArrangement({ ...arrangement, ...change })}
         >
           {selection && !header && <SelectAllButton selection={selection} />}
-          {!selection && list.level && (
+          {!selection && lines.some(({ kind }) => kind === 'object') && (
             <IconButton icon="checkmark-circle-outline" label="Select" onPress={selecting.start} />
           )}
           {!selection && (

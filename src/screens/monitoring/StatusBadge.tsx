@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, type BadgeProps } from '@/components/feedback/Badge';
+import type { Mark } from '@/features/changes/domain/mark.rules';
 import type { Serving } from '@/features/monitoring/domain/serving.rules';
 
 const LOOKS: Record<Serving['state'], Pick<BadgeProps, 'tone' | 'mark'>> = {
@@ -10,13 +12,17 @@ const LOOKS: Record<Serving['state'], Pick<BadgeProps, 'tone' | 'mark'>> = {
   paused: { tone: 'warning', mark: 'ring' },
 };
 
-interface StatusBadgeProps {
-  serving: Serving;
-  /** A change that is under way or not confirmed. It shows instead, since the status is then in doubt. */
-  mark: { label: string; busy: boolean } | null;
+/** A change under way takes the status's place. One that is not confirmed shows under the old status. */
+export function StatusBadge({ serving, mark }: { serving: Serving; mark: Mark | null }): ReactElement {
+  if (mark?.busy) return <Badge busy label={mark.label} tone="info" />;
+  const status = <Badge label={serving.label} {...LOOKS[serving.state]} />;
+  if (!mark) return status;
+  return (
+    <View accessible role="group" aria-label={`${serving.label}, ${mark.label}`} style={styles.pair}>
+      {status}
+      <Badge label={mark.label} tone="warning" />
+    </View>
+  );
 }
 
-export function StatusBadge({ serving, mark }: StatusBadgeProps): ReactElement {
-  if (mark) return <Badge label={mark.label} busy={mark.busy} tone={mark.busy ? 'info' : 'error'} />;
-  return <Badge label={serving.label} {...LOOKS[serving.state]} />;
-}
+const styles = StyleSheet.create({ pair: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 } });

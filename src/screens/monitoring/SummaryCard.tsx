@@ -52,9 +52,9 @@ const summaryLook = ({ palette, space }: Look) =>
   StyleSheet.create({
     card: { gap: space.sm },
     across: { flexDirection: 'row', gap: space.sheet },
-    chartBeside: { flex: 3 },
+    chartBeside: { flex: 1 },
     metricsBeside: {
-      flex: 2,
+      width: 244,
       justifyContent: 'center',
       paddingLeft: space.sheet,
       borderLeftWidth: 1,

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/layout/Card';
 import { MetricCell } from '@/components/reports/MetricCell';
@@ -7,37 +7,26 @@ import { NoteLine } from '@/components/reports/NoteLine';
 import { Sparkline } from '@/components/reports/Sparkline';
 import { formatDay } from '@/core/format/dates';
 import { METRIC_LABELS, metricFigure } from '@/features/ads/domain/metrics.rules';
+import type { Figure } from '@/features/ads/domain/money.types';
 import { moneyFigure } from '@/features/ads/domain/moneyDisplay.rules';
 import { shiftDay } from '@/features/ads/domain/period.rules';
 import { overviewOf } from '@/features/monitoring/domain/reading.rules';
-import { useIsTablet } from '@/hooks/useIsTablet';
 import { space } from '@/theme/scales';
 
 import type { ScopeView } from './useScope';
 
+/** The gutters, the card's padding and a usual total. The sparkline takes what is left. */
+const BESIDE_SPARKLINE = 250;
+const WIDEST_SPARKLINE = 420;
+
 /** The account's spend for the period, with the two latest days. */
-export function TotalCard({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement | null {
-  const tablet = useIsTablet();
+export function TotalCard({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
+  const { width } = useWindowDimensions();
   const overview = useMemo(() => overviewOf(reading, org), [reading, org]);
-  if (!overview)
+  if (!overview) {
     return <NoteLine tone="neutral" text="These campaigns differ in currency, so they are not added up." />;
-
+  }
   const { metrics, series, lastDay, dayBefore } = overview;
-  const { day, holdings } = reading;
-  const current = day === holdings.today;
-  const cells = [
-    {
-      label: current ? 'Yesterday' : formatDay(shiftDay(day, -1)),
-      figure: dayBefore && moneyFigure(dayBefore, 'metric'),
-    },
-    {
-      label: current ? 'Today so far' : `${formatDay(day)} in part`,
-      figure: lastDay && moneyFigure(lastDay, 'metric'),
-    },
-    { label: METRIC_LABELS.installs, figure: metrics && metricFigure(metrics, 'installs') },
-    { label: METRIC_LABELS.avgCpa, figure: metrics && metricFigure(metrics, 'avgCpa') },
-  ];
-
   if (!metrics && !standing.loading) {
     return (
       <Card style={styles.card}>
@@ -45,6 +34,11 @@ export function TotalCard({ view: { org, reading, standing } }: { view: ScopeVie
       </Card>
     );
   }
+
+  const { day, holdings } = reading;
+  const current = day === holdings.today;
+  const cell = (label: string, figure: Figure | null): ReactElement | null =>
+    figure || standing.loading ? <MetricCell label={label} figure={figure} style={styles.cell} /> : null;
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
@@ -54,15 +48,29 @@ export function TotalCard({ view: { org, reading, standing } }: { view: ScopeVie
           figure={metrics && metricFigure(metrics, 'spend')}
           style={styles.cell}
         />
-        {series && <Sparkline series={series} today={holdings.today} width={tablet ? 320 : undefined} />}
+        {series && (
+          <Sparkline
+            series={series}
+            today={holdings.today}
+            width={Math.min(width - BESIDE_SPARKLINE, WIDEST_SPARKLINE)}
+          />
+        )}
       </View>
       <View style={styles.line}>
-        {cells.map(
-          (cell) =>
-            (cell.figure || standing.loading) && (
-              <MetricCell key={cell.label} {...cell} style={styles.cell} />
-            ),
-        )}
+        <View style={[styles.line, styles.cell]}>
+          {cell(
+            current ? 'Yesterday' : formatDay(shiftDay(day, -1)),
+            dayBefore && moneyFigure(dayBefore, 'metric'),
+          )}
+          {cell(
+            current ? 'Today so far' : `${formatDay(day)} in part`,
+            lastDay && moneyFigure(lastDay, 'metric'),
+          )}
+        </View>
+        <View style={[styles.line, styles.cell]}>
+          {cell(METRIC_LABELS.installs, metrics && metricFigure(metrics, 'installs'))}
+          {cell(METRIC_LABELS.avgCpa, metrics && metricFigure(metrics, 'avgCpa'))}
+        </View>
       </View>
     </Card>
   );
@@ -71,12 +79,6 @@ export function TotalCard({ view: { org, reading, standing } }: { view: ScopeVie
 const styles = StyleSheet.create({
   // One height in every state, so that the tiles below never move.
   card: { minHeight: 116, justifyContent: 'center', gap: space.xs, paddingVertical: space.md },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
-  cell: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

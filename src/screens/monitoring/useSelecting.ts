@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import type { Pausable, Status } from '@/features/ads/domain/object.types';
@@ -25,6 +27,18 @@ interface Selecting {
 export function useSelecting(): Selecting {
   const dispatch = useAppDispatch();
   const [keys, setKeys] = useState<ReadonlySet<string> | null>(null);
+  const active = keys !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!active || Platform.OS !== 'android') return undefined;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        setKeys(null);
+        return true;
+      });
+      return () => back.remove();
+    }, [active]),
+  );
 
   function toggle(key: string): void {
     setKeys((current) => {
@@ -49,5 +63,5 @@ export function useSelecting(): Selecting {
     };
   }
 
-  return { active: keys !== null, start: () => setKeys(new Set()), end: () => setKeys(null), among };
+  return { active, start: () => setKeys(new Set()), end: () => setKeys(null), among };
 }

@@ -27,7 +27,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 /** Text without case or accents. */
-function fold(text: string): string {
+export function foldForSearch(text: string): string {
   // Normalizing is a native call on a phone, and most names need none.
   if (/^[!-~]+( [!-~]+)*$/.test(text)) return text.toLowerCase();
   return foldKeywordText(text)
@@ -47,7 +47,7 @@ interface SortKey {
 }
 
 function sortKey(line: Line, sortBy: Arrangement['sortBy']): SortKey {
-  const name = fold(line.name);
+  const name = foldForSearch(line.name);
   const figure = sortBy === 'name' ? name : line.metrics?.[sortBy];
   if (line.kind === 'deleted') return { line, name, tier: 3, currency: line.key, value: 0 };
   if (figure === undefined) return { line, name, tier: 2, currency: '', value: 0 };
@@ -85,10 +85,11 @@ export function filterLines(
   search: string,
   status: Arrangement['status'],
 ): readonly Line[] {
-  const sought = fold(search);
+  const sought = foldForSearch(search);
   if (!sought && status === 'ALL') return lines;
   return lines.filter(
-    (line) => (status === 'ALL' || objectOf(line)?.status === status) && fold(line.name).includes(sought),
+    (line) =>
+      (status === 'ALL' || objectOf(line)?.status === status) && foldForSearch(line.name).includes(sought),
   );
 }
 
