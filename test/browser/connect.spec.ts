@@ -28,6 +28,8 @@ test('Acceptance check 1: Failed connection', async ({ page, standIn }) => {
   await page.reload();
   await connect(page, { ...standIn.sampleLogin, privateKeyPem: newKey().sec1 });
   await expect(page.getByRole('alert')).toContainText('invalid_client');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Connect')).toBeInViewport();
   await expect(box(page, 'Client ID')).toHaveValue(standIn.sampleLogin.clientId);
   expect(Object.keys(await storedItems(page))).toEqual(['device/install/']);
 });

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { useAppSelector } from '@/bootstrap/store.hooks';
 import { AppText } from '@/components/layout/AppText';
@@ -17,8 +17,9 @@ import { RefusedCredentials } from './RefusedCredentials';
 export function ConnectScreen(): ReactElement {
   const refusal = useAppSelector(selectRefusal);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <FormScreen centered>
+    <FormScreen scrollRef={scrollRef} centered>
       <Rise style={styles.brand}>
         <BrandMark size={70} />
         <AppText role="heading" variant="brand">
@@ -29,7 +30,7 @@ export function ConnectScreen(): ReactElement {
         </AppText>
       </Rise>
       {refusal === undefined ? <OfferedLogin /> : <RefusedCredentials message={refusal} />}
-      <CredentialsForm draft={draft} onChange={setDraft} />
+      <CredentialsForm draft={draft} onChange={setDraft} scrollRef={scrollRef} />
       <AppText centered muted variant="label">
         Your key stays in this device’s keychain.
       </AppText>

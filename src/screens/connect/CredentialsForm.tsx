@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { Keyboard, View, type ScrollView, type TextInput } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { Button } from '@/components/inputs/Button';
@@ -26,10 +26,12 @@ const FIELDS = [...ID_FIELDS, 'key'] as const;
 interface CredentialsFormProps {
   draft: CredentialsDraft;
   onChange: (draft: CredentialsDraft) => void;
+  /** The page that the form ends, so that a failure can be brought into view. */
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 /** Takes the three ids and the key, and connects with them. On success the navigator moves on. */
-export function CredentialsForm({ draft, onChange }: CredentialsFormProps): ReactElement {
+export function CredentialsForm({ draft, onChange, scrollRef }: CredentialsFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { busy, failure, run } = useAttempt();
@@ -61,7 +63,7 @@ export function CredentialsForm({ draft, onChange }: CredentialsFormProps): Reac
             verbatim
             label={ID_LABELS[field]}
             hint={index === 0 ? 'Paste all three lines from Apple here to fill every ID.' : undefined}
-            placeholder={field === 'keyId' ? undefined : 'SEARCHADS.…'}
+            placeholder={field === 'keyId' ? '36 characters' : 'Starts with SEARCHADS'}
             value={draft[field]}
             error={shown[field]}
             onChangeText={(text) => onChange(enterId(draft, field, text))}
@@ -80,7 +82,11 @@ export function CredentialsForm({ draft, onChange }: CredentialsFormProps): Reac
           onChangeText={(text) => onChange(enterKey(draft, text))}
           onRemove={() => onChange({ ...draft, key: null })}
         />
-        {failure && credentials && <SignInFailure {...failure} />}
+        {failure && credentials && (
+          <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+            <SignInFailure {...failure} />
+          </View>
+        )}
         <Button label="Connect" busy={busy} onPress={submit} />
       </Card>
       <Button

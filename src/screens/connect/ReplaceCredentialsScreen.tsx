@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -11,10 +12,14 @@ import { DiscardGuard } from './DiscardGuard';
 
 export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCredentials'>): ReactElement {
   const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <FormScreen header={<InnerHeader title="Replace credentials" onBack={navigation.goBack} />}>
+    <FormScreen
+      scrollRef={scrollRef}
+      header={<InnerHeader title="Replace credentials" onBack={navigation.goBack} />}
+    >
       <Notice tone="info" text="Your current credentials keep working until Apple accepts the new ones." />
-      <CredentialsForm draft={draft} onChange={setDraft} />
+      <CredentialsForm draft={draft} onChange={setDraft} scrollRef={scrollRef} />
       <DiscardGuard unsaved={Object.values(draft).some(Boolean)} />
     </FormScreen>
   );

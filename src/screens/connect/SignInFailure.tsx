@@ -4,12 +4,9 @@ import { Notice } from '@/components/feedback/Notice';
 import type { Failure } from '@/core/api/failure';
 
 // Apple answers every one of these with the same "invalid_client".
-const WHAT_TO_CHECK = [
-  'Apple does not say why. Check that:',
-  '• the three IDs match Apple’s API page,',
-  '• the public key saved there belongs to this private key,',
-  '• this device’s clock is set automatically.',
-].join('\n');
+const WHAT_TO_CHECK =
+  'Check that the three IDs match Apple’s API page, that the public key saved there belongs to this ' +
+  'private key, and that this device’s clock is right.';
 
 export function SignInFailure({ kind, message }: Pick<Failure, 'kind' | 'message'>): ReactElement {
   return <Notice tone="error" text={message} detail={kind === 'signed-out' ? WHAT_TO_CHECK : undefined} />;

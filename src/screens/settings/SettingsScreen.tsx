@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { showToast } from '@/components/feedback/toast';
@@ -42,8 +43,9 @@ export function SettingsScreen(): ReactElement {
     );
   }
 
+  // The navigator's header has taken the top safe area, which an empty one here says.
   return (
-    <FormScreen aboveDock>
+    <FormScreen aboveDock header={<View />}>
       <PlanCard />
 
       <SectionLabel>Default period</SectionLabel>

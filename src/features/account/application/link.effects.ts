@@ -27,6 +27,15 @@ export function watchLink(): AppThunk {
   };
 }
 
+function probe(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { ads }) => {
+    const { hasNetwork } = getState().account.link;
+    await ads.probe();
+    // Only a changed verdict comes as an event, and none changes when the device alone was wrong.
+    if (!hasNetwork && getState().account.link.appleAnswers) dispatch(reachabilityLearned(true));
+  };
+}
+
 function selectProbing(state: RootState): boolean {
   return selectForeground(state) && !selectReachable(state);
 }
@@ -36,11 +45,11 @@ export function addLinkEffects(startListening: StartListening): void {
 
   startListening({
     predicate: (_action, state, before) => selectProbing(state) !== selectProbing(before),
-    effect(_action, { getState, extra: { ads, clock } }) {
+    effect(_action, { dispatch, getState, extra: { clock } }) {
       const probeLater = (): void => {
         cancelProbe = clock.after(PROBE_EVERY_MS, () => {
           probeLater();
-          void ads.probe();
+          void dispatch(probe());
         });
       };
       cancelProbe?.();
@@ -52,6 +61,6 @@ export function addLinkEffects(startListening: StartListening): void {
     predicate: (action, _state, before) =>
       !selectReachable(before) &&
       (foregrounded.match(action) || (connectionChanged.match(action) && action.payload)),
-    effect: (_action, { extra: { ads } }) => ads.probe(),
+    effect: (_action, { dispatch }) => dispatch(probe()),
   });
 }

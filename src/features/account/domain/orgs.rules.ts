@@ -21,8 +21,8 @@ export function isPickFree({ active, empty, pickOwed }: PickStanding): boolean {
 }
 
 const UNSUPPORTED = {
-  basic: 'Not supported: Apple Ads Basic has no API.',
-  maps: 'Not supported: it advertises on Apple Maps.',
+  basic: 'Apple Ads Basic is not supported.',
+  maps: 'Apple Maps ads are not supported.',
 };
 
 /** What to know about an organization before picking it. */
