@@ -17,10 +17,6 @@ export async function startRig({ keychain = deviceKeychain, connected = true } =
   const standIn = await startStandIn();
   const clock = createTestClock();
   standIn.setClock(clock.now);
-  closers.push(() => {
-    clock.cancelAll();
-    return standIn.close();
-  });
 
   const account = standIn.addAccount();
   const orgId = account.profile.id;
@@ -41,6 +37,12 @@ export async function startRig({ keychain = deviceKeychain, connected = true } =
     return ads;
   };
   const ads = launch();
+  closers.push(async () => {
+    // Ends any hold, and lets a probe that is still out finish.
+    standIn.clearFaults();
+    await Promise.allSettled([ads.disconnect(), ads.probe()]);
+    await standIn.close();
+  });
   if (connected) await ads.connect(login);
   standIn.clearRequests();
 
