@@ -5,7 +5,7 @@ import type { Reply } from './http.types';
 const USUAL_RESERVE = 20;
 const USUAL_WINDOW_SECONDS = 60;
 const LONGEST_BACKOFF_SECONDS = 8;
-/** A change that left later than this after its Confirm would come as a surprise. */
+/** A longer wait is reported instead, so that no change lands long after the user has moved on. */
 const LONGEST_HOLD_SECONDS = 5 * 60;
 
 export interface RateLimit {
