@@ -48,6 +48,18 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
   expect(writes(standIn)).toEqual([body, body]);
 });
 
+test('a form closes once the toast’s Try again has saved it', async ({ page, standIn }) => {
+  await openEdit(page, standIn, CAMPAIGN);
+  standIn.inject({ match: { method: 'PUT' }, fault: { type: 'error', status: 400 } });
+  await field(page, 'Name').fill('Pennywell Core');
+  await button(page, 'Save').click();
+  await confirm(page);
+  await expect(sheet(page)).toBeHidden();
+  await button(page, 'Try again').click();
+  await confirm(page);
+  await expect(page.getByRole('heading', { name: 'Pennywell Core' })).toBeVisible();
+});
+
 test('a total budget becomes an end date, and the sheet says when a new daily budget moves it', async ({
   page,
   standIn,
@@ -88,6 +100,9 @@ test('a problem shows beside its field, and Back asks before dropping the form',
   await field(page, 'Daily budget').fill('0.95');
   await field(page, 'Daily budget').blur();
   await expect(page.getByRole('alert')).toContainText('default bid of Budgeting Core, 1.00 USD');
+
+  await button(page, 'Save').click();
+  await expect(page.getByText('Check the daily budget.')).toBeVisible();
 
   await button(page, 'Back').click();
   await press(page, 'Keep editing');

@@ -99,6 +99,8 @@ test('an open sheet stays with its term while the list’s rows are handed to ot
   await expect(field(page, 'Negative keyword')).toHaveValue(TERM);
   await list.evaluate((element) => (element.scrollTop = 8000));
   await expect(page.getByText(TERM, { exact: true })).toHaveCount(0);
+  // Turning the phone lays the list out again, in two columns.
+  await page.setViewportSize({ width: 844, height: 390 });
 
   await press(page, 'Apply');
   await confirm(page);

@@ -21,6 +21,13 @@ const MATCH_HINTS = {
   BROAD: 'Also bids on related searches.',
 };
 
+const ONLY_AUTOMATED = {
+  text: 'No ad group here takes keywords',
+  detail: 'An automated ad group finds its own searches. Add a standard one in Apple Ads first.',
+};
+
+const NOT_LOADED = { text: 'The ad groups have not loaded', detail: 'Refresh the list, then try again.' };
+
 export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => void }): ReactElement | null {
   const objects = useObjects();
   const form = useForm({
@@ -43,13 +50,10 @@ export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => 
   const adGroups = keywordHomes(campaign.id, term.adGroupId, objects);
   const adGroup = adGroups.find(({ id }) => id === form.values.adGroupId) ?? adGroups[0];
   if (!adGroup) {
+    const loaded = objects.list({ level: 'adGroup', campaignId: campaign.id }).length > 0;
     return (
       <FormSheet {...sheet} readOnly submission={null}>
-        <Notice
-          tone="info"
-          text="No ad group here takes keywords"
-          detail="An automated ad group finds its own searches. Add a standard ad group to this campaign in Apple Ads first."
-        />
+        <Notice tone="info" {...(loaded ? ONLY_AUTOMATED : NOT_LOADED)} />
       </FormSheet>
     );
   }

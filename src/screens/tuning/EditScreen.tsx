@@ -2,19 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { showToast } from '@/components/feedback/toast';
 import { Button } from '@/components/inputs/Button';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { InnerHeader } from '@/components/layout/InnerHeader';
 import { Screen } from '@/components/layout/Screen';
+import { NoteLine } from '@/components/reports/NoteLine';
 import { LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import type { AdGroup, Campaign, Level } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
-import { fieldsOf } from '@/features/changes/domain/patch.rules';
+import { FIELD_LABELS, fieldsOf, type Field } from '@/features/changes/domain/patch.rules';
 import type { FormStatus } from '@/features/tuning/application/useForm';
 import { useSubmit } from '@/features/tuning/application/useSubmit';
 import type { Edit } from '@/features/tuning/domain/edit.rules';
 import { DiscardGuard } from '@/screens/connect/DiscardGuard';
+
+const FORM_LABELS = { ...FIELD_LABELS, endTime: 'total budget' };
 
 interface EditScreenProps {
   /** The copy that the form started from. */
@@ -31,19 +33,18 @@ function nounOf(level: Level): string {
 /** The frame of an edit form. Save leads to the confirm sheet, and leaving with changes asks first. */
 export function EditScreen({ opened, form, edit, children }: EditScreenProps): ReactElement {
   const navigation = useNavigation();
-  const [problem] = Object.values(edit.problems);
-  const unsaved = problem !== undefined || fieldsOf(edit.patch).length > 0;
+  const [faulty] = Object.keys(edit.problems) as Field[];
+  const unsaved = faulty !== undefined || fieldsOf(edit.patch).length > 0;
+  const submission = faulty ? null : submitEdit(opened, edit.patch);
+  const { button, done } = useSubmit({ kind: 'edit', submission, form, onDone: navigation.goBack });
 
-  const { button, done } = useSubmit({
-    kind: 'edit',
-    submission: problem ? null : submitEdit(opened, edit.patch),
-    onDone: navigation.goBack,
-    onProblem() {
-      form.showProblems();
-      // Its field may be scrolled away, or under the keyboard.
-      showToast({ tone: 'warning', title: 'Check the form', detail: problem });
-    },
-  });
+  // The field with the problem may be scrolled away, or under the keyboard.
+  const footer = (
+    <>
+      {faulty && form.submitted && <NoteLine tone="error" text={`Check the ${FORM_LABELS[faulty]}.`} />}
+      <Button label="Save" {...button} disabled={button.disabled || !unsaved} />
+    </>
+  );
 
   return (
     <FormScreen
@@ -54,7 +55,7 @@ export function EditScreen({ opened, form, edit, children }: EditScreenProps): R
           onBack={navigation.goBack}
         />
       }
-      footer={<Button label="Save" {...button} disabled={button.disabled || !unsaved} />}
+      footer={footer}
     >
       {children}
       <DiscardGuard unsaved={unsaved && !done} />

@@ -38,7 +38,7 @@ export function FormSheet({
   children,
   ...heading
 }: FormSheetProps): ReactElement {
-  const { button } = useSubmit({ kind, submission, onProblem: form.showProblems, onDone: onClose });
+  const { button } = useSubmit({ kind, submission, form, onDone: onClose });
   const [leaving, setLeaving] = useState<{ go: () => void }>();
 
   function leave(onward?: () => void): void {

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Button } from '@/components/inputs/Button';
+import { IconButton } from '@/components/inputs/IconButton';
 import { InnerHeader } from '@/components/layout/InnerHeader';
 import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
-import { nameOf } from '@/features/ads/domain/object.rules';
-import { parentsOf } from '@/features/changes/domain/target.rules';
+import { parentsCaption } from '@/features/monitoring/domain/captions.rules';
 import { useGate } from '@/features/tuning/application/useGate';
 import { negativeSections } from '@/features/tuning/domain/negatives.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
@@ -33,18 +32,13 @@ export function NegativesScreen({ navigation, route }: ScreenProps<'Negatives'>)
   const header = (
     <InnerHeader
       title="Negatives"
-      subtitle={parentsOf(route.params, objects).map(nameOf).join(' · ')}
+      subtitle={parentsCaption(route.params, objects)}
       onBack={navigation.goBack}
       right={
-        <Button
-          compact
-          inBar
-          variant="secondary"
-          icon="add"
-          label="Add"
-          spokenLabel="Add negative keyword"
-          {...add}
-        />
+        <>
+          <IconButton icon="refresh-outline" label="Refresh" busy={view.refreshing} onPress={view.refresh} />
+          <IconButton outlined icon="add" tone="accent" label="Add negative keyword" {...add} />
+        </>
       }
     />
   );

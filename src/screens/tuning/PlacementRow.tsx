@@ -20,7 +20,7 @@ export function PlacementRow({ campaign }: { campaign: Campaign }): ReactElement
       <SettingsRow
         icon="storefront-outline"
         label="Placement"
-        detail={fixed ? 'Maximize Conversions has no other.' : 'For the whole campaign'}
+        detail={fixed ? 'Set by the strategy' : 'For the whole campaign'}
         value={placementsLabel(campaign.placements)}
         disabled={disabled}
         onPress={fixed ? undefined : onPress}

@@ -8,14 +8,15 @@ interface TextBinding<Value> {
 }
 
 export interface FormStatus {
-  /** Some value is not the one that the form opened with. */
-  changed: boolean;
-  /** Some such value came from the keyboard, and would take more than a tap to enter again. */
+  values: object;
+  /** Some new value came from the keyboard, and would take more than a tap to enter again. */
   typed: boolean;
+  /** The user has tried to send it with a problem. */
+  submitted: boolean;
   showProblems: () => void;
 }
 
-export interface Form<Values> extends FormStatus {
+export interface Form<Values extends object> extends FormStatus {
   values: Values;
   set: <Name extends keyof Values>(name: Name, value: Values[Name]) => void;
   /** The props of a text field. Its problem waits until the field is left, since "0." is on its way to "0.50". */
@@ -40,7 +41,7 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
 
   return {
     values,
-    changed: changed.length > 0,
+    submitted,
     typed: changed.some((name) => typedIn[name]),
     showProblems() {
       setSubmitted(true);

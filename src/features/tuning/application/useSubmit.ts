@@ -1,10 +1,13 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import { useAppDispatch } from '@/bootstrap/store.hooks';
-import type { AppThunk } from '@/bootstrap/store.types';
+import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
+import type { AppThunk, RootState } from '@/bootstrap/store.types';
+import { selectLaterItem } from '@/features/changes/application/activity.selectors';
 import type { Batch } from '@/features/changes/domain/activity.types';
+import { subjectOf } from '@/features/changes/domain/change.rules';
 import type { Change } from '@/features/changes/domain/change.types';
 
+import type { FormStatus } from './useForm';
 import { useGate, type GatedPress } from './useGate';
 
 /** What `submitEdit` and `submitChange` return. */
@@ -14,7 +17,7 @@ interface SubmitOptions {
   kind: Change['kind'];
   /** Null while the form has a problem. */
   submission: Submission | null;
-  onProblem: () => void;
+  form: FormStatus;
   onDone: () => void;
 }
 
@@ -23,11 +26,22 @@ interface Submit {
   done: boolean;
 }
 
+function selectRetried(state: RootState, refused: Batch): boolean {
+  return refused.items.every(
+    ({ change }) => selectLaterItem(state, refused, subjectOf(change))?.outcome === 'applied',
+  );
+}
+
 /** A form's main button. After a Cancel or a refusal the form is not done, and so keeps what was typed. */
-export function useSubmit({ kind, submission, onProblem, onDone }: SubmitOptions): Submit {
+export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Submit {
   const dispatch = useAppDispatch();
   const [stage, setStage] = useState<'editing' | 'busy' | 'done'>('editing');
-  const done = stage === 'done';
+  const [refusal, setRefusal] = useState<{ batch: Batch; values: object }>();
+  // The toast's "Try again" can save the very values that the form still holds.
+  const retried = useAppSelector(
+    (state) => refusal?.values === form.values && selectRetried(state, refusal.batch),
+  );
+  const done = stage === 'done' || retried;
 
   // Through state, so that a late answer to a form that has gone cannot close whatever is open by then.
   const finish = useEffectEvent(onDone);
@@ -36,10 +50,12 @@ export function useSubmit({ kind, submission, onProblem, onDone }: SubmitOptions
   }, [done]);
 
   const gate = useGate(kind, async () => {
-    if (!submission) return onProblem();
+    if (!submission) return form.showProblems();
     setStage('busy');
     const batch = await dispatch(submission);
-    setStage(batch?.items.some(({ outcome }) => outcome !== 'not-applied') ? 'done' : 'editing');
+    const refused = batch?.items.every(({ outcome }) => outcome === 'not-applied');
+    if (batch && refused) setRefusal({ batch, values: form.values });
+    setStage(batch && !refused ? 'done' : 'editing');
   });
 
   return { button: { ...gate, busy: stage !== 'editing' }, done };

@@ -69,9 +69,12 @@ export function totalBudgetField(
   setting: Setting,
 ): { value: string; hint: string } {
   const pace = paceIn(form, campaign, setting);
+  // Without a readable daily budget there is no date to promise.
+  const paced = parseMoney(form.dailyBudget, currencyOf(campaign)).value !== undefined;
+  const endTime = paced ? endTimeIn(form, campaign, pace).value : null;
   return {
     value: form.totalBudget ?? amountText(totalUntil(campaign.endTime, pace)),
-    hint: endHint(endTimeIn(form, campaign, pace).value ?? null, pace),
+    hint: endHint(endTime ?? null, pace),
   };
 }
 
