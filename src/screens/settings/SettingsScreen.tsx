@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { showToast } from '@/components/feedback/toast';
@@ -43,9 +42,8 @@ export function SettingsScreen(): ReactElement {
     );
   }
 
-  // The navigator's header has taken the top safe area, which an empty one here says.
   return (
-    <FormScreen aboveDock header={<View />}>
+    <FormScreen aboveDock>
       <PlanCard />
 
       <SectionLabel>Default period</SectionLabel>
