@@ -12,6 +12,8 @@ const ENTRY = /(?:\d,(?=\d{2,3}\b)|[^,;\t，、；،؛])+/g;
 /** The two joiners are not here: Persian spelling and emoji need them. */
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const BULLET = /^\s*(?:[•◦▪・]|[-–*+]\s|\d{1,2}[.)]\s)/;
+/** Markdown's fences and headings, around a list copied from a document or a chat. */
+const MARKUP = /^\s*(?:```|#+\s).*/;
 const HEADING = /^(?:Keywords?|KEYWORDS?):?$/;
 const MATCH_TYPE_OR_BID = /^(?:exact|broad|[$€£]?\d+[.,]\d\d)$/i;
 
@@ -24,8 +26,10 @@ function entriesOf(line: string): string[] {
 
 function isTableRow(line: string, amongOthers: boolean): boolean {
   const cells = line.split('\t').filter((cell) => cell.trim() !== '');
-  const [, ...later] = entriesOf(line);
-  return (amongOthers && cells.length > 1) || later.some((entry) => MATCH_TYPE_OR_BID.test(entry));
+  if (amongOthers && cells.length > 1) return true;
+  const entries = entriesOf(line);
+  const namesColumns = amongOthers && entries.length > 1 && entries.some((entry) => HEADING.test(entry));
+  return namesColumns || entries.slice(1).some((entry) => MATCH_TYPE_OR_BID.test(entry));
 }
 
 function keywordOf(entry: string): ListedKeyword {
@@ -35,7 +39,10 @@ function keywordOf(entry: string): ListedKeyword {
 
 /** Reads keywords by lines or commas, as copied from notes, a spreadsheet's column or App Store Connect. */
 export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
-  const typed = list.replace(INVISIBLE, '').split(LINE_BREAK);
+  const typed = list
+    .replace(INVISIBLE, '')
+    .split(LINE_BREAK)
+    .map((line) => line.replace(MARKUP, ''));
   const several = typed.filter((line) => line.trim() !== '').length > 1;
   // One line such as "1. fc köln" is no numbered list.
   const bulleted = typed.filter((line) => BULLET.test(line)).length > 1;
@@ -48,8 +55,6 @@ export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
     };
   }
 
-  const entries = lines.flatMap(entriesOf);
-  const headed = several && HEADING.test(entries[0] ?? '');
-  const keywords = entries.slice(headed ? 1 : 0).map(keywordOf);
-  return { value: keywords.filter(({ text }) => text !== '') };
+  const entries = lines.flatMap(entriesOf).filter((entry) => !(several && HEADING.test(entry)));
+  return { value: entries.map(keywordOf).filter(({ text }) => text !== '') };
 }
