@@ -180,7 +180,10 @@ test('a list pasted into a row becomes rows, duplicates are named, and a 51st is
   await expect(box(page, 'Keyword 51')).toHaveCount(0);
 });
 
-test('the draft survives going back, a restart and the end of premium', async ({ page, standIn }) => {
+test('the draft survives going back, a restart and the end of premium, until it is discarded', async ({
+  page,
+  standIn,
+}) => {
   await openWizard(page, standIn);
   await reachKeywords(page);
   await box(page, 'Keyword 1').fill('family budget');
@@ -195,6 +198,10 @@ test('the draft survives going back, a restart and the end of premium', async ({
   await button(page, /^Unlock/).click();
   await next(page);
   await expect(box(page, 'Keyword 1')).toHaveValue('family budget');
+
+  await button(page, 'Start over').click();
+  await button(page, 'Discard').click();
+  await expect(radio(page, 'Pennywell')).not.toBeChecked();
 });
 
 test('a refused keyword keeps the campaign paused, and it can be finished after a restart', async ({

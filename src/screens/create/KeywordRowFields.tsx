@@ -5,11 +5,14 @@ import { FilterChips } from '@/components/inputs/FilterChips';
 import { IconButton } from '@/components/inputs/IconButton';
 import { TextBox } from '@/components/inputs/TextBox';
 import { AppText } from '@/components/layout/AppText';
+import { MATCH_LABELS } from '@/features/ads/domain/object.rules';
+import { MatchTypeSchema } from '@/features/ads/domain/object.types';
 import type { KeywordRow } from '@/features/wizard/domain/wizard.types';
 import { size, space } from '@/theme/scales';
 
-import { MATCH_CHOICES } from './matchChoices';
 import type { RowActions } from './useKeywordRows';
+
+const MATCH_CHOICES = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
 
 interface KeywordRowFieldsProps {
   row: KeywordRow;
@@ -45,36 +48,41 @@ export const KeywordRowFields = memo(function KeywordRowFields({
 
   return (
     <View style={styles.row}>
-      {/* A box of one line would join the lines of a pasted list into a single keyword. */}
-      <TextBox
-        ref={input}
-        multiline
-        numberOfLines={Platform.OS === 'web' ? 1 : undefined}
-        submitBehavior="submit"
-        enterKeyHint="next"
-        autoCapitalize="none"
-        autoCorrect={false}
-        aria-label={`Keyword ${number}`}
-        accessibilityHint={textProblem}
-        placeholder="Keyword"
-        invalid={Boolean(textProblem)}
-        value={text}
-        onChangeText={type}
-        onSubmitEditing={() => actions.submit(id)}
-        onFocus={() => actions.enter(id)}
-        onBlur={() => actions.leave(id)}
-        style={styles.text}
-        left={
-          <AppText muted variant="control">
-            {number}
-          </AppText>
-        }
-        right={
-          <View style={styles.remove}>
-            <IconButton icon="close" label={`Remove keyword ${number}`} onPress={() => actions.remove(id)} />
-          </View>
-        }
-      />
+      <View style={styles.keyword}>
+        {/* A box of one line would join the lines of a pasted list into a single keyword. */}
+        <TextBox
+          ref={input}
+          multiline
+          submitBehavior="submit"
+          enterKeyHint="next"
+          autoCapitalize="none"
+          autoCorrect={false}
+          aria-label={`Keyword ${number}`}
+          accessibilityHint={textProblem}
+          placeholder="Keyword"
+          invalid={Boolean(textProblem)}
+          value={text}
+          onChangeText={type}
+          onSubmitEditing={() => actions.submit(id)}
+          onFocus={() => actions.enter(id)}
+          onBlur={() => actions.leave(id)}
+          style={styles.text}
+          left={
+            <AppText muted variant="control">
+              {number}
+            </AppText>
+          }
+          right={
+            <View style={styles.remove}>
+              <IconButton
+                icon="close"
+                label={`Remove keyword ${number}`}
+                onPress={() => actions.remove(id)}
+              />
+            </View>
+          }
+        />
+      </View>
       <View style={styles.terms}>
         <FilterChips
           label={`Match type of keyword ${number}`}
@@ -102,7 +110,7 @@ export const KeywordRowFields = memo(function KeywordRowFields({
         )}
       </View>
       {(textProblem ?? bidProblem) && (
-        <AppText variant="labelStrong" tone="error">
+        <AppText variant="labelStrong" tone="error" style={styles.problem}>
           {[textProblem, bidProblem].filter(Boolean).join(' ')}
         </AppText>
       )}
@@ -111,9 +119,23 @@ export const KeywordRowFields = memo(function KeywordRowFields({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 6, marginBottom: space.sm },
-  text: { minHeight: size.control - 2, paddingVertical: space.card },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, columnGap: space.sm, marginBottom: space.xs },
+  keyword: { flexGrow: 100, flexBasis: 260 },
+  // A browser's box grows with its text only when told to.
+  text: {
+    minHeight: size.control - 2,
+    paddingVertical: space.card,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  problem: { width: '100%' },
   remove: { marginRight: -10 },
-  terms: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  bid: { flexGrow: 1, flexBasis: 140 },
+  terms: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  bid: { flexGrow: 1, width: 140 },
 });

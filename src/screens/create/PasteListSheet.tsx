@@ -2,18 +2,21 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { Button } from '@/components/inputs/Button';
-import { PickerField } from '@/components/inputs/PickerField';
 import { TextField } from '@/components/inputs/TextField';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetBody } from '@/components/layout/SheetBody';
 import type { MatchType } from '@/features/ads/domain/object.types';
 import { addPastedList } from '@/features/wizard/application/keywordRows.thunks';
+import { MatchTypePicker } from '@/screens/tuning/pickers';
 
-import { MATCH_CHOICES } from './matchChoices';
 import type { StepProps } from './stepProps';
 import { nameDuplicates } from './useKeywordRows';
 
 const TITLE = 'Paste a list';
+const MATCH_HINTS = {
+  EXACT: 'Matches each keyword and its close variants.',
+  BROAD: 'Also matches related searches. A keyword in [square brackets] stays Exact.',
+};
 
 type PasteListSheetProps = Pick<StepProps, 'org' | 'draft' | 'edit'> & { onClose: () => void };
 
@@ -52,13 +55,7 @@ export function PasteListSheet({ org, draft, edit, onClose }: PasteListSheetProp
           value={draft.pastedList}
           onChangeText={type}
         />
-        <PickerField
-          label="Match type"
-          hint="A keyword in [square brackets] is always Exact."
-          options={MATCH_CHOICES}
-          value={matchType}
-          onChange={setMatchType}
-        />
+        <MatchTypePicker hints={MATCH_HINTS} value={matchType} onChange={setMatchType} />
       </SheetBody>
     </Sheet>
   );

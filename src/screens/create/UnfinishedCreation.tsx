@@ -39,6 +39,7 @@ export function UnfinishedCreation({ batch }: { batch: Batch }): ReactElement | 
       <Button
         variant="secondary"
         label={campaignId === null ? 'Edit draft' : 'Leave as is'}
+        disabled={unsettled}
         onPress={() => dispatch(batchClosed(batch.id))}
       />
       <Button {...finish} disabled={finish.disabled || unsettled} />

@@ -83,7 +83,6 @@ export function Wizard(): ReactElement {
     <FormScreen
       aboveDock
       scrollRef={scroller}
-      header={<WizardProgress orgId={orgId} step={step} begun={draft.app !== null} />}
       footer={
         <WizardFooter
           last={step === 'review'}
@@ -93,6 +92,7 @@ export function Wizard(): ReactElement {
         />
       }
     >
+      <WizardProgress orgId={orgId} step={step} begun={draft.app !== null} />
       <StepSlide step={STEPS.indexOf(step)}>
         <StepHeading title={title} lead={lead} />
         <Body org={org} draft={draft} setting={setting} check={check} problems={problems} edit={edit} />

@@ -2,18 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
+import { DiscardSheet } from '@/components/feedback/DiscardSheet';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Button } from '@/components/inputs/Button';
-import { ButtonRow } from '@/components/inputs/ButtonRow';
 import { AppText } from '@/components/layout/AppText';
-import { Sheet } from '@/components/layout/Sheet';
-import { SheetBody } from '@/components/layout/SheetBody';
 import { draftCleared } from '@/features/wizard/application/wizard.reducer';
 import { STEPS, type WizardStep } from '@/features/wizard/domain/wizard.types';
 import { FIXED_TEXT_SCALE, size, space } from '@/theme/scales';
 
 const NUMBERED_STEPS = STEPS.indexOf('review');
-const DISCARD_TITLE = 'Discard this draft?';
 
 interface WizardProgressProps {
   orgId: number;
@@ -44,34 +41,13 @@ export function WizardProgress({ orgId, step, begun }: WizardProgressProps): Rea
         {begun && <Button compact inBar variant="text" label="Start over" onPress={() => setAsking(true)} />}
       </View>
       <ProgressBar label={label} done={number} total={STEPS.length} />
-      {asking && (
-        <Sheet label={DISCARD_TITLE} onClose={close}>
-          <SheetBody
-            icon="trash-outline"
-            tone="error"
-            title={DISCARD_TITLE}
-            subtitle="Your answers in every step are removed."
-            footer={
-              <ButtonRow>
-                <Button variant="secondary" label="Keep editing" onPress={close} />
-                <Button variant="danger" label="Discard" onPress={discard} />
-              </ButtonRow>
-            }
-          />
-        </Sheet>
-      )}
+      {asking && <DiscardSheet onStay={close} onDiscard={discard} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: '100%',
-    maxWidth: size.formWidth,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.xs,
-  },
+  frame: { marginTop: -space.md, marginBottom: space.xs },
   line: {
     minHeight: size.target,
     flexDirection: 'row',

@@ -62,7 +62,6 @@ export function lookupsBeforeSteps([first, ...others]: readonly Item[], campaign
 
 /** Nothing is left to finish: no campaign was made, or only its custom page was refused. */
 export function isDeadEnd({ change, outcome, unsent }: Item): boolean {
-  return (
-    outcome === 'not-applied' && (change.kind === 'createCampaign' || (change.kind === 'addPage' && !unsent))
-  );
+  if (outcome !== 'not-applied') return false;
+  return change.kind === 'createCampaign' ? change.campaignId === null : change.kind === 'addPage' && !unsent;
 }

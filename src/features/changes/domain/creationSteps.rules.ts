@@ -1,5 +1,6 @@
 import { isUnsettled } from './activity.rules';
-import type { Batch, Item, Outcome } from './activity.types';
+import type { Batch, Item } from './activity.types';
+import { standingOf, type Standing } from './batchText.rules';
 import type { Change } from './change.types';
 import { isDeadEnd } from './creation.rules';
 import { plannedGroups } from './kinds/createAdGroup.kind';
@@ -8,14 +9,11 @@ import type { CampaignPlan } from './plan.types';
 export interface Step {
   label: string;
   /** Undefined until the step is reached. */
-  outcome?: Outcome;
+  outcome?: Standing;
   detail?: string;
 }
 
 const PAGE_REFUSED = 'The campaign will use the default product page.';
-
-/** The outcome that most needs the user's eye comes first. */
-const URGENCY: readonly Outcome[] = ['sending', 'not-confirmed', 'not-applied', 'unverifiable', 'applied'];
 
 /** A reason that every item shares is said once. Otherwise each keyword is named. */
 function reasonsOf(items: readonly Item[]): string[] {
@@ -49,7 +47,8 @@ export function creationSteps(plan: CampaignPlan, batch: Batch): Step[] {
 
   return steps.map(([kind, label]) => {
     const items = batch.items.filter(({ change }) => change.kind === kind);
-    const outcome = URGENCY.find((urgent) => items.some((item) => item.outcome === urgent));
+    if (items.length === 0) return { label };
+    const outcome = standingOf({ ...batch, items, unfinished: undefined });
     return { label, outcome, detail: detailOf(kind, items) || undefined };
   });
 }

@@ -178,3 +178,12 @@ test('finishing a campaign that was left does not clear the next draft', async (
   expect(account.keywords.list()).toHaveLength(3);
   expect(draft().dailyBudget).toBe('45');
 });
+
+test('a Finish that could not be logged leaves the campaign unfinished', async () => {
+  const { app, create, unfinished } = await startWizard();
+  app.standIn.inject({ match: { path: '/adgroups' }, fault: { type: 'error', status: 400 } });
+  const first = await create();
+  app.device.storageFault = new Error('Disk full');
+  await changeSteps(app).make(proposeRetry(first.id));
+  expect(creationOf(unfinished()).campaignId).toBe(creationOf(first).campaignId);
+});

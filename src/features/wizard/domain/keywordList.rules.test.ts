@@ -54,3 +54,8 @@ test('a 50th row is taken, and a 51st is refused, not cut', () => {
   expect(paste(keywordRows(48), 'a, b').value.rows).toHaveLength(50);
   expect(paste(keywordRows(48), 'a, b, c').problem).toMatch(/at most 50 keywords. This list would make 51/);
 });
+
+test('a list can have 20,000 characters', () => {
+  expect(textsOf('walk'.padEnd(20_000))).toEqual(['walk']);
+  expect(readKeywordList('walk'.padEnd(20_001)).problem).toMatch(/at most 20.000 characters/);
+});

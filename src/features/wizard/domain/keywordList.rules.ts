@@ -1,3 +1,4 @@
+import { formatNumber } from '@/core/format/numbers';
 import type { Parsed } from '@/features/ads/domain/input.types';
 
 export interface ListedKeyword {
@@ -5,6 +6,8 @@ export interface ListedKeyword {
   /** Written in square brackets, as Apple's console writes an exact match. */
   exact: boolean;
 }
+
+const LONGEST_LIST = 20_000;
 
 const LINE_BREAK = /\r\n|[\n\r\v\u0085\u2028\u2029]/;
 /** What stands between commas, semicolons or tabs, in any script. The comma of "10,000 steps" divides nothing. */
@@ -39,6 +42,9 @@ function keywordOf(entry: string): ListedKeyword {
 
 /** Reads keywords by lines or commas, as copied from notes, a spreadsheet's column or App Store Connect. */
 export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
+  if (list.length > LONGEST_LIST) {
+    return { problem: `A list can have at most ${formatNumber(LONGEST_LIST)} characters.` };
+  }
   const typed = list
     .replace(INVISIBLE, '')
     .split(LINE_BREAK)

@@ -1,4 +1,4 @@
-import { foldKeywordText as foldForSearch } from '@/features/ads/domain/text.rules';
+import { foldForSearch } from '@/features/monitoring/domain/arrange.rules';
 
 /** In the order of their names. Searched here because Apple's own search can miss text outside ASCII. */
 export function findByName<Named extends { name: string }>(all: readonly Named[], search: string): Named[] {
