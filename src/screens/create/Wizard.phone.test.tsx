@@ -8,6 +8,8 @@ import { catalogApi } from '@/features/wizard/application/catalog.api';
 import { keywordRows, startWizard } from '../../../test/support/wizardSteps';
 import { Wizard } from './Wizard';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 // The first draw loads most of React Native, which is slow with a cold cache.
 jest.setTimeout(120_000);
 
