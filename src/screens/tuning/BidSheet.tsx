@@ -11,7 +11,7 @@ import {
   MATCH_LABELS,
 } from '@/features/ads/domain/object.rules';
 import type { Keyword } from '@/features/ads/domain/object.types';
-import { submitBid } from '@/features/tuning/application/bid.thunks';
+import { submitEdit } from '@/features/changes/application/proposal.thunks';
 import { useForm } from '@/features/tuning/application/useForm';
 import { useObjects } from '@/features/tuning/application/useObjects';
 import { parseNewBid } from '@/features/tuning/domain/bid.rules';
@@ -49,7 +49,7 @@ export function BidSheet({
       subtitle={`${opened.text} · ${MATCH_LABELS[opened.matchType]}`}
       kind="edit"
       form={form}
-      submission={bid ? submitBid(opened, bid) : null}
+      submission={bid ? submitEdit(opened, { bid }) : null}
       readOnly={!manual}
       link={{
         label: 'Chart and search terms',
