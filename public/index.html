@@ -16,6 +16,8 @@
       }
       #root {
         display: flex;
+        /* A hidden toast waits below the page, where focus could otherwise scroll to it. */
+        overflow: clip;
       }
       /* A covered screen keeps its size. At zero height FlashList mounts every row and loses its place. */
       div[aria-hidden='true'][style*='display: none'] {

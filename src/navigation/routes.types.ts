@@ -20,7 +20,7 @@ export type StackParams = {
   KeywordDetail: InAdGroup & { keywordId: number };
   SearchTerms: InAdGroup & { searchMatchOnly?: boolean };
   SearchTermDetail: InAdGroup & { termKey: string };
-  AllKeywords: { needingAttention?: boolean } | undefined;
+  AllKeywords: undefined;
   Attention: undefined;
   Activity: undefined;
   EditCampaign: InCampaign;

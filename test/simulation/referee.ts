@@ -1,5 +1,4 @@
-import { objectKey } from '@/features/ads/domain/object.rules';
-import { selectLog, selectUnsettled } from '@/features/changes/application/activity.selectors';
+import { selectLog, selectMarkingItem } from '@/features/changes/application/activity.selectors';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
 export const TABLES = { campaign: 'campaigns', adGroup: 'adGroups', keyword: 'keywords' };
@@ -32,7 +31,7 @@ function intentsIn({ method, path, body }) {
 /** Judges the app by the stand-in's own state and request log. */
 export function createReferee(app, accounts) {
   const breaches: string[] = [];
-  const agreed = new Map<string, number>();
+  const agreed = [];
   const madeElsewhere = new WeakSet<object>();
   const confirmedAt = new Map<string, Map<object, number>>();
   const judged = new WeakSet<object>();
@@ -77,7 +76,7 @@ export function createReferee(app, accounts) {
       for (const { level, row, history } of eachRow(account)) {
         const shown = selectObjects(state, account.id).find(refTo(level, row));
         if (row.status !== 'ENABLED' || shown?.status !== 'PAUSED') continue;
-        if (selectUnsettled(state, account.id).has(objectKey(shown))) continue;
+        if (selectMarkingItem(state, account.id, shown)) continue;
         const resumed = history[history.map(({ status }) => status).lastIndexOf('PAUSED') + 1];
         if (!madeElsewhere.has(resumed))
           breaches.push(`Shown as paused, and we left it running: ${level} ${row.id}`);
@@ -85,17 +84,16 @@ export function createReferee(app, accounts) {
     }
   }
 
+  /** Only a 401 or a 429 may be sent again, so any other use of a Confirm is its last. */
   function checkRequests() {
-    // Only a 401 or a 429 may be sent again, so any other use of a Confirm is its last.
-    for (const request of app.standIn.requests.filter((each) => each.isWrite && !judged.has(each))) {
-      judged.add(request);
+    app.standIn.requests.forEach((request, place) => {
+      if (!request.isWrite) return;
       for (const intent of intentsIn(request).map((each) => `${request.accountId} ${each}`)) {
-        const left = agreed.get(intent) ?? 0;
-        if (left === 0) breaches.push(`Sent without a Confirm of its own: ${intent}`);
-        else if (![401, 429].includes(request.status)) agreed.set(intent, left - 1);
+        const confirm = agreed.find((each) => each.intent === intent && each.place <= place && !each.used);
+        if (!confirm) breaches.push(`Sent without a Confirm of its own: ${intent}`);
+        else confirm.used = ![401, 429].includes(request.status);
       }
-    }
-    app.standIn.clearRequests();
+    });
   }
 
   return {
@@ -107,8 +105,8 @@ export function createReferee(app, accounts) {
       const intents = pauseAll
         ? account.campaigns.list().map((row) => `campaign ${row.id} PAUSED`)
         : changes.map(intentOf);
-      for (const intent of intents.map((each) => `${orgId} ${each}`))
-        agreed.set(intent, (agreed.get(intent) ?? 0) + 1);
+      const place = app.standIn.requests.length;
+      agreed.push(...intents.map((intent) => ({ intent: `${orgId} ${intent}`, place })));
       confirmedAt.set(id, new Map(eachRow(account).map(({ history }) => [history, history.length])));
     },
     checkState() {

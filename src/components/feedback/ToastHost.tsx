@@ -39,7 +39,7 @@ export function SheetToastHost(): ReactElement {
 
 function Toasts(placement: ToastProps): ReactElement {
   const duration = useReducedMotion() ? 0 : 180;
-  return <Toast config={config} animationConfig={{ type: 'timing', duration }} {...placement} />;
+  return <Toast type="card" config={config} animationConfig={{ type: 'timing', duration }} {...placement} />;
 }
 
 function ToastCard({

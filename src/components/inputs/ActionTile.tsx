@@ -20,6 +20,8 @@ interface ActionTileProps {
   /** Shows a padlock, and stays tappable. */
   locked?: boolean;
   disabled?: boolean;
+  /** Looks out of use but stays tappable, so that it can say why. */
+  dimmed?: boolean;
 }
 
 /** A bordered tile with an orange icon over its label, for an `ActionRow`. */
@@ -31,6 +33,7 @@ export function ActionTile({
   hint,
   locked,
   disabled,
+  dimmed,
 }: ActionTileProps): ReactElement {
   const styles = useLook(tileLook);
   const palette = usePalette();
@@ -43,8 +46,8 @@ export function ActionTile({
       onPress={onPress}
       style={[styles.tile, !largeText && styles.equalShare]}
     >
-      <Icon name={icon} color={palette.accent} />
-      <AppText centered variant="labelStrong">
+      <Icon name={icon} color={dimmed ? palette.inkHint : palette.accent} />
+      <AppText centered muted={dimmed} variant="labelStrong">
         {label}
       </AppText>
       {locked && <Padlock inset={5} />}

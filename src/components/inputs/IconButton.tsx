@@ -21,6 +21,8 @@ interface IconButtonProps {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Looks disabled but stays tappable, so that it can say why. */
+  dimmed?: boolean;
   /** Shows a padlock, and stays tappable. */
   locked?: boolean;
 }
@@ -36,6 +38,7 @@ export function IconButton({
   tone,
   busy,
   disabled,
+  dimmed,
   locked,
 }: IconButtonProps): ReactElement {
   const styles = useLook(iconButtonLook);
@@ -56,7 +59,7 @@ export function IconButton({
         outlined && styles.outlined,
         active && styles.active,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        (disabled || dimmed) && styles.disabled,
       ]}
     >
       {busy ? (

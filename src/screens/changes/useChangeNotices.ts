@@ -7,7 +7,7 @@ import { selectReachable } from '@/features/account/application/account.selector
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import {
   selectRunning,
-  selectUnconfirmedBatches,
+  selectBatchesToReadBack,
   selectUnfinishedCreation,
 } from '@/features/changes/application/activity.selectors';
 import { batchClosed } from '@/features/changes/application/activity.slice';
@@ -19,7 +19,7 @@ import {
 } from '@/features/changes/application/pauseAll.selectors';
 import { proposeResumeSet } from '@/features/changes/application/pauseAll.thunks';
 import { campaignsReleased } from '@/features/changes/application/resumeSet.slice';
-import { creationOf } from '@/features/changes/domain/activity.rules';
+import { creationOf, isUnsettled } from '@/features/changes/domain/activity.rules';
 import type { Batch } from '@/features/changes/domain/activity.types';
 import { stillRunningText } from '@/features/changes/domain/news.rules';
 import type { Tone } from '@/theme/palette';
@@ -47,14 +47,17 @@ export function useChangeNotices(): ChangeNotice[] {
   const running = useAppSelector((state) => (pauseAll ? selectMaybeRunning(state, orgId).length : 0));
   const creation = useAppSelector((state) => ifStopped(state, selectUnfinishedCreation(state, orgId)));
   const resumeSet = useAppSelector((state) => selectResumeSet(state, orgId));
-  const unconfirmed = useAppSelector(selectUnconfirmedBatches)
+  const unconfirmed = useAppSelector(selectBatchesToReadBack)
     .flatMap(({ items }) => items)
     .filter(({ outcome }) => outcome === 'not-confirmed').length;
 
-  const finishing = ({ id }: Batch, label: string): Pick<ChangeNotice, 'key' | 'action' | 'onDismiss'> => ({
+  const finishing = (
+    { id, items }: Batch,
+    label: string,
+  ): Pick<ChangeNotice, 'key' | 'action' | 'onDismiss'> => ({
     key: id,
     action: { label, disabled, onPress: () => void dispatch(proposeRetry(id)) },
-    onDismiss: () => dispatch(batchClosed(id)),
+    onDismiss: items.some(isUnsettled) ? undefined : () => dispatch(batchClosed(id)),
   });
 
   const notices: ChangeNotice[] = [];

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { dayInZone, startOfDayInZone } from '@/core/format/zones';
 
 import type { Parsed } from './input.types';
-import { exceeds, multiplyMoney } from './money.rules';
+import { exceeds, isZeroMoney, multiplyMoney } from './money.rules';
 import type { Money } from './money.types';
 import { moneyText } from './moneyDisplay.rules';
 import { parseMoney } from './moneyInput.rules';
@@ -24,6 +24,7 @@ export function paceOf(dailyBudget: Money, startTime: number | null, now: number
 
 /** Apple has no total budget. An end date caps spend at days × daily budget, so a total becomes an end time. */
 export function endTimeForTotal(total: Money, { dailyBudget, firstDay, timeZone }: Pace): Parsed<number> {
+  if (isZeroMoney(dailyBudget)) return { problem: 'A total budget needs a daily budget.' };
   const days = Big(total.amount).div(dailyBudget.amount).round(0, Big.roundDown).toNumber();
   if (days < 1) {
     return { problem: `The total must cover at least one day, at ${moneyText(dailyBudget, 'setting')}.` };
@@ -36,7 +37,7 @@ export function endTimeForTotal(total: Money, { dailyBudget, firstDay, timeZone 
 
 /** The most that can be spent from the first day to the end. Null with no end, or one that has passed. */
 export function totalUntil(endTime: number | null, { dailyBudget, firstDay, timeZone }: Pace): Money | null {
-  if (endTime === null) return null;
+  if (endTime === null || isZeroMoney(dailyBudget)) return null;
   // An end on the stroke of midnight gives its day no time to spend in.
   const days = countDays({ start: firstDay, end: dayInZone(endTime - 1, timeZone) });
   return days > 0 ? multiplyMoney(dailyBudget, days) : null;
@@ -44,7 +45,7 @@ export function totalUntil(endTime: number | null, { dailyBudget, firstDay, time
 
 /** `what` names the amount in the sentence, such as "bid" or "target CPA". */
 export function overBudgetProblem(what: string, amount: Money, dailyBudget: Money): string | null {
-  if (!exceeds(amount, dailyBudget)) return null;
+  if (isZeroMoney(dailyBudget) || !exceeds(amount, dailyBudget)) return null;
   return `The ${what} cannot be more than the daily budget, ${moneyText(dailyBudget, 'setting')}.`;
 }
 

@@ -39,6 +39,7 @@ export const CampaignSchema = v.object({
   placements: v.array(v.string()),
   bidStrategy: v.picklist(['MANUAL', 'MAX_CONVERSIONS', 'OTHER']),
   targetCpa: v.nullable(MoneySchema),
+  /** Zero for an old campaign that has none. */
   dailyBudget: MoneySchema,
 });
 

@@ -2,11 +2,13 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/bootstrap/store.types';
 import { selectListedOrgs } from '@/features/account/application/account.selectors';
+import { objectKey } from '@/features/ads/domain/object.rules';
+import type { Pausable } from '@/features/ads/domain/object.types';
 
-import { creationOf, isUnsettled } from '../domain/activity.rules';
+import { creationOf, isBeingReadBack, isUnsettled } from '../domain/activity.rules';
 import type { Batch, Item } from '../domain/activity.types';
 import { batchSummary } from '../domain/batchText.rules';
-import { isPause, isProposable, subjectOf } from '../domain/change.rules';
+import { isPause, isProposable, resumes, subjectOf } from '../domain/change.rules';
 import type { ProposableChange } from '../domain/change.types';
 import { batchAdapter } from './activity.slice';
 
@@ -46,13 +48,31 @@ export const selectUnsettled = createSelector(
     new Map(log.filter((batch) => batch.orgId === orgId).flatMap((batch) => unsettledEntries(batch))),
 );
 
+const openResumes = weakMapMemoize(({ items }: Batch) =>
+  items.filter((item) => (isUnsettled(item) || isBeingReadBack(item)) && resumes(item.change)),
+);
+
+/** The resumes of ours that may yet reach Apple, by subject. */
+export const selectOpenResumes = createSelector(
+  [selectLog, (_state: RootState, orgId: number) => orgId],
+  (log, orgId) =>
+    itemsBySubject(log.filter((batch) => batch.orgId === orgId).flatMap((batch) => openResumes(batch))),
+);
+
+/** The change that keeps an object's status from being plainly true, if there is one. */
+export function selectMarkingItem(state: RootState, orgId: number, object: Pausable): Item | undefined {
+  const subject = objectKey(object);
+  const mayRunAgain = object.status === 'PAUSED' ? selectOpenResumes(state, orgId).get(subject) : undefined;
+  return selectUnsettled(state, orgId).get(subject) ?? mayRunAgain;
+}
+
 /** Batches of organizations that the credentials no longer reach stay stored, but out of sight. */
 const selectReachedLog = createSelector([selectLog, selectListedOrgs], (log, orgs) =>
   log.filter((batch) => orgs.some(({ orgId }) => orgId === batch.orgId)),
 );
 
-export const selectUnconfirmedBatches = createSelector([selectReachedLog], (log) =>
-  log.filter(({ items }) => items.some(({ outcome }) => outcome === 'not-confirmed')),
+export const selectBatchesToReadBack = createSelector([selectReachedLog], (log) =>
+  log.filter(({ items }) => items.some(isBeingReadBack)),
 );
 
 export const selectUnsettledTitles = createSelector([selectReachedLog], (log) =>

@@ -55,7 +55,9 @@ function amendObjects(log: readonly Batch[]): AppThunk {
           outcome === 'applied' && modifiedAt && 'target' in change
             ? { target: change.target, patch: change.to, modifiedAt }
             : [],
-        );
+        )
+        // Writes can land in another order than they were confirmed in.
+        .sort((a, b) => a.modifiedAt - b.modifiedAt);
       dispatch(objectsAmended({ orgId, amendments }));
     }
   };

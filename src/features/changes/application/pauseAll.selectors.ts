@@ -7,21 +7,16 @@ import type { Campaign } from '@/features/ads/domain/object.types';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 import { selectSpend } from '@/features/monitoring/application/spend.selectors';
 
-import { isUnsettled } from '../domain/activity.rules';
 import type { Batch } from '../domain/activity.types';
-import { resumes, subjectOf } from '../domain/change.rules';
 import { statusChange, type StatusChange } from '../domain/kinds/status.kind';
-import { selectLog } from './activity.selectors';
+import { selectLog, selectOpenResumes } from './activity.selectors';
 
 /** The campaigns that are enabled, or that a resume of ours may yet enable. */
 export function selectMaybeRunning(state: RootState, orgId: number): Campaign[] {
-  const resuming = selectLog(state)
-    .filter((batch) => batch.orgId === orgId)
-    .flatMap(({ items }) => items.filter((item) => isUnsettled(item) && resumes(item.change)))
-    .map(({ change }) => subjectOf(change));
+  const resuming = selectOpenResumes(state, orgId);
   return selectObjects(state, orgId)
     .list({ level: 'campaign' })
-    .filter((campaign) => campaign.status === 'ENABLED' || resuming.includes(objectKey(campaign)));
+    .filter((campaign) => campaign.status === 'ENABLED' || resuming.has(objectKey(campaign)));
 }
 
 /** Today's biggest spender goes first. Currencies have no order between them, so each keeps its own. */

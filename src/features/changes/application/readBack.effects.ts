@@ -6,10 +6,11 @@ import { orgsListed } from '@/features/account/application/account.actions';
 import { selectEntry, selectReachable } from '@/features/account/application/account.selectors';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
+import { isBeingReadBack } from '../domain/activity.rules';
 import type { Batch, Item } from '../domain/activity.types';
 import { kindOf } from '../domain/change.rules';
 import { nextReadBackIn, readBackResult } from '../domain/outcome.rules';
-import { selectBatch, selectRunning, selectUnconfirmedBatches } from './activity.selectors';
+import { selectBatch, selectRunning, selectBatchesToReadBack } from './activity.selectors';
 import { itemsAnswered } from './activity.slice';
 import { storeBatch } from './activity.thunks';
 import { runLookups } from './lookups.thunks';
@@ -27,22 +28,22 @@ function settle({ id, orgId, items: asked }: Batch, readAt: number): AppThunk {
     const objects = selectObjects(getState(), orgId);
     const items = selectBatch(getState(), id)?.items ?? [];
     const results = items.flatMap((item, index) => {
-      const result = item === asked[index] && isUnconfirmed(item) && readBackResult(item, objects, readAt);
+      const result = item === asked[index] && isBeingReadBack(item) && readBackResult(item, objects, readAt);
       return result ? { index, result } : [];
     });
     if (results.length === 0) return;
 
     dispatch(itemsAnswered({ id, results }));
     void dispatch(storeBatch(id));
-    const allSettled = results.length === items.filter(isUnconfirmed).length;
+    const allSettled = items.some(isUnconfirmed) && !selectBatch(getState(), id)?.items.some(isUnconfirmed);
     if (allSettled && !selectRunning(getState(), id)) dispatch(announceBatch(id));
   };
 }
 
 function readBack(orgId: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const batches = selectUnconfirmedBatches(getState()).filter((batch) => batch.orgId === orgId);
-    const items = batches.flatMap((batch) => batch.items.filter(isUnconfirmed));
+    const batches = selectBatchesToReadBack(getState()).filter((batch) => batch.orgId === orgId);
+    const items = batches.flatMap((batch) => batch.items.filter(isBeingReadBack));
     const readAt = clock.now();
     try {
       await dispatch(
@@ -76,13 +77,13 @@ export function addReadBackEffects(startListening: StartListening): void {
       callOff?.();
       if (selectReachable(getState()) && selectEntry(getState()) !== 'connect') {
         reading = true;
-        const orgIds = new Set(selectUnconfirmedBatches(getState()).map((batch) => batch.orgId));
+        const orgIds = new Set(selectBatchesToReadBack(getState()).map((batch) => batch.orgId));
         await Promise.all([...orgIds].map((orgId) => dispatch(readBack(orgId))));
         reading = false;
       }
 
-      const soonest = selectUnconfirmedBatches(getState())
-        .flatMap((batch) => batch.items.filter(isUnconfirmed))
+      const soonest = selectBatchesToReadBack(getState())
+        .flatMap((batch) => batch.items.filter(isBeingReadBack))
         .reduce((least, item) => Math.min(least, nextReadBackIn(item, clock.now())), Infinity);
       if (soonest < Infinity) callOff = clock.after(soonest, () => dispatch(readBackDue()));
     },

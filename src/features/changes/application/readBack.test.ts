@@ -2,7 +2,7 @@ import { selectHoldUntil } from '@/features/account/application/account.selector
 
 import { startApp } from '../../../../test/support/appHarness';
 import { changeSteps } from '../../../../test/support/changeSteps';
-import { selectUnsettledTitles } from './activity.selectors';
+import { selectMarkingItem, selectUnsettledTitles } from './activity.selectors';
 import { proposeStatus, submitEdit } from './proposal.thunks';
 
 const PUT = { method: 'PUT' };
@@ -70,6 +70,23 @@ test('a resume that lands after a later pause keeps its mark, and is then called
   await settled();
   expect(held(paused).status).toBe('ENABLED');
   expect(news[news.length - 1]).toMatchObject({ tone: 'error', title: 'Running again' });
+});
+
+test('a pause stays marked while an unanswered resume could land, even one that a read has settled', async () => {
+  const { app, standIn, paused, make, pass, settled, held } = await start();
+  const resume = standIn.inject({ match: PUT, fault: { type: 'late' } });
+  await make(proposeStatus([paused], 'ENABLED'));
+  standIn.account(app.orgId).campaigns.edit(paused.id, { status: 'ENABLED' });
+  await pass(10);
+  await settled();
+
+  await make(proposeStatus([paused], 'PAUSED'));
+  expect(held(paused).status).toBe('PAUSED');
+  expect(selectMarkingItem(app.getState(), app.orgId, held(paused))).toBeDefined();
+
+  resume.release();
+  app.clock.jump(10_000);
+  await app.until(() => held(paused).status === 'ENABLED');
 });
 
 test('a pause cancels a resume that has not been sent', async () => {

@@ -1,13 +1,13 @@
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
-import { objectKey } from '@/features/ads/domain/object.rules';
 import type { Pausable } from '@/features/ads/domain/object.types';
 
+import { isUnsettled } from '../domain/activity.rules';
 import { AUTOMATED_GROUP } from '../domain/editLimits.rules';
 import { ACCESS_REASONS } from '../domain/gate.rules';
 import { STATUS_VERBS } from '../domain/kinds/status.kind';
 import { markOf, type Mark } from '../domain/mark.rules';
-import { selectUnsettled } from './activity.selectors';
+import { selectMarkingItem } from './activity.selectors';
 import { announced } from './news.actions';
 import { selectWriteAccess } from './proposal.selectors';
 import { proposeStatus } from './proposal.thunks';
@@ -25,10 +25,10 @@ export function useStatusControl(object: Pausable): StatusControl {
   const dispatch = useAppDispatch();
   const { orgId } = useActiveOrg();
   const access = useAppSelector((state) => selectWriteAccess(state, orgId, 'status'));
-  const open = useAppSelector((state) => selectUnsettled(state, orgId).get(objectKey(object)));
+  const open = useAppSelector((state) => selectMarkingItem(state, orgId, object));
 
-  // While a change is open, pausing is the only one that the object accepts.
-  const to = open || object.status === 'ENABLED' ? 'PAUSED' : 'ENABLED';
+  // Until a change is settled, pausing is the only one that the object accepts.
+  const to = (open && isUnsettled(open)) || object.status === 'ENABLED' ? 'PAUSED' : 'ENABLED';
   const automated = object.level === 'adGroup' && object.automated ? AUTOMATED_GROUP : null;
   const barred = access === 'read-only' ? ACCESS_REASONS[access] : automated;
 

@@ -11,6 +11,11 @@ export function isUnsettled({ outcome }: Item): boolean {
   return outcome === 'sending' || outcome === 'not-confirmed';
 }
 
+/** Besides what is not confirmed, this holds for an unanswered resume until its two minutes are up. */
+export function isBeingReadBack({ sentBy }: Item): boolean {
+  return sentBy !== undefined;
+}
+
 /** The first step of a new campaign, with the ids of what it has made so far. */
 export function creationOf({ items }: Batch): CreateCampaign | undefined {
   const [first] = items;

@@ -7,7 +7,7 @@ const ResultSchema = v.object({
   reason: v.optional(v.string()),
   /** Not applied because it never left the device. */
   unsent: v.optional(v.literal(true)),
-  /** While not confirmed: the latest instant at which it can have been sent. */
+  /** While an unanswered write is being read back: the latest instant at which it can have been sent. */
   sentBy: v.optional(v.number()),
   /** Apple's time on the object: before sending, and once applied, after. */
   modifiedAt: v.optional(v.number()),

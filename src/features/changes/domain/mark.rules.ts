@@ -8,6 +8,7 @@ export interface Mark {
 }
 
 export function markOf({ change, outcome }: Item): Mark {
+  if (outcome === 'applied') return { label: 'Rechecking', busy: false };
   if (outcome !== 'sending') return { label: 'Not confirmed', busy: false };
   if (change.kind !== 'status') return { label: 'Saving…', busy: true };
   return { label: isPause(change) ? 'Pausing…' : 'Resuming…', busy: true };

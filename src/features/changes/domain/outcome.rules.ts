@@ -2,7 +2,7 @@ import type { Failure } from '@/core/api/failure';
 import type { AdObject, ObjectView } from '@/features/ads/domain/object.types';
 
 import type { Item, Result } from './activity.types';
-import { kindOf } from './change.rules';
+import { kindOf, resumes } from './change.rules';
 import type { Change } from './change.types';
 import type { Reply } from './kind.types';
 
@@ -51,10 +51,15 @@ export function readBackResult(item: Item, objects: ObjectView, readAt: number):
   const { change, sentBy = 0, modifiedAt: before = 0 } = item;
   const object = kindOf(change).locate(change, objects);
   const result = objectResult(change, object);
-
   const age = !object || object.deleted ? 1 : object.modifiedAt - before;
-  if (age > 0 && result.outcome === 'applied') return result;
-  return age >= 0 && readAt >= sentBy + LANDING_WINDOW ? result : null;
+  const proved = age > 0 && result.outcome === 'applied';
+
+  if (age >= 0 && readAt >= sentBy + LANDING_WINDOW) {
+    return item.outcome === 'applied' && !proved ? { outcome: 'applied' } : result;
+  }
+  if (!proved || item.outcome === 'applied') return null;
+  // The read may show someone else's resume. Ours could then still land, and undo a later pause.
+  return resumes(change) ? { ...result, sentBy } : result;
 }
 
 export function nextReadBackIn({ sentBy = 0 }: Item, now: number): number {

@@ -1,3 +1,4 @@
+import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import {
   adGroupRef,
@@ -15,8 +16,13 @@ export const SERVING_LAG = 'Apple can take some hours to stop serving.';
 
 /** The amount that a resume turns back on. */
 export function stakeOf(object: Pausable, objects: ObjectView): Fact | undefined {
-  if (object.level === 'campaign')
-    return { label: 'Daily budget', value: moneyText(object.dailyBudget, 'setting') };
+  if (object.level === 'campaign') {
+    const { dailyBudget } = object;
+    return {
+      label: 'Daily budget',
+      value: isZeroMoney(dailyBudget) ? 'No limit' : moneyText(dailyBudget, 'setting'),
+    };
+  }
 
   const targetCpa = objects.find(campaignRef(object.campaignId))?.targetCpa;
   if (targetCpa) return { label: 'Target CPA', value: moneyText(targetCpa, 'setting') };
