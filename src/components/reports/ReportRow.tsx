@@ -96,8 +96,8 @@ export function ReportRow({
         </View>
         {!selection && buttons}
       </View>
-      {note && <NoteLine {...note} />}
       {extra}
+      {note && <NoteLine {...note} />}
       <View style={styles.metrics}>
         <MetricGrid metrics={metrics} loading={loading} />
       </View>

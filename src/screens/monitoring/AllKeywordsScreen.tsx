@@ -10,7 +10,6 @@ import type { ScreenProps } from '@/navigation/routes.types';
 
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { SweepProgress } from './SweepProgress';
-import { useAttention } from './useAttention';
 import { useLines } from './useLines';
 import { useScope } from './useScope';
 
@@ -34,7 +33,7 @@ const EMPTY: Record<Filter, ListProps['empty']> = {
 export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): ReactElement {
   const view = useScope({ of: 'allKeywords' });
   const { reading, standing } = view;
-  const { findings, checked, total } = useAttention(view);
+  const { findings, checked, total } = view.attention;
   const [filter, setFilter] = useState<Filter>('All');
 
   const all = useLines(reading);

@@ -6,7 +6,6 @@ import { findingLines } from '@/features/monitoring/domain/findings.rules';
 
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { SweepProgress } from './SweepProgress';
-import { useAttention } from './useAttention';
 import { useScope } from './useScope';
 
 const ALL_WELL: ListProps['empty'] = {
@@ -26,7 +25,7 @@ export function AttentionScreen(): ReactElement {
   const [everyCampaign, setEveryCampaign] = useState(false);
   const view = useScope({ of: 'attention', everyCampaign });
   const { reading, standing, reachable } = view;
-  const { findings, checked, total, thorough } = useAttention(view);
+  const { findings, checked, total, thorough } = view.attention;
   const lines = useMemo(() => findingLines(reading, findings), [reading, findings]);
 
   return (

@@ -7,12 +7,12 @@ import { LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.ru
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
 import { dotted, parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
+import { evidenceFor } from '@/features/monitoring/domain/findings.rules';
 import { exists, servingOf, servingRemark } from '@/features/monitoring/domain/serving.rules';
 
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { StatusBadge } from './StatusBadge';
 import { SummaryCard } from './SummaryCard';
-import { useAttention } from './useAttention';
 import { useLines } from './useLines';
 import type { ScopeView } from './useScope';
 
@@ -43,7 +43,7 @@ function ObjectDetail({
   const lines = useLines(view.reading);
   const control = useStatusControl(object);
   const serving = servingOf(object, objects);
-  const remark = useAttention(view).evidence.get(objectKey(object)) ?? servingRemark(serving);
+  const remark = evidenceFor(view.attention, objectKey(object)) ?? servingRemark(serving);
   const header = {
     title: nameOf(object),
     subtitle: subtitleOf(object, objects),

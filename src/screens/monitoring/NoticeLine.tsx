@@ -13,15 +13,12 @@ import { accountProblem } from '@/features/monitoring/domain/serving.rules';
 import { useChangeNotices } from '@/screens/changes/useChangeNotices';
 import { space } from '@/theme/scales';
 
-import { useAttention } from './useAttention';
 import type { ScopeView } from './useScope';
 
 type Entry = ComponentProps<typeof Notice> & { key: string };
 
-function useOwnNotices(view: ScopeView): Entry[] {
-  const { org, reading } = view;
+function useOwnNotices({ org, reading, attention }: ScopeView): Entry[] {
   const { navigate } = useNavigation();
-  const attention = useAttention(view);
   const settled = useAppSelector((state) => state.monitoring.view.stage === 'settled');
   const notices: Entry[] = [];
 

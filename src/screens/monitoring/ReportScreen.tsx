@@ -11,6 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { countOf, formatNumber } from '@/core/format/numbers';
 import type { Keyword, Level } from '@/features/ads/domain/object.types';
 import { BY_SPEND } from '@/features/monitoring/domain/arrange.rules';
+import { evidenceFor } from '@/features/monitoring/domain/findings.rules';
 import { countListed, type Line } from '@/features/monitoring/domain/lines.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { BidSheet } from '@/screens/tuning/BidSheet';
@@ -23,7 +24,6 @@ import { Absence, LoadNotice } from './LoadState';
 import { PeriodBar } from './PeriodBar';
 import { SelectAllButton, SelectionActions, selectionCaption } from './SelectionControls';
 import { useArrangedLines } from './useArrangedLines';
-import { useAttention } from './useAttention';
 import type { ScopeView } from './useScope';
 import { useSelecting } from './useSelecting';
 import { useStillness } from './useStillness';
@@ -60,7 +60,6 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   const paddingBottom = useDockClearance();
   const [arrangement, setArrangement] = useState(BY_SPEND);
   const [bidOn, setBidOn] = useState<Keyword | null>(null);
-  const { evidence } = useAttention(view);
   const selecting = useSelecting();
   const stillness = useStillness();
 
@@ -127,7 +126,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
               line={line}
               reading={reading}
               loading={standing.loading}
-              evidence={evidence.get(line.key)}
+              evidence={evidenceFor(view.attention, line.key)}
               selection={selection?.of(line)}
               onBid={setBidOn}
             />

@@ -4,6 +4,7 @@ import { accountWiped } from '@/features/account/application/account.actions';
 import type { Period } from '@/features/ads/domain/period.types';
 
 import type { Scope } from '../domain/scope.types';
+import { objectsSeen } from './objects.slice';
 
 interface ViewState {
   /** Null follows the default in Settings. */
@@ -14,9 +15,11 @@ interface ViewState {
   now: number;
   /** How far the focused screen's load has come. `refreshing` is a load that the user asked for. */
   stage: 'refreshing' | 'loading' | 'guessing' | 'settled';
+  /** Rises when single objects are written or read again, which even a covered screen must follow. */
+  revision: number;
 }
 
-const initialState: ViewState = { period: null, shown: null, now: 0, stage: 'loading' };
+const initialState: ViewState = { period: null, shown: null, now: 0, stage: 'loading', revision: 0 };
 
 export const viewSlice = createSlice({
   name: 'view',
@@ -42,7 +45,12 @@ export const viewSlice = createSlice({
       state.stage = payload;
     },
   },
-  extraReducers: (builder) => builder.addCase(accountWiped, ({ now }) => ({ ...initialState, now })),
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountWiped, ({ now }) => ({ ...initialState, now }))
+      .addCase(objectsSeen, (state) => {
+        state.revision += 1;
+      }),
 });
 
 export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, stageReached } =

@@ -1,4 +1,4 @@
-import { adGroupRef } from '@/features/ads/domain/object.rules';
+import { adGroupRef, objectKey } from '@/features/ads/domain/object.rules';
 import type { Campaign, Keyword } from '@/features/ads/domain/object.types';
 
 import {
@@ -79,6 +79,11 @@ export function findAttention(holdings: Holdings): Attention {
     total: active.length,
     thorough: checked === active.length && basis.every((part) => stampOf(holdings, part)?.complete),
   };
+}
+
+/** Why the object with this `objectKey` needs attention, if it does. */
+export function evidenceFor({ findings }: Attention, key: string): string | undefined {
+  return findings.find(({ object }) => objectKey(object) === key)?.evidence;
 }
 
 /** The findings as rows, with the figures of the dates shown. */

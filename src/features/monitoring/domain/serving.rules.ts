@@ -76,7 +76,7 @@ export function accountProblem(org: Org, campaigns: readonly Campaign[]): string
   const fromCampaigns = campaigns
     .flatMap((campaign) => campaign.servingReasons.map(reasonFor))
     .filter((reason) => reason.cause === 'account');
-  const text = reasonsText([...org.problems.map(reasonFor), ...fromCampaigns]);
+  const text = reasonsText(org.problems.map(reasonFor)) || reasonsText(fromCampaigns);
   return text || (org.active ? null : 'Apple has made the account inactive');
 }
 

@@ -1,0 +1,177 @@
+import { ACCOUNTS } from '../../dev/stand-in/standIn';
+import { button, rowNames } from './figures';
+import { confirm, openOrg, row } from './support/actions';
+import { expect, test } from './support/test';
+
+/** The account "Garden", whose campaigns have spent these amounts. */
+function addGarden(standIn, spends: Record<string, string>) {
+  const account = standIn.addAccount({ name: 'Garden' });
+  const figures = (spend) => ({ [account.date(1)]: { spend, impressions: 9, taps: 1 } });
+  for (const [name, spend] of Object.entries(spends)) account.addCampaign({ name, figures: figures(spend) });
+  const idOf = (name) => account.campaigns.find({ name }).id;
+  return {
+    account,
+    pause: (name) => account.campaigns.edit(idOf(name), { status: 'PAUSED' }),
+    spendMore: (name, spend) => account.addAdGroup({ campaignId: idOf(name), figures: figures(spend) }),
+  };
+}
+
+async function scrollBy(page, distance) {
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, distance);
+}
+
+test('all 120 campaigns are listed, idle ones too, about a screenful at a time', async ({
+  page,
+  standIn,
+}) => {
+  const unseen = new Set(
+    standIn
+      .account(ACCOUNTS.large)
+      .campaigns.list()
+      .map(({ name }) => name),
+  );
+  await openOrg(page, standIn, 'Northlight Studio');
+  await expect(page.getByRole('heading', { name: '120 campaigns' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /10 of 113 checked/ })).toBeVisible();
+
+  let mostMounted = 0;
+  const lookFurther = async () => {
+    const names = await rowNames(page);
+    mostMounted = Math.max(mostMounted, names.length);
+    names.forEach((name) => unseen.delete(name));
+    await button(page, `Pause ${names.at(-1)}`)
+      .or(button(page, `Resume ${names.at(-1)}`))
+      .evaluateAll(([last]) => last?.scrollIntoView({ block: 'center' }));
+    return unseen.size;
+  };
+  await expect.poll(lookFurther, { intervals: [20], timeout: 90_000 }).toBe(0);
+
+  expect(mostMounted).toBeLessThan(20);
+  await expect(page.getByRole('group', { name: 'Spend, 0.00 USD' }).first()).toBeVisible();
+});
+
+test('a list can be searched, sorted and filtered, and Select all takes what is shown', async ({
+  page,
+  standIn,
+}) => {
+  const { account, pause } = addGarden(standIn, {
+    'Café Nord': '5',
+    Moss: '30',
+    'Cafe Süd': '20',
+    'Café Ost': '1',
+  });
+  pause('Café Ost');
+  await openOrg(page, standIn, 'Garden');
+  await expect.poll(() => rowNames(page)).toEqual(['Moss', 'Cafe Süd', 'Café Nord', 'Café Ost']);
+
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search by name' }).pressSequentially('CAFÉ');
+  await button(page, 'Sort and filter').click();
+  for (const name of ['Lowest first', 'Enabled']) await page.getByRole('radio', { name }).click();
+  await button(page, 'Done').click();
+  await expect(page.getByRole('heading', { name: '2 of 4 campaigns' })).toBeVisible();
+  await expect.poll(() => rowNames(page)).toEqual(['Café Nord', 'Cafe Süd']);
+
+  await button(page, 'Select').click();
+  await expect(page.getByRole('tab', { name: /^Settings/ })).toBeHidden();
+  await button(page, 'Select all').click();
+  await button(page, 'Pause selected').click();
+  await confirm(page);
+
+  await expect
+    .poll(() => account.campaigns.list({ status: 'ENABLED' }).map(({ name }) => name))
+    .toEqual(['Moss']);
+  await expect(page.getByRole('tab', { name: /^Settings/ })).toBeVisible();
+});
+
+test('new figures do not move rows while the list is scrolled down', async ({ page, standIn }) => {
+  const { spendMore } = addGarden(standIn, { Ash: '40', Birch: '30', Cedar: '20', Elm: '10' });
+  await openOrg(page, standIn, 'Garden');
+  await expect(page.getByRole('group', { name: 'Total spend, 100.00 EUR' })).toBeVisible();
+
+  const slow = standIn.inject({
+    match: { path: '/reports/apps/campaigns/query' },
+    times: Infinity,
+    fault: { type: 'hold-request' },
+  });
+  await button(page, 'Refresh').click();
+  await scrollBy(page, 250);
+  await expect(page.getByRole('group', { name: /^Total spend/ })).not.toBeInViewport();
+  await slow.reached;
+  spendMore('Cedar', '70');
+  standIn.clearFaults();
+
+  await expect(page.getByRole('group', { name: 'Spend, 90.00 EUR' })).toBeVisible();
+  expect(await rowNames(page)).toEqual(['Ash', 'Birch', 'Cedar', 'Elm']);
+
+  await scrollBy(page, -250);
+  await expect.poll(() => rowNames(page)).toEqual(['Cedar', 'Ash', 'Birch', 'Elm']);
+});
+
+test('Search Match has a row among the keywords, which opens its terms', async ({ page, standIn }) => {
+  await openOrg(page, standIn);
+  await row(page, 'Pennywell Discovery').click();
+  await expect(page.getByText('savings goals', { exact: true })).toBeVisible();
+  await row(page, 'Automated').click();
+
+  await row(page, 'Search Match').click();
+  await button(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('low-volume');
+
+  await expect(page.getByRole('heading', { name: /^1 of \d+ search terms$/ })).toBeVisible();
+  await expect(button(page, 'Low-volume terms, Automatic · Search Match')).toBeVisible();
+  await expect(button(page, 'Exclude')).toBeHidden();
+});
+
+test('All keywords shows its progress, and names a campaign that failed', async ({ page, standIn }) => {
+  const { id } = standIn.account(ACCOUNTS.typical).campaigns.find({ name: 'Pennywell Brand' });
+  standIn.inject({
+    match: {
+      path: '/reports/apps/keywords/query',
+      where: ({ body }) => JSON.stringify(body).includes(String(id)),
+    },
+    times: Infinity,
+    fault: { type: 'error', status: 500 },
+  });
+  await openOrg(page, standIn);
+
+  await button(page, 'All keywords').click();
+
+  await expect(page.getByRole('alert')).toContainText('Could not load Pennywell Brand');
+  await expect(page.getByRole('progressbar', { name: '8 of 9 campaigns' })).toBeVisible();
+  await expect(button(page, 'Pause budget planner')).toBeVisible();
+  await expect(page.getByText('Pennywell US Generic › Budgeting Core').first()).toBeVisible();
+});
+
+test('findings of both levels can be paused together', async ({ page, standIn }) => {
+  await openOrg(page, standIn);
+  await button(page, '4 need attention').click();
+
+  for (const name of ['Select', 'Select all', 'Pause selected']) await button(page, name).click();
+  await confirm(page);
+
+  await expect(page.getByRole('heading', { name: 'Nothing needs attention' })).toBeVisible();
+});
+
+test('an organization with no campaigns offers Create', async ({ page, standIn }) => {
+  await openOrg(page, standIn, 'Blank Slate', { premium: true });
+  await expect(page.getByRole('heading', { name: 'No campaigns yet' })).toBeVisible();
+
+  await button(page, 'Create').click();
+
+  await expect(page.getByRole('tab', { name: /^Create/, selected: true })).toBeVisible();
+});
+
+test('an idle ad group has no search terms for the period', async ({ page, standIn }) => {
+  const { account } = addGarden(standIn, {});
+  account.addAdGroup({ campaignId: account.addCampaign({ name: 'Spring' }).id, name: 'Main' });
+  await openOrg(page, standIn, 'Garden');
+  await row(page, 'Spring').click();
+  await expect(page.getByText('Not running. It has no keywords, and Search Match is off.')).toBeVisible();
+
+  await row(page, 'Main').click();
+  await button(page, 'Search terms').click();
+
+  await expect(page.getByRole('heading', { name: 'No search terms for this period' })).toBeVisible();
+});
