@@ -40,6 +40,7 @@ describe.each(STRATEGIES)(
     const begin = () => startWizard({ bidStrategy, page, startNow: true });
     const turns = calls.map((call, index) => ({
       call,
+      number: index + 1,
       skip: calls.slice(0, index).filter((earlier) => earlier === call).length,
     }));
 
@@ -80,16 +81,19 @@ describe.each(STRATEGIES)(
       ['before', false],
       ['after', true],
     ])('a connection dropped %s', (_when, applied) => {
-      test.each(turns)('call %#, $call, doubles nothing and spends nothing early', async ({ call, skip }) => {
-        const wizard = await begin();
-        const match = { where: (request) => callOf(request) === call };
-        const { reached } = wizard.app.standIn.inject({ match, skip, fault: { type: 'lost', applied } });
-        await Promise.all([wizard.create(), reached]);
-        await expectFinishes(wizard);
-      });
+      test.each(turns)(
+        'call $number, $call, doubles nothing and spends nothing early',
+        async ({ call, skip }) => {
+          const wizard = await begin();
+          const match = { where: (request) => callOf(request) === call };
+          const { reached } = wizard.app.standIn.inject({ match, skip, fault: { type: 'lost', applied } });
+          await Promise.all([wizard.create(), reached]);
+          await expectFinishes(wizard);
+        },
+      );
     });
 
-    test.each(turns)('the app closed during call %#, $call, doubles nothing', async ({ call, skip }) => {
+    test.each(turns)('the app closed during call $number, $call, doubles nothing', async ({ call, skip }) => {
       const wizard = await begin();
       const match = { where: (request) => callOf(request) === call };
       const held = wizard.app.standIn.inject({ match, skip, fault: { type: 'hold-reply' } });

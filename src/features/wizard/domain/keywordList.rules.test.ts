@@ -59,3 +59,7 @@ test('a list can have 20,000 characters', () => {
   expect(textsOf('walk'.padEnd(20_000))).toEqual(['walk']);
   expect(readKeywordList('walk'.padEnd(20_001)).problem).toMatch(/at most 20.000 characters/);
 });
+
+test('a title above a column is not taken for a keyword', () => {
+  expect(readKeywordList('Spring ideas\n\nKeyword\nwalk').problem).toMatch(/^‘Keyword’ looks like a heading/);
+});

@@ -61,6 +61,12 @@ export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
     };
   }
 
-  const entries = lines.flatMap(entriesOf).filter((entry) => !(several && HEADING.test(entry)));
+  const found = lines.flatMap(entriesOf);
+  const isHeading = (entry: string): boolean => several && HEADING.test(entry);
+  const heading = found.findIndex(isHeading);
+  if (heading > 0)
+    return { problem: `‘${found[heading]}’ looks like a heading. Remove it, and any title above it.` };
+
+  const entries = found.filter((entry) => !isHeading(entry));
   return { value: entries.map(keywordOf).filter(({ text }) => text !== '') };
 }
