@@ -194,7 +194,7 @@ test('the draft survives going back, a restart and the end of premium, until it 
 
   await setStore(page, { owned: false });
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await button(page, 'Dismiss').click();
+  await button(page, 'Hide message').click();
   await button(page, 'Get Premium').click();
   await button(page, /^Unlock/).click();
   await next(page);
