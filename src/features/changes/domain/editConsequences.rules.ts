@@ -1,7 +1,7 @@
 import { paceOf, totalUntil } from '@/features/ads/domain/budget.rules';
-import { sameMoney } from '@/features/ads/domain/money.rules';
+import { isZeroMoney, sameMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import { hasKeywords } from '@/features/ads/domain/object.rules';
+import { campaignRef, hasKeywords } from '@/features/ads/domain/object.rules';
 import type { Campaign, Patch, Pausable } from '@/features/ads/domain/object.types';
 
 import type { Description, World } from './kind.types';
@@ -57,9 +57,16 @@ function statusConsequences(object: Pausable, world: World): Consequences {
   return { facts: stake ? [stake] : [], warnings: idle ? [idle] : [] };
 }
 
+function bidConsequences({ campaignId }: Pausable, { objects }: World): Consequences {
+  const budget = objects.find(campaignRef(campaignId))?.dailyBudget;
+  if (!budget || isZeroMoney(budget)) return {};
+  return { facts: [{ label: 'Daily budget', value: `Stays at ${moneyText(budget, 'setting')}` }] };
+}
+
 /** What follows from an edit, beyond the fields that it names. */
 export function editConsequences(object: Pausable, patch: Patch, world: World): Consequences[] {
   const consequences = patch.status ? [statusConsequences({ ...object, ...patch }, world)] : [];
+  if (patch.bid || patch.defaultBid) consequences.push(bidConsequences(object, world));
   if (object.level !== 'campaign') return consequences;
 
   const campaign = { ...object, ...patch };

@@ -3,7 +3,11 @@ import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import type { AdGroup, Campaign, MatchType, ObjectView } from '@/features/ads/domain/object.types';
 import { parseKeywordText } from '@/features/ads/domain/text.rules';
-import { sameKeyword, type AddKeyword } from '@/features/changes/domain/kinds/addKeyword.kind';
+import {
+  ALREADY_A_KEYWORD,
+  sameKeyword,
+  type AddKeyword,
+} from '@/features/changes/domain/kinds/addKeyword.kind';
 
 export interface KeywordForm {
   text: string;
@@ -46,8 +50,7 @@ export function keywordAddition(form: KeywordForm, campaign: Campaign, objects: 
     text: text.value,
     matchType: form.matchType,
   };
-  if (sameKeyword(keyword, objects))
-    return refused('Already a keyword in this ad group, with this match type.');
+  if (sameKeyword(keyword, objects)) return refused(ALREADY_A_KEYWORD);
   if (bid.problem !== undefined) return refused();
   return { change: { kind: 'addKeyword', ...keyword, bid: bid.value }, problems: {} };
 }

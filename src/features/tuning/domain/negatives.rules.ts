@@ -2,7 +2,11 @@ import type { NegativeDraft } from '@/features/ads/domain/draft.types';
 import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Negative, ObjectView } from '@/features/ads/domain/object.types';
 import { parseKeywordText } from '@/features/ads/domain/text.rules';
-import { sameNegative, type AddNegative } from '@/features/changes/domain/kinds/addNegative.kind';
+import {
+  ALREADY_EXCLUDED,
+  sameNegative,
+  type AddNegative,
+} from '@/features/changes/domain/kinds/addNegative.kind';
 
 /** A campaign's negatives hold in every one of its ad groups. */
 export function appliesIn(negative: Negative, adGroupId: number | undefined): boolean {
@@ -28,5 +32,5 @@ export function parseNegative(typed: NegativeDraft, objects: ObjectView): Parsed
   const text = parseKeywordText(typed.text);
   if (text.problem !== undefined) return text;
   const change: AddNegative = { ...typed, kind: 'addNegative', text: text.value };
-  return sameNegative(change, objects) ? { problem: 'Already excluded.' } : { value: change };
+  return sameNegative(change, objects) ? { problem: ALREADY_EXCLUDED } : { value: change };
 }

@@ -23,6 +23,8 @@ export const AddKeywordSchema = v.object({
 
 export type AddKeyword = v.InferOutput<typeof AddKeywordSchema>;
 
+export const ALREADY_A_KEYWORD = 'Already a keyword in this ad group, with this match type.';
+
 /** The keyword that the new one would duplicate. */
 export function sameKeyword(
   change: Omit<AddKeyword, 'kind' | 'bid'>,
@@ -40,7 +42,7 @@ function obstacleTo(change: AddKeyword, objects: ObjectView): string | undefined
   if (objects.find(adGroupRef(change.campaignId, change.adGroupId))?.automated) {
     return 'An automated ad group takes no keywords.';
   }
-  if (sameKeyword(change, objects)) return 'Already a keyword in this ad group, with this match type.';
+  if (sameKeyword(change, objects)) return ALREADY_A_KEYWORD;
   const problem = change.bid && campaign && bidProblem('bid', change.bid, campaign);
   return problem ?? deletedParentObstacle(change, objects);
 }

@@ -13,6 +13,8 @@ export const AddNegativeSchema = v.object({ kind: v.literal('addNegative'), ...n
 
 export type AddNegative = v.InferOutput<typeof AddNegativeSchema>;
 
+export const ALREADY_EXCLUDED = 'Already excluded.';
+
 function keywordsUnder({ campaignId, adGroupId }: NegativeDraft): {
   level: 'keyword';
   campaignId: number;
@@ -47,7 +49,7 @@ export const addNegativeKind: ProposableKind<AddNegative> = {
 
   review: (change, { objects }) => ({
     change,
-    obstacle: sameNegative(change, objects) ? 'Already excluded.' : deletedParentObstacle(change, objects),
+    obstacle: sameNegative(change, objects) ? ALREADY_EXCLUDED : deletedParentObstacle(change, objects),
     warning: blockedKeywordWarning(change, objects),
   }),
 
