@@ -1,6 +1,7 @@
 // What a phone has and the Hermes 0.12 VM lacks. Add nothing that a phone lacks too, such as crypto.
 import './timers';
 import './text';
+import './network';
 import 'core-js/modules/es.array.at';
 import 'core-js/modules/es.string.at-alternative';
 import 'core-js/modules/es.typed-array.at';

@@ -1,86 +1,55 @@
-import { spawnSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { transformSync } from '@babel/core';
-import { buildSync } from 'esbuild';
-import { buildDir, projectDir } from '../scripts/paths';
-import { hermesBinary, hermesRuns, hermesWarning } from './binary';
+import { spawn, spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { hermesBinary } from './binary';
+import type { Relay } from './relay';
+import { CLOSING, writeScript } from './script';
 
-const CLOSING = 'HERMES RESULT ';
+const REQUEST = 'HERMES REQUEST ';
+const IDLE = 'HERMES IDLE';
+const TIMEOUT_MS = 300_000;
 
-const nativeModules = {
-  'expo-crypto': './dev/hermes/expoCrypto.js',
-  'expo-secure-store': './test/jest/fakes/secureStore.ts',
-  '@react-native-async-storage/async-storage': './test/jest/fakes/asyncStorage.ts',
-};
-
-function bundle(program: string): string {
-  const contents = `
-    import './prelude';
-    import { run } from ${JSON.stringify(program)};
-    Promise.resolve(JSON.parse(HERMES_INPUT))
-      .then(run)
-      .then((result) => print('${CLOSING}' + JSON.stringify({ result })))
-      .catch((error) => print(error?.stack ?? JSON.stringify(error)))
-      .then(() => setImmediate(quit));`;
-  const { outputFiles } = buildSync({
-    stdin: { contents, resolveDir: __dirname },
-    absWorkingDir: projectDir,
-    tsconfig: 'tsconfig.json',
-    alias: nativeModules,
-    bundle: true,
-    write: false,
-    format: 'iife',
-    platform: 'neutral',
-    target: 'es2020',
-    conditions: ['react-native'],
-    mainFields: ['react-native', 'browser', 'module', 'main'],
-    supported: { 'async-await': false, 'async-generator': false, 'for-await': false },
-    define: {
-      __DEV__: 'false',
-      global: 'globalThis',
-      'process.env.NODE_ENV': '"production"',
-      'process.env.HERMES_ENTROPY': JSON.stringify(randomBytes(16_384).toString('base64')),
-    },
-  });
-  return outputFiles.map(({ text }) => text).join('');
-}
-
-/** The VM cannot parse classes, and gives every turn of a `for (let …)` loop the same variable. */
-function lower(code: string): string {
-  const options = {
-    unstable_transformProfile: 'default',
-    enableBabelRuntime: false,
-    disableImportExportTransform: true,
-  };
-  const presets = [['module:@react-native/babel-preset', options]];
-  return (
-    transformSync(code, { filename: 'bundle.js', configFile: false, compact: false, presets })?.code ?? ''
-  );
-}
+const resultIn = (closing: string): unknown => JSON.parse(closing.slice(CLOSING.length)).result;
 
 /**
  * Calls the `run(input)` that a program exports on the Hermes VM, and returns what it resolves with.
- * Both travel as JSON. The VM has no network and no Intl.
+ * Both travel as JSON. The VM has no Intl, and its requests get no reply.
  */
 export function runOnHermes(program: string, input: unknown = null): unknown {
-  if (!hermesRuns) throw new Error(hermesWarning);
-
-  const file = path.join(buildDir, 'hermes', `${path.parse(program).name}.js`);
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(
-    file,
-    `var HERMES_INPUT = ${JSON.stringify(JSON.stringify(input))};\n${lower(bundle(program))}`,
-  );
-
+  const file = writeScript(program, input);
   const { stdout, stderr, error } = spawnSync(hermesBinary, ['-w', file], {
     encoding: 'utf8',
     maxBuffer: Infinity,
-    timeout: 300_000,
+    timeout: TIMEOUT_MS,
   });
-  // The VM exits with 0 when a promise is rejected or never settles, so only the closing line counts.
   const closing = stdout.split('\n').find((line) => line.startsWith(CLOSING));
   if (!closing) throw new Error(`${file} did not finish on Hermes.\n${stdout}${stderr}${error ?? ''}`);
-  return JSON.parse(closing.slice(CLOSING.length)).result;
+  return resultIn(closing);
+}
+
+/** The same, with `relay` answering its requests. It uses the REPL, the only way into a VM that is running. */
+export async function runOnHermesOnline(program: string, input: unknown, relay: Relay): Promise<unknown> {
+  const file = writeScript(program, input);
+  const vm = spawn(hermesBinary, ['-w', '-prompt='], { timeout: TIMEOUT_MS });
+  const type = (code: string): boolean => vm.stdin.write(`void ${code}\nprint('${IDLE}')\n`);
+  const unanswered = [];
+  const printed: string[] = [];
+  vm.stderr.on('data', (text) => printed.push(String(text)));
+
+  try {
+    type(`(0, eval)(${JSON.stringify(readFileSync(file, 'utf8'))})`);
+    for await (const line of createInterface({ input: vm.stdout })) {
+      if (line.startsWith(CLOSING)) return resultIn(line);
+      if (line.startsWith(REQUEST)) unanswered.push(JSON.parse(line.slice(REQUEST.length)));
+      else if (line !== IDLE && line !== 'undefined') printed.push(line);
+      if (line !== IDLE) continue;
+
+      const request = unanswered.shift();
+      if (!request) break;
+      type(`hermesReply(${request.id}, ${JSON.stringify(await relay(request))})`);
+    }
+    throw new Error(`${file} did not finish on Hermes.\n${printed.join('\n')}`);
+  } finally {
+    vm.kill();
+  }
 }

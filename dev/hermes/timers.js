@@ -7,11 +7,12 @@ const timers = new Map();
 let lastId = 0;
 let pendingJobs = 0;
 let skipped = 0;
+let holds = 0;
 
 function fireEarliest() {
   if (pendingJobs > 0) return enqueue(fireEarliest);
   const [timer] = [...timers.values()].sort((a, b) => a.due - b.due || a.id - b.id);
-  if (!timer) return;
+  if (!timer || holds > 0) return;
   timers.delete(timer.id);
   skipped += Math.max(0, timer.due - Date.now());
   timer.task();
@@ -36,6 +37,15 @@ function queueJob(job) {
     pendingJobs -= 1;
     job();
   });
+}
+
+/** Stops time from jumping ahead while a reply is awaited. Returns the way to let it go on. */
+export function holdTimers() {
+  holds += 1;
+  return () => {
+    holds -= 1;
+    timers.forEach(() => enqueue(fireEarliest));
+  };
 }
 
 Date.now = () => now() + skipped;

@@ -1,5 +1,6 @@
 // Every mock is a factory, so a test pays only for the modules that it imports.
 import 'react-native-gesture-handler/jestSetup';
+import { nativeModules } from './fakes/nativeModules';
 import { allowLoopbackOnly } from './loopbackOnly';
 import { removeWhatPhonesLack } from './phoneRuntime';
 
@@ -9,6 +10,7 @@ removeWhatPhonesLack();
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'));
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./fakes/networking'));
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
@@ -16,9 +18,9 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+for (const [name, value] of Object.entries(nativeModules)) {
+  Object.defineProperty(require('react-native').NativeModules, name, { value });
+}
 
 jest.mock(
   'react-native-safe-area-context',

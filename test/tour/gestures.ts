@@ -1,0 +1,50 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
+
+// With a cold cache, React Native's parts are compiled as they are first drawn.
+const PATIENCE = { timeout: 60_000, interval: 100 };
+
+const watchers = [];
+
+/** Calls back whenever something that was waited for has appeared. */
+export const onEachSight = (watcher) => watchers.push(watcher);
+
+/** An open sheet covers everything else. */
+function front() {
+  const sheet = screen.UNSAFE_queryByType(Modal);
+  return sheet ? within(sheet) : screen;
+}
+
+function withScreenText(error) {
+  const shown = screen.queryAllByText(/\w/).map(({ children }) => children.filter((child) => child.trim));
+  error.message += `\nOn screen: ${shown.map((words) => words.join('')).join(' | ')}`;
+  return error;
+}
+
+export async function eventually(look) {
+  const found = await waitFor(look, { ...PATIENCE, onTimeout: withScreenText });
+  for (const watcher of watchers) watcher();
+  return found;
+}
+
+export const see = (text) => eventually(() => screen.getAllByText(text)[0]);
+
+export const labelled = (label) => eventually(() => front().getAllByLabelText(label)[0]);
+
+export const sheetClosed = () => eventually(() => expect(front() === screen).toBe(true));
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await eventually(() => front().getAllByRole(role, { name, disabled: false })[0]));
+}
+
+export async function enter(label, text) {
+  fireEvent.changeText(await labelled(label), text);
+}
+
+export async function confirm() {
+  await press('Confirm');
+  await sheetClosed();
+}
+
+/** An event from the phone itself. */
+export const emit = (name, payload?) => act(() => void DeviceEventEmitter.emit(name, payload));
