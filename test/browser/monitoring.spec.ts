@@ -100,7 +100,7 @@ test('where currencies differ, each campaign keeps its own and there is no total
   await openOrg(page, standIn, 'Wayfarer Labs');
 
   for (const [country, currency] of Object.entries({ JP: 'JPY', DE: 'EUR', US: 'USD' })) {
-    await expect(page.getByText('These campaigns differ in currency')).toBeVisible();
+    await expect(page.getByText('Currencies differ')).toBeVisible();
     await expect(page.getByRole('group', { name: /^Total spend/ })).toBeHidden();
     await expectCurrencyAllTheWayDown(page, currency, [`Stridelog ${country}`, 'Running', 'run tracker']);
     for (let level = 0; level < 4; level++) await button(page, 'Back').click();

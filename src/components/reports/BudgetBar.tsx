@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyFigure, moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { useLook, type Look } from '@/theme/look';
@@ -12,10 +13,16 @@ interface BudgetBarProps {
   budget: Money;
 }
 
+/** An old campaign that runs on a lifetime budget has a daily budget of zero. */
+export function budgetText(budget: Money): string {
+  return isZeroMoney(budget) ? 'No daily budget' : `${moneyText(budget, 'setting')} a day`;
+}
+
 /** "Today 12.10 of 60.00 USD a day", with a bar. Spending over the budget is normal, and only fills it. */
 export function BudgetBar({ spent, budget }: BudgetBarProps): ReactElement {
   const styles = useLook(budgetLook);
-  const allowance = `${moneyText(budget, 'setting')} a day`;
+  const allowance = budgetText(budget);
+  if (isZeroMoney(budget)) return <Text style={styles.words}>{allowance}</Text>;
   if (spent?.currency !== budget.currency) return <Text style={styles.words}>{`Budget ${allowance}`}</Text>;
 
   const share = Math.min(1, Number(spent.amount) / Number(budget.amount) || 0);

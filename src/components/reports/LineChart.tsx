@@ -5,6 +5,7 @@ import { Pulse } from '@/components/feedback/Pulse';
 import { SkeletonBar } from '@/components/feedback/SkeletonCards';
 import { AppText } from '@/components/layout/AppText';
 import { metricFigure } from '@/features/ads/domain/metrics.rules';
+import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import type { Money } from '@/features/ads/domain/money.types';
 import { figureText, moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import type { MetricName } from '@/features/ads/domain/report.types';
@@ -35,7 +36,8 @@ export function LineChart({ series, metric, today, dailyBudget, fallback }: Line
 
   const points = series ?? [];
   const read = points.find((point) => point.at === touchedAt) ?? points.at(-1);
-  const budget = read && metric === 'spend' && !read.at.includes(' ') ? dailyBudget : null;
+  const dailySpend = read && metric === 'spend' && !read.at.includes(' ');
+  const budget = dailySpend && dailyBudget && !isZeroMoney(dailyBudget) ? dailyBudget : null;
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.chart}>

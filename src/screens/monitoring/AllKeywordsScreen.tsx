@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation/routes.types';
 
 import { ReportScreen, type ListProps } from './ReportScreen';
 import { SweepProgress } from './SweepProgress';
-import { useLines } from './useLines';
+import { useSweptLines } from './useLines';
 import { useScope } from './useScope';
 
 const FILTERS = ['All', 'Needs attention', 'Paused'] as const;
@@ -36,7 +36,7 @@ export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): R
   const { findings, checked, total } = view.attention;
   const [filter, setFilter] = useState<Filter>('All');
 
-  const all = useLines(reading);
+  const all = useSweptLines(view);
   const paused = useMemo(() => all.filter((line) => objectOf(line)?.status === 'PAUSED'), [all]);
   const flagged = useMemo(
     () =>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
 import { ActionRow, ActionTile } from '@/components/inputs/ActionTile';
+import { budgetText } from '@/components/reports/BudgetBar';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
@@ -29,7 +30,7 @@ function subtitleOf(object: Pausable, objects: ObjectView): string {
   const settings = settingsCaption(object, objects);
   if (object.level !== 'campaign') return `${settings}\n${parentsCaption(object, objects)}`.trim();
   const target = object.targetCpa && `Target CPA ${moneyText(object.targetCpa, 'setting')}`;
-  return dotted(settings, `${moneyText(object.dailyBudget, 'setting')} a day`, target);
+  return dotted(settings, budgetText(object.dailyBudget), target);
 }
 
 function ObjectDetail({
@@ -61,6 +62,7 @@ function ObjectDetail({
           spokenLabel={`${control.verb} ${nameOf(object)}`}
           hint={control.barred ?? undefined}
           disabled={control.disabled}
+          dimmed={control.barred !== null}
           onPress={control.press}
         />
         {tiles}

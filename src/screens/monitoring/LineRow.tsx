@@ -1,48 +1,39 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/inputs/IconButton';
 import { ReportRow } from '@/components/reports/ReportRow';
-import { sourceCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
 import type { Line } from '@/features/monitoring/domain/lines.rules';
+import { isSwept } from '@/features/monitoring/domain/sweep.rules';
 import { TermActions } from '@/screens/tuning/TermActions';
 
-import { NamedRow, ObjectRow, type RowProps } from './ObjectRow';
+import { ChartButton } from './ChartButton';
+import { ObjectRow, type RowProps } from './ObjectRow';
+import { useOpen } from './useOpen';
 
 export const LineRow = memo(function LineRow({ line, ...props }: RowProps & { line: Line }): ReactElement {
-  const { navigate } = useNavigation();
-  const figures = { title: line.name, metrics: line.metrics, loading: props.loading };
+  const open = useOpen(line);
+  const { reading, loading, selection } = props;
+  const row = { title: line.name, metrics: line.metrics, loading, onPress: selection ? undefined : open };
 
   switch (line.kind) {
-    case 'object':
-      return line.object ? (
-        <ObjectRow line={line} object={line.object} {...props} />
-      ) : (
-        <NamedRow line={line} {...props} />
-      );
-    case 'term': {
-      const { campaignId, adGroupId, row } = line;
-      const open = (): void => navigate('SearchTermDetail', { campaignId, adGroupId, termKey: row.key });
+    case 'object': {
+      if (line.object)
+        return <ObjectRow {...props} object={line.object} metrics={line.metrics} onOpen={open} />;
+      const place = isSwept(reading.scope) ? parentsCaption(line.ref, reading.holdings.objects) : undefined;
+      return <ReportRow {...row} subtitle={place} />;
+    }
+    case 'term':
       return (
         <ReportRow
-          {...figures}
-          subtitle={sourceCaption(row)}
-          onPress={open}
-          footer={<TermActions campaignId={campaignId} row={row} />}
-          buttons={
-            <IconButton outlined icon="analytics-outline" label={`Chart of ${line.name}`} onPress={open} />
-          }
+          {...row}
+          subtitle={sourceCaption(line.row)}
+          buttons={open && <ChartButton name={line.name} onPress={open} />}
+          footer={<TermActions campaignId={line.campaignId} row={line.row} />}
         />
       );
-    }
-    case 'searchMatch': {
-      const { campaignId, adGroupId } = line;
-      const open = (): void => navigate('SearchTerms', { campaignId, adGroupId, searchMatchOnly: true });
-      return (
-        <ReportRow {...figures} subtitle="Searches that Apple matched without a keyword" onPress={open} />
-      );
-    }
+    case 'searchMatch':
+      return <ReportRow {...row} subtitle="Searches that Apple matched without a keyword" />;
     case 'deleted':
-      return <ReportRow {...figures} subtitle="Their spend still counts in the totals" />;
+      return <ReportRow {...row} subtitle="Their spend still counts in the totals" />;
   }
 });

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/inputs/IconButton';
 import { AppText } from '@/components/layout/AppText';
@@ -8,16 +6,16 @@ import { BudgetBar } from '@/components/reports/BudgetBar';
 import type { Note } from '@/components/reports/NoteLine';
 import { ReportRow } from '@/components/reports/ReportRow';
 import { SwipeRow } from '@/components/reports/SwipeRow';
-import { campaignRef, MATCH_LABELS } from '@/features/ads/domain/object.rules';
+import { campaignRef, MATCH_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { Keyword, Pausable } from '@/features/ads/domain/object.types';
+import type { Metrics } from '@/features/ads/domain/report.types';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
 import { dotted, parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
-import type { ObjectLine } from '@/features/monitoring/domain/lines.rules';
 import { spentToday, type Reading } from '@/features/monitoring/domain/reading.rules';
 import { servingOf, servingRemark, type Serving } from '@/features/monitoring/domain/serving.rules';
 import { isSwept } from '@/features/monitoring/domain/sweep.rules';
-import { opacity } from '@/theme/scales';
 
+import { ChartButton } from './ChartButton';
 import { FirstKeywords, showsFirstKeywords } from './FirstKeywords';
 import { StatusBadge } from './StatusBadge';
 
@@ -28,13 +26,10 @@ export interface RowProps extends Pick<ComponentProps<typeof ReportRow>, 'loadin
   onBid: (keyword: Keyword) => void;
 }
 
-function useOpenDetail({ level, id, campaignId, adGroupId }: ObjectLine['ref']): () => void {
-  const { navigate } = useNavigation();
-  return () => {
-    if (level === 'campaign') navigate('CampaignDetail', { campaignId });
-    else if (level === 'adGroup') navigate('AdGroupDetail', { campaignId, adGroupId: id });
-    else if (adGroupId !== undefined) navigate('KeywordDetail', { campaignId, adGroupId, keywordId: id });
-  };
+interface ObjectRowProps extends RowProps {
+  object: Pausable;
+  metrics: Metrics | null;
+  onOpen?: () => void;
 }
 
 function noteOf(serving: Serving, evidence: string | undefined): Note | null {
@@ -51,16 +46,16 @@ function noteOf(serving: Serving, evidence: string | undefined): Note | null {
 
 /** A campaign, ad group or keyword, with its switch by button and by swipe. */
 export function ObjectRow({
-  line,
   object,
   reading,
   evidence,
+  onOpen,
   onBid,
   ...row
-}: RowProps & { line: ObjectLine; object: Pausable }): ReactElement {
+}: ObjectRowProps): ReactElement {
   const { objects } = reading.holdings;
   const control = useStatusControl(object);
-  const openDetail = useOpenDetail(line.ref);
+  const name = nameOf(object);
   const serving = servingOf(object, objects);
   const keyword = object.level === 'keyword' ? object : null;
   const parents = object.level === 'campaign' ? undefined : parentsCaption(object, objects);
@@ -70,19 +65,16 @@ export function ObjectRow({
 
   const buttons = (
     <>
-      {keyword && (
-        <IconButton outlined icon="analytics-outline" label={`Chart of ${line.name}`} onPress={openDetail} />
-      )}
-      <View style={control.barred !== null && !control.disabled && styles.barred}>
-        <IconButton
-          outlined
-          icon={pauses ? 'pause' : 'play'}
-          label={`${control.verb} ${line.name}`}
-          hint={control.barred ?? dotted(keyword && MATCH_LABELS[keyword.matchType], parents)}
-          disabled={control.disabled}
-          onPress={control.press}
-        />
-      </View>
+      {keyword && onOpen && <ChartButton name={name} onPress={onOpen} />}
+      <IconButton
+        outlined
+        icon={pauses ? 'pause' : 'play'}
+        label={`${control.verb} ${name}`}
+        hint={control.barred ?? dotted(keyword && MATCH_LABELS[keyword.matchType], parents)}
+        disabled={control.disabled}
+        dimmed={control.barred !== null}
+        onPress={control.press}
+      />
     </>
   );
   const place = isSwept(reading.scope) && (
@@ -93,16 +85,16 @@ export function ObjectRow({
 
   return (
     <SwipeRow
-      id={line.key}
+      id={objectKey(object)}
       action={pauses ? 'pause' : 'resume'}
       disabled={control.disabled || Boolean(row.selection)}
       onSwipe={control.press}
     >
       <ReportRow
         {...row}
-        title={line.name}
+        title={name}
         subtitle={settingsCaption(object, objects)}
-        onPress={opensBid ? () => onBid(keyword) : openDetail}
+        onPress={opensBid ? () => onBid(keyword) : onOpen}
         badge={<StatusBadge serving={serving} mark={control.mark} />}
         buttons={buttons}
         note={noteOf(serving, evidence)}
@@ -113,26 +105,8 @@ export function ObjectRow({
             place
           )
         }
-        metrics={line.metrics}
         footer={showsFirstKeywords(object, objects) && <FirstKeywords adGroup={object} reading={reading} />}
       />
     </SwipeRow>
   );
 }
-
-/** The figures of an object that a report has named, until the object itself arrives. */
-export function NamedRow({ line, reading, loading }: RowProps & { line: ObjectLine }): ReactElement {
-  const openDetail = useOpenDetail(line.ref);
-  const subtitle = isSwept(reading.scope) ? parentsCaption(line.ref, reading.holdings.objects) : undefined;
-  return (
-    <ReportRow
-      title={line.name}
-      subtitle={subtitle}
-      onPress={openDetail}
-      metrics={line.metrics}
-      loading={loading}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ barred: { opacity: opacity.disabled } });

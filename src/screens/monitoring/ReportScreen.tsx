@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/inputs/IconButton';
 import { useDockClearance } from '@/components/layout/FloatingBar';
 import { InnerHeader } from '@/components/layout/InnerHeader';
+import { Rise } from '@/components/layout/Rise';
 import { Screen } from '@/components/layout/Screen';
-import { countOf, formatNumber } from '@/core/format/numbers';
 import type { Keyword, Level } from '@/features/ads/domain/object.types';
-import { BY_SPEND } from '@/features/monitoring/domain/arrange.rules';
+import { BY_SPEND, type Arrangement } from '@/features/monitoring/domain/arrange.rules';
+import { countCaption } from '@/features/monitoring/domain/captions.rules';
 import { evidenceFor } from '@/features/monitoring/domain/findings.rules';
-import { countListed, type Line } from '@/features/monitoring/domain/lines.rules';
+import type { Line } from '@/features/monitoring/domain/lines.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { BidSheet } from '@/screens/tuning/BidSheet';
 import { usePalette } from '@/theme/look';
@@ -62,17 +63,23 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   const [bidOn, setBidOn] = useState<Keyword | null>(null);
   const selecting = useSelecting();
   const stillness = useStillness();
+  const scroller = useRef<FlashListRef<Line>>(null);
 
-  // Rows wait for their list: a report alone would show them for a moment without their switches.
-  const lines = !list || (standing.unlisted && standing.loading) ? NO_LINES : list.lines;
+  // Without its list, a level is only the few objects that other screens came across, or rows with no switch.
+  const awaitsList = standing.unlisted && (standing.loading || !view.reachable);
+  const lines = !list || awaitsList ? NO_LINES : list.lines;
   const shown = useArrangedLines(lines, arrangement, {
     still: stillness.still || selecting.active,
     choice: `${reading.period}:${list?.filter}`,
   });
   const selection = selecting.among(shown);
   const explained = list && lines.length === 0 && (standing.lacking || standing.shortfall);
-  const count = list?.noun ? countOf(countListed(lines), list.noun) : '';
-  const title = shown.length < lines.length ? `${formatNumber(countListed(shown))} of ${count}` : count;
+  const mayBeMore = list?.level ? standing.partial : standing.shortfall !== null;
+
+  function arrange(change: Partial<Arrangement>): void {
+    if (change.search === '') scroller.current?.scrollToOffset({ offset: 0, animated: false });
+    setArrangement({ ...arrangement, ...change });
+  }
 
   const top = (
     <View style={styles.top}>
@@ -80,10 +87,14 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
       {!explained && <LoadNotice view={view} />}
       {list?.noun !== undefined && !explained && (
         <ListHeading
-          title={selection && !header ? selectionCaption(selection) : title}
+          title={
+            selection && !header
+              ? selectionCaption(selection)
+              : countCaption(shown, lines, list.noun, mayBeMore)
+          }
           level={list.level}
           arrangement={arrangement}
-          onArrange={(change) => setArrangement({ ...arrangement, ...change })}
+          onArrange={arrange}
         >
           {selection && !header && <SelectAllButton selection={selection} />}
           {!selection && lines.some(({ kind }) => kind === 'object') && (
@@ -116,12 +127,14 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
       <PeriodBar view={view} />
       <FlashList
         {...stillness.listeners}
+        ref={scroller}
         data={shown}
         numColumns={columns}
         keyExtractor={(line) => line.key}
         getItemType={(line) => line.kind}
-        renderItem={({ item: line }) => (
-          <View style={styles.cell}>
+        // A pushed screen slides in, so only the tab's rows rise.
+        renderItem={({ item: line, index }) => (
+          <Rise index={header ? Infinity : index} style={styles.cell}>
             <LineRow
               line={line}
               reading={reading}
@@ -130,7 +143,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
               selection={selection?.of(line)}
               onBid={setBidOn}
             />
-          </View>
+          </Rise>
         )}
         ListHeaderComponent={top}
         ListEmptyComponent={

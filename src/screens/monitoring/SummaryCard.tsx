@@ -29,7 +29,7 @@ export function SummaryCard({
   if (!summary) return null;
 
   const { metrics, series, missed } = summary;
-  const awaited = !missed && (standing.chart.underWay || (standing.loading && !metrics));
+  const awaited = !missed && (standing.charting || (standing.loading && !metrics));
   return (
     <Card style={[styles.card, tablet && styles.across]}>
       <View style={tablet && styles.chartBeside}>

@@ -24,7 +24,7 @@ export function TotalCard({ view: { org, reading, standing } }: { view: ScopeVie
   const { width } = useWindowDimensions();
   const overview = useMemo(() => overviewOf(reading, org), [reading, org]);
   if (!overview) {
-    return <NoteLine tone="neutral" text="These campaigns differ in currency, so they are not added up." />;
+    return <NoteLine tone="neutral" text="Currencies differ, so nothing is added up." />;
   }
   const { metrics, series, lastDay, dayBefore } = overview;
   if (!metrics && !standing.loading) {

@@ -106,6 +106,16 @@ describe('All keywords', () => {
     });
   });
 
+  test('drops a keyword that was deleted elsewhere', async () => {
+    const app = await startApp({ prepare: rankedCampaigns(1) });
+    const before = await load(app, ALL_KEYWORDS);
+    app.standIn.account(app.orgId).keywords.remove(before.line('waster').ref.id);
+
+    const { lines } = await load(app, ALL_KEYWORDS, { force: true });
+
+    expect(lines.map(({ name }) => name)).toEqual(['winner 1', 'Deleted keywords']);
+  });
+
   test('has the top spenders ready to pause while the rest load, and stops when the user leaves', async () => {
     const app = await startApp({ prepare: rankedCampaigns(25) });
     const slow = app.standIn.inject({ match: reportOf(app, 'Rank 20'), fault: { type: 'hold-reply' } });

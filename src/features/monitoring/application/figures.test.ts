@@ -233,7 +233,7 @@ describe('figures', () => {
     const { summary, standing } = await load(app, scopesOf(app).campaign);
 
     expect(summary).toMatchObject({ metrics: { spend: { currency: 'USD' } }, series: null });
-    expect(standing).toMatchObject({ failure: undefined, loading: false, chart: { underWay: false } });
+    expect(standing).toMatchObject({ failure: undefined, loading: false, charting: false });
   });
 });
 

@@ -1,5 +1,6 @@
 import type { AppThunk, RootState } from '@/bootstrap/store.types';
 import type { ReadLane } from '@/core/api/call.types';
+import type { Failure } from '@/core/api/failure';
 import { selectOrg, selectReachable } from '@/features/account/application/account.selectors';
 
 import type { ChartPart, Part } from '../domain/holdings.types';
@@ -24,8 +25,11 @@ function isWanted(state: RootState, read: PartRead, maxAge: number, now: number)
 
   const last = readPart.select(read)(state);
   const triedLately = isRecent(last.originalArgs?.askedAt ?? 0, now, maxAge);
-  // A guess that Apple has turned down is not worth more of the quota yet.
-  if (last.isError) return !(lane === 'guess' && triedLately && 'status' in last.error && last.error.status);
+  if (last.isError) {
+    // A guess spends no quota on what Apple has just turned down, and leaves a screen's error standing.
+    const settled = (last.error as Failure).status !== undefined || last.originalArgs.lane !== 'guess';
+    return lane !== 'guess' || !triedLately || !settled;
+  }
 
   const holdings = selectHoldings(state, orgId);
   if (part.kind === 'owners') return !triedLately || !ownersAreHeld(holdings, part);

@@ -73,7 +73,7 @@ describe('on the typical account', () => {
         app.dispatch(periodChosen(period));
         const shown = look(app, scope);
         expectWhole(shown);
-        expect(shown.standing.chart.underWay).toBe(false);
+        expect(shown.standing.charting).toBe(false);
       }
     }
   });

@@ -6,6 +6,7 @@ import { UNASKED_CHECK } from '../domain/attention.rules';
 import type { OwnersPart, Part } from '../domain/holdings.types';
 import { FRESH_MS, keywordReportPart, partKey } from '../domain/parts.rules';
 import { guessedParts, partsToReadFirst, shownParts } from '../domain/plan.rules';
+import type { Reading } from '../domain/reading.rules';
 import type { Scope } from '../domain/scope.types';
 import { isSwept, sweepOf, wavesOf } from '../domain/sweep.rules';
 import { openStored } from './cache.thunks';
@@ -49,7 +50,7 @@ export function loadScope(scope: Scope, { force, signal }: LoadOptions = {}): Ap
     if (orgId === undefined) return;
     const period = selectPeriod(getState());
     const maxAge = force ? 0 : FRESH_MS;
-    const reading = () => selectReading(getState(), orgId, scope, period);
+    const reading = (): Reading => selectReading(getState(), orgId, scope, period);
 
     if (!('campaignId' in scope)) {
       // What is stored of the keywords across the account shows before any reply.

@@ -17,6 +17,7 @@ import { periodRange } from '@/features/ads/domain/period.rules';
 import type { ReportRow } from '@/features/ads/domain/report.types';
 
 import type { Attention } from './findings.rules';
+import { countListed, type Line } from './lines.rules';
 import type { Reading } from './reading.rules';
 
 export function dotted(...parts: (string | false | null | undefined)[]): string {
@@ -32,8 +33,10 @@ function zoneCaption(timeZone: string): string | null {
 export function datesCaption({ period, day, holdings }: Reading, timeZone: string): string {
   const { start, end } = periodRange(period, day);
   const dates = start === end ? formatDay(end) : `${formatDay(start)} – ${formatDay(end)}`;
-  const lag = period === 'TODAY' && 'Apple can lag up to 3 hours';
-  return dotted(dates, zoneCaption(timeZone), day === holdings.today ? lag : 'Today not included');
+  const zone = zoneCaption(timeZone);
+  // Shorter beside a zone, so that the caption stays on one line.
+  const lag = period === 'TODAY' && (zone ? 'lags up to 3 h' : 'Apple can lag up to 3 hours');
+  return dotted(dates, zone, day === holdings.today ? lag : 'Today not included');
 }
 
 /** A bid under manual bidding. Otherwise Apple bids, and the target CPA shows in its place. */
@@ -76,6 +79,18 @@ export function sourceCaption({ keyword }: ReportRow): string {
   return keyword
     ? `Keyword ‘${keyword.text}’ · ${MATCH_LABELS[keyword.matchType]}`
     : 'Automatic · Search Match';
+}
+
+/** "120 keywords", "3 of 120 keywords", or "120+ keywords" while the list may be longer. */
+export function countCaption(
+  shown: readonly Line[],
+  all: readonly Line[],
+  noun: string,
+  mayBeMore: boolean,
+): string {
+  const listed = countListed(all);
+  const count = mayBeMore ? `${formatNumber(listed)}+ ${noun}s` : countOf(listed, noun);
+  return shown.length < all.length ? `${formatNumber(countListed(shown))} of ${count}` : count;
 }
 
 /** "8 of 12 campaigns". */

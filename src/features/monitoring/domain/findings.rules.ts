@@ -1,13 +1,7 @@
 import { adGroupRef, objectKey } from '@/features/ads/domain/object.rules';
 import type { Campaign, Keyword } from '@/features/ads/domain/object.types';
 
-import {
-  ATTENTION_PERIOD,
-  isSuspect,
-  stallEvidence,
-  wasteEvidence,
-  type Yardsticks,
-} from './attention.rules';
+import { ATTENTION_PERIOD, stallEvidence, wasteEvidence, type Yardsticks } from './attention.rules';
 import type { Holdings } from './holdings.types';
 import { objectLine, type Line } from './lines.rules';
 import { CAMPAIGNS, keywordReportPart, reportPart, reportUpTo, stampOf } from './parts.rules';
@@ -15,7 +9,7 @@ import { shownParts } from './plan.rules';
 import { reportIn, type Reading } from './reading.rules';
 import { findRow } from './reports.rules';
 import { isServing, servingOf } from './serving.rules';
-import { activeCampaigns, keywordRefOf, ownersAreHeld } from './sweep.rules';
+import { activeCampaigns, keywordRefOf, ownersAreHeld, suspectRows } from './sweep.rules';
 
 export interface Finding {
   object: Campaign | Keyword;
@@ -47,16 +41,15 @@ function campaignFindings(holdings: Holdings, campaign: Campaign): Finding[] {
 function keywordFindings(holdings: Holdings, campaign: Campaign): Finding[] {
   const { objects } = holdings;
   const yardsticks = yardsticksOf(holdings, campaign);
-  const rows = reportUpTo(holdings, keywordReportPart(campaign.id, ATTENTION_PERIOD))?.rows ?? [];
-  return rows
-    .filter((row) => !row.deleted && isSuspect(row.metrics))
-    .flatMap((row) => {
-      const keyword = objects.find(keywordRefOf(row, campaign.id));
-      if (!keyword || !isServing(keyword, objects)) return [];
-      const cpaGoal = objects.find(adGroupRef(campaign.id, keyword.adGroupId))?.cpaGoal ?? null;
-      const evidence = wasteEvidence(row.metrics, { ...yardsticks, cpaGoal });
-      return evidence ? [{ object: keyword, evidence }] : [];
-    });
+  const report = reportUpTo(holdings, keywordReportPart(campaign.id, ATTENTION_PERIOD));
+  if (!report) return [];
+  return suspectRows(report).flatMap((row) => {
+    const keyword = objects.find(keywordRefOf(row, campaign.id));
+    if (!keyword || !isServing(keyword, objects)) return [];
+    const cpaGoal = objects.find(adGroupRef(campaign.id, keyword.adGroupId))?.cpaGoal ?? null;
+    const evidence = wasteEvidence(row.metrics, { ...yardsticks, cpaGoal });
+    return evidence ? [{ object: keyword, evidence }] : [];
+  });
 }
 
 function isChecked(holdings: Holdings, { id }: Campaign): boolean {

@@ -141,6 +141,21 @@ export function objectOf(line: Line): Pausable | undefined {
   return line.kind === 'object' ? line.object : undefined;
 }
 
+/** What a row's own screen is about. */
+export function scopeBelow(line: Line): ScopeOf<Pausable['level'] | 'terms' | 'term'> | null {
+  if (line.kind === 'deleted') return null;
+  if (line.kind !== 'object') {
+    const ids = { campaignId: line.campaignId, adGroupId: line.adGroupId };
+    return line.kind === 'term'
+      ? { of: 'term', ...ids, termKey: line.key }
+      : { of: 'terms', ...ids, searchMatchOnly: true };
+  }
+  const { level, id, campaignId, adGroupId } = line.ref;
+  if (level === 'campaign') return { of: level, campaignId };
+  if (level === 'adGroup') return { of: level, campaignId, adGroupId: id };
+  return adGroupId === undefined ? null : { of: level, campaignId, adGroupId, keywordId: id };
+}
+
 /** Leaves out the lines that only account for spend. */
 export function countListed(lines: readonly Line[]): number {
   return lines.filter(({ kind }) => kind === 'object' || kind === 'term').length;

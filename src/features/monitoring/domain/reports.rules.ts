@@ -101,12 +101,20 @@ export function toReport(
   };
 }
 
-const indexes = new WeakMap<Report, Map<string, number>>();
+/** A report never changes, so what is worked out from its thousands of rows can be kept with it. */
+export function oncePerReport<Result>(work: (report: Report) => Result): (report: Report) => Result {
+  const results = new WeakMap<Report, Result>();
+  return (report) => {
+    const result = results.get(report) ?? work(report);
+    results.set(report, result);
+    return result;
+  };
+}
 
-export function indexOfRow(report: Report | undefined, key: string): number | undefined {
-  if (!report) return undefined;
-  if (!indexes.has(report)) indexes.set(report, new Map(report.rows.map((row, index) => [row.key, index])));
-  return indexes.get(report)?.get(key);
+const indexesOf = oncePerReport(({ rows }) => new Map(rows.map((row, index) => [row.key, index])));
+
+function indexOfRow(report: Report | undefined, key: string): number | undefined {
+  return report && indexesOf(report).get(key);
 }
 
 export function findRow(report: Report | undefined, key: string): ReportRow | undefined {

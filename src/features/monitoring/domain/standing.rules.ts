@@ -1,7 +1,7 @@
 import type { Failure } from '@/core/api/failure';
 import { campaignRef } from '@/features/ads/domain/object.rules';
 
-import type { Part } from './holdings.types';
+import type { Part, Stamp } from './holdings.types';
 import { keywordReportPart, stampOf } from './parts.rules';
 import { shownParts, type ScreenPart } from './plan.rules';
 import type { Reading } from './reading.rules';
@@ -35,7 +35,8 @@ export interface Standing {
   shortfall: 'cut' | 'incomplete' | null;
   /** Objects that belong in the list may be missing from it. */
   partial: boolean;
-  chart: Attempt;
+  /** A chart that has a read of its own is on its way. */
+  charting: boolean;
   coverage: Coverage;
 }
 
@@ -45,7 +46,7 @@ export function standingOf(
   reachable: boolean,
 ): Standing {
   const { holdings, scope, period, day } = reading;
-  const inspect = (part: ScreenPart) => {
+  const inspect = (part: ScreenPart): Attempt & { part: ScreenPart; stamp?: Stamp } => {
     const stamp = stampOf(holdings, part, day);
     const { underWay, failure } = attemptOf(part);
     // What is missing and has not failed is about to be asked for.
@@ -78,7 +79,7 @@ export function standingOf(
       [...lists, ...swept].some(({ stamp }) => !stamp?.complete) ||
       owners.some((each) => each.underWay || each.failure),
     shortfall: short ? (short.cut ? 'cut' : 'incomplete') : null,
-    chart: { underWay: chart?.underWay ?? false, failure: chart?.failure },
+    charting: !failure && chart?.underWay === true,
     coverage: {
       loaded: swept.filter(({ stamp }) => stamp).length,
       total: swept.length,

@@ -7,7 +7,11 @@ import type { ReportRow } from '@/features/ads/domain/report.types';
 import { ATTENTION_PERIOD, isSuspect, UNASKED_CHECK } from './attention.rules';
 import type { Holdings, OwnersPart } from './holdings.types';
 import { CAMPAIGNS, keywordReportPart, reportPart, reportUpTo } from './parts.rules';
+import { oncePerReport } from './reports.rules';
 import type { Scope } from './scope.types';
+
+/** The first wave is then the reports that the unasked check has already read. */
+export const WAVE_SIZE = UNASKED_CHECK.campaigns;
 
 /** The campaigns that have keywords and had activity in the period, biggest spender first. */
 export function activeCampaigns(holdings: Holdings, period: Period, day = holdings.today): Campaign[] {
@@ -36,7 +40,7 @@ export function sweepOf(holdings: Holdings, scope: Scope, period: Period, day = 
 
 /** A sweep goes in waves, so that the top spenders can be paused before the rest have loaded. */
 export function wavesOf(sweep: OwnersPart): OwnersPart[] {
-  return chunk(sweep.campaignIds, UNASKED_CHECK.campaigns).map((campaignIds) => ({ ...sweep, campaignIds }));
+  return chunk(sweep.campaignIds, WAVE_SIZE).map((campaignIds) => ({ ...sweep, campaignIds }));
 }
 
 /** Whether the user has asked for an account-wide load by opening this scope. */
@@ -48,14 +52,21 @@ export function keywordRefOf(row: ReportRow, campaignId: number): ObjectRef<'key
   return { level: 'keyword', id: Number(row.key), campaignId };
 }
 
+export const suspectRows = oncePerReport(({ rows }) =>
+  rows.filter((row) => !row.deleted && isSuspect(row.metrics)),
+);
+
 /** The objects that an owners part stands for, going by the reports now held. */
 export function ownerRefs(
   holdings: Holdings,
   { campaignIds, period, suspectsOnly }: OwnersPart,
 ): ObjectRef[] {
   return campaignIds.flatMap((campaignId) => {
-    const rows = (reportUpTo(holdings, keywordReportPart(campaignId, period))?.rows ?? []).filter(
-      (row) => !row.deleted && (!suspectsOnly || isSuspect(row.metrics)),
+    const report = reportUpTo(holdings, keywordReportPart(campaignId, period));
+    if (!report) return [];
+    // A held keyword that the report calls deleted is read again, since only that can tell.
+    const rows = (suspectsOnly ? suspectRows(report) : report.rows).filter(
+      (row) => !row.deleted || holdings.objects.find(keywordRefOf(row, campaignId)),
     );
     const adGroupIds = new Set(rows.flatMap((row) => row.adGroupId ?? []));
     return [
