@@ -3,10 +3,6 @@ import Big from 'big.js';
 
 export const METRICS = ['Spend', 'Impressions', 'Taps', 'Installs', 'Avg CPT', 'Avg CPA'];
 
-export function button(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function choosePeriod(page: Page, name: 'Today' | '7d' | '30d') {
   return page.getByRole('tab', { name, exact: true }).click();
 }

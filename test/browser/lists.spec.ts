@@ -1,5 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button, rowNames } from './figures';
+import { button } from './account';
+import { rowNames } from './figures';
 import { confirm, openOrg, row } from './support/actions';
 import { expect, test } from './support/test';
 

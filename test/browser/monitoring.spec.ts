@@ -1,5 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button, choosePeriod, metricNames, METRICS, setClocks } from './figures';
+import { button } from './account';
+import { choosePeriod, metricNames, METRICS, setClocks } from './figures';
 import { openOrg, row } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -33,7 +33,7 @@ const CardSchema = v.object({
 });
 
 /** A report, or one campaign's objects at one level with the lists that they came from. */
-export type CacheEntry = v.InferOutput<typeof EntrySchema>;
+type CacheEntry = v.InferOutput<typeof EntrySchema>;
 /** What is known of a stored entry without reading it. */
 export type Card = v.InferOutput<typeof CardSchema>;
 

@@ -11,7 +11,7 @@ import { findRow } from './reports.rules';
 import { isServing, servingOf } from './serving.rules';
 import { activeCampaigns, keywordRefOf, ownersAreHeld, suspectRows } from './sweep.rules';
 
-export interface Finding {
+interface Finding {
   object: Campaign | Keyword;
   evidence: string;
 }

@@ -14,14 +14,14 @@ interface Figures {
   metrics: Metrics | null;
 }
 
-export interface ObjectLine extends Figures {
+interface ObjectLine extends Figures {
   kind: 'object';
   ref: ObjectRef<Pausable['level']> & { adGroupId?: number };
   /** Missing while only a report has named it. */
   object?: Pausable;
 }
 
-export interface TermLine extends Figures {
+interface TermLine extends Figures {
   kind: 'term';
   campaignId: number;
   adGroupId: number;
@@ -29,7 +29,7 @@ export interface TermLine extends Figures {
 }
 
 /** Spend that belongs to no object in the list. */
-export type RemainderLine = Figures &
+type RemainderLine = Figures &
   ({ kind: 'deleted' } | { kind: 'searchMatch'; campaignId: number; adGroupId: number });
 
 /** One row of any list. */

@@ -45,7 +45,7 @@ export function reportIn({ holdings, period, day }: Reading, scope: ReportScope)
   return reportUpTo(holdings, reportPart(scope, period), day);
 }
 
-export function childLines(reading: Reading, scope: ChildScope): Line[] {
+function childLines(reading: Reading, scope: ChildScope): Line[] {
   return joinLines(reading.holdings.objects, scope, reportIn(reading, scope));
 }
 
@@ -109,7 +109,7 @@ export function summaryOf(reading: Reading, timeZone: string): Summary | null {
   };
 }
 
-export interface Overview {
+interface Overview {
   metrics: Metrics | null;
   series: Series | null;
   /** The spend of the last day shown, and of the day before it. */

@@ -14,7 +14,7 @@ export interface Attempt {
 }
 
 /** How far an account-wide load has come. */
-export interface Coverage {
+interface Coverage {
   loaded: number;
   total: number;
   /** The names of the campaigns whose reports failed. */
