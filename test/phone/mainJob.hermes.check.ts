@@ -12,7 +12,11 @@ beforeAll(async () => {
   const { id: keywordId, adGroupId, campaignId } = account.keywords.find({ text: 'budget planner' });
   ids = { campaignId, adGroupId, keywordId };
 
-  const scopes = [{ of: 'account' }, { of: 'campaign', campaignId }, { of: 'adGroup', campaignId, adGroupId }];
+  const scopes = [
+    { of: 'account' },
+    { of: 'campaign', campaignId },
+    { of: 'adGroup', campaignId, adGroupId },
+  ];
   const input = { origin: standIn.url, orgId: account.id, login: standIn.sampleLogin, scopes };
   result = await runOnHermesOnline(require.resolve('./programs/mainJob'), input, relayTo(standIn.url));
 });

@@ -10,7 +10,11 @@ const blank = (field, value) => (typeof value === 'string' ? field : value);
 export function linesOf({ items, secrets }) {
   const keychain = [...secrets].filter(([key]) => key.startsWith(KEYCHAIN_PREFIX));
   return [
-    ...keychain.map(([key, text]) => ['keychain', key.slice(KEYCHAIN_PREFIX.length), JSON.parse(text, blank)]),
+    ...keychain.map(([key, text]) => [
+      'keychain',
+      key.slice(KEYCHAIN_PREFIX.length),
+      JSON.parse(text, blank),
+    ]),
     ...[...items].sort().map(([key, text]) => ['storage', key, JSON.parse(text)]),
   ];
 }
@@ -28,7 +32,8 @@ function readFixture(file) {
     file,
     storage: at('storage'),
     keychain: at('keychain'),
-    dataOf: (format) => at('storage').flatMap(([key, { data }]) => (key.startsWith(`${format}/`) ? [data] : [])),
+    dataOf: (format) =>
+      at('storage').flatMap(([key, { data }]) => (key.startsWith(`${format}/`) ? [data] : [])),
   };
 }
 

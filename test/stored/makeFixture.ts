@@ -12,7 +12,12 @@ import { ANSWERS, keywordRows, startWizard } from '../support/wizardSteps';
 import { writeFixture } from './fixtures';
 
 const [{ id: pageId, name: pageName }] = PRODUCT_PAGES;
-const DRAFT = { ...ANSWERS, keywords: keywordRows(1), totalBudget: '600', page: { id: pageId, name: pageName } };
+const DRAFT = {
+  ...ANSWERS,
+  keywords: keywordRows(1),
+  totalBudget: '600',
+  page: { id: pageId, name: pageName },
+};
 
 test(`stores what release ${version} keeps`, async () => {
   const { app, account, create, edit } = await startWizard(DRAFT);
@@ -29,7 +34,9 @@ test(`stores what release ${version} keeps`, async () => {
 
   await create();
   edit(DRAFT);
-  await make(submitChange({ kind: 'addKeyword', ...ids, text: 'geld', matchType: 'BROAD', bid: euros('0.80') }));
+  await make(
+    submitChange({ kind: 'addKeyword', ...ids, text: 'geld', matchType: 'BROAD', bid: euros('0.80') }),
+  );
   await make(submitChange({ kind: 'addNegative', ...ids, text: 'gratis', matchType: 'EXACT' }));
   account.addNegative({ campaignId, text: 'jobs' });
   await make(submitChange(removeNegative(await object('negative', 'jobs'))));

@@ -23,7 +23,12 @@ const fixtures = readFixtures();
 function secretsFrom({ sampleLogin, tokens }) {
   const { clientId, teamId, keyId, privateKeyPem } = sampleLogin;
   const digest = createHash('sha256').update(JSON.stringify([clientId, teamId, keyId, privateKeyPem]));
-  return { ...sampleLogin, madeWith: digest.digest('hex'), value: tokens[0], expiresAt: Date.now() + 600_000 };
+  return {
+    ...sampleLogin,
+    madeWith: digest.digest('hex'),
+    value: tokens[0],
+    expiresAt: Date.now() + 600_000,
+  };
 }
 
 /** Launches on the fixture alone: neither Apple nor the app store answers. */
