@@ -25,4 +25,4 @@ export function StatusBadge({ serving, mark }: { serving: Serving; mark: Mark | 
   );
 }
 
-const styles = StyleSheet.create({ pair: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 } });
+const styles = StyleSheet.create({ pair: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 } });
