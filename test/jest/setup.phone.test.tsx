@@ -5,7 +5,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { SwipeRow } from '@/components/reports/SwipeRow';
 import { DATABASE_BYTES, ROW_BYTES } from './fakes/asyncStorage';
 import { keychain } from './fakes/secureStore';
 
@@ -46,9 +46,9 @@ test('a long list of swipeable rows mounts about a screenful', async () => {
       <FlashList
         data={Array.from({ length: 5000 }, (_, index) => index)}
         renderItem={({ item }) => (
-          <ReanimatedSwipeable>
+          <SwipeRow id={item} action="pause" onSwipe={jest.fn()}>
             <Text>Row {item}</Text>
-          </ReanimatedSwipeable>
+          </SwipeRow>
         )}
       />
     </GestureHandlerRootView>,

@@ -17,8 +17,8 @@ function front() {
 
 function withScreenText(error) {
   const shown = screen.queryAllByText(/\w/).map(({ children }) => children.filter((child) => child.trim));
-  error.message += `\nOn screen: ${shown.map((words) => words.join('')).join(' | ')}`;
-  return error;
+  const [missed] = error.message.split('\n');
+  return new Error(`${missed}\nOn screen: ${shown.map((words) => words.join('')).join(' | ')}`);
 }
 
 export async function eventually(look) {
@@ -35,6 +35,8 @@ export const sheetClosed = () => eventually(() => expect(front() === screen).toB
 
 export async function press(name, role = 'button') {
   fireEvent.press(await eventually(() => front().getAllByRole(role, { name, disabled: false })[0]));
+  // A row opens its screen on the next tick.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 export async function enter(label, text) {
