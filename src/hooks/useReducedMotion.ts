@@ -1,19 +1,24 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion as useReducedMotionAtLaunch } from 'react-native-reanimated';
 
-let changedTo: boolean | undefined;
+let reduced = false;
+const listeners = new Set<() => void>();
 
-function subscribe(notify: () => void): () => void {
-  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', (reduced) => {
-    changedTo = reduced;
-    notify();
-  });
-  return () => subscription.remove();
+function setReduced(on: boolean): void {
+  reduced = on;
+  listeners.forEach((notify) => notify());
 }
 
-/** Whether Reduce Motion is on, in which case only fades remain. Known from the first render. */
+function subscribe(notify: () => void): () => void {
+  listeners.add(notify);
+  return () => listeners.delete(notify);
+}
+
+// Asked at import, so that the answer arrives while the splash screen is still up.
+void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+
+/** Whether Reduce Motion is on, in which case only fades remain. */
 export function useReducedMotion(): boolean {
-  const atLaunch = useReducedMotionAtLaunch();
-  return useSyncExternalStore(subscribe, () => changedTo ?? atLaunch);
+  return useSyncExternalStore(subscribe, () => reduced);
 }
