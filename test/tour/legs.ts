@@ -41,11 +41,9 @@ async function pauseAndResume(standIn) {
   expect(campaigns.find({ name: CAMPAIGN }).status).toBe('PAUSED');
 
   standIn.expireTokens();
-  await press('Pause all');
+  await press(`Resume ${CAMPAIGN}`);
   await confirm();
-  expect(campaigns.list({ status: 'ENABLED' })).toEqual([]);
-  await press('Resume these');
-  await confirm();
+  await eventually(() => expect(campaigns.find({ name: CAMPAIGN }).status).toBe('ENABLED'));
 }
 
 async function lookAround() {
@@ -150,6 +148,14 @@ async function createCampaign(standIn) {
   await press('Back');
 }
 
+async function pauseAll(standIn) {
+  await press('Pause all');
+  await confirm();
+  expect(standIn.account(ACCOUNTS.typical).campaigns.list({ status: 'ENABLED' })).toEqual([]);
+  await press('Resume these');
+  await press('Cancel');
+}
+
 async function leave(standIn) {
   await press(/switch organization$/);
   await press('Back');
@@ -173,4 +179,13 @@ async function leave(standIn) {
   expect(await labelled('Client ID')).toHaveDisplayValue('');
 }
 
-export const LEGS = [connect, pauseAndResume, lookAround, openCampaign, tuneKeywords, createCampaign, leave];
+export const LEGS = [
+  connect,
+  pauseAndResume,
+  lookAround,
+  openCampaign,
+  tuneKeywords,
+  createCampaign,
+  pauseAll,
+  leave,
+];
