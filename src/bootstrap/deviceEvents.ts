@@ -16,6 +16,8 @@ export function forwardDeviceEvents(dispatch: AppDispatch): () => void {
   const appState = AppState.addEventListener('change', (state) =>
     dispatch(state === 'active' ? foregrounded() : backgrounded()),
   );
+  // Android can rebuild the screen under a living store, after the event that said so.
+  if (AppState.currentState === 'active') dispatch(foregrounded());
   return () => {
     stopNetwork();
     appState.remove();

@@ -10,7 +10,8 @@ import {
   selectBatchesToReadBack,
   selectUnfinishedCreation,
 } from '@/features/changes/application/activity.selectors';
-import { batchClosed } from '@/features/changes/application/activity.slice';
+import { batchesDismissed } from '@/features/changes/application/activity.slice';
+import { selectFailedPauses } from '@/features/changes/application/failedPauses.selectors';
 import { proposeRetry } from '@/features/changes/application/followUp.thunks';
 import {
   selectMaybeRunning,
@@ -18,6 +19,7 @@ import {
   selectUnfinishedPauseAll,
 } from '@/features/changes/application/pauseAll.selectors';
 import { proposeResumeSet } from '@/features/changes/application/pauseAll.thunks';
+import { propose } from '@/features/changes/application/proposal.thunks';
 import { campaignsReleased } from '@/features/changes/application/resumeSet.slice';
 import { creationOf, isUnsettled } from '@/features/changes/domain/activity.rules';
 import type { Batch } from '@/features/changes/domain/activity.types';
@@ -46,6 +48,7 @@ export function useChangeNotices(): ChangeNotice[] {
   const pauseAll = useAppSelector((state) => ifStopped(state, selectUnfinishedPauseAll(state, orgId)));
   const running = useAppSelector((state) => (pauseAll ? selectMaybeRunning(state, orgId).length : 0));
   const creation = useAppSelector((state) => ifStopped(state, selectUnfinishedCreation(state, orgId)));
+  const failed = useAppSelector((state) => selectFailedPauses(state, orgId));
   const resumeSet = useAppSelector((state) => selectResumeSet(state, orgId));
   const unconfirmed = useAppSelector(selectBatchesToReadBack)
     .flatMap(({ items }) => items)
@@ -57,13 +60,25 @@ export function useChangeNotices(): ChangeNotice[] {
   ): Pick<ChangeNotice, 'key' | 'action' | 'onDismiss'> => ({
     key: id,
     action: { label, disabled, onPress: () => void dispatch(proposeRetry(id)) },
-    onDismiss: items.some(isUnsettled) ? undefined : () => dispatch(batchClosed(id)),
+    onDismiss: items.some(isUnsettled) ? undefined : () => dispatch(batchesDismissed([id])),
   });
 
   const notices: ChangeNotice[] = [];
   if (pauseAll) {
     const label = running > 0 ? 'Pause the rest' : 'Check again';
     notices.push({ tone: 'error', text: stillRunningText(running), ...finishing(pauseAll, label) });
+  }
+  if (failed.length > 0) {
+    // A batch holds one level. The notice comes back for any other.
+    const level = failed[0]?.change.target.level;
+    const changes = failed.map(({ change }) => change).filter(({ target }) => target.level === level);
+    notices.push({
+      key: 'failed',
+      tone: 'error',
+      text: `${countOf(failed.length, 'pause')} failed`,
+      action: { label: 'Pause again', disabled, onPress: () => void dispatch(propose({ orgId, changes })) },
+      onDismiss: () => dispatch(batchesDismissed([...new Set(failed.map(({ batchId }) => batchId))])),
+    });
   }
   if (unconfirmed > 0) {
     const text = `${countOf(unconfirmed, 'change is', 'changes are')} not confirmed`;

@@ -17,6 +17,7 @@ const common = {
   status: StatusSchema,
   /** Apple's time of the last change, which decides between two copies. */
   modifiedAt: instant,
+  createdAt: v.optional(instant),
   deleted: v.boolean(),
 };
 

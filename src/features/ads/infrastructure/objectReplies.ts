@@ -18,7 +18,13 @@ const bid = v.pipe(
 const bidStrategy = v.nullish(v.object({ bidStrategyType: text, bid }), {});
 const included = v.nullish(v.object({ include: codes }), {});
 
-const CommonSchema = v.object({ id, status: text, modificationTime: instantOrNull, deleted: flag });
+const CommonSchema = v.object({
+  id,
+  status: text,
+  creationTime: instantOrNull,
+  modificationTime: instantOrNull,
+  deleted: flag,
+});
 const DeliverySchema = v.object({
   displayStatus: text,
   systemStatus: text,
@@ -32,12 +38,13 @@ const phrase = { ...CommonSchema.entries, campaignId: id, text: v.string(), matc
 
 function commonOf(
   wire: v.InferOutput<typeof CommonSchema>,
-): Pick<AdObject, 'id' | 'status' | 'modifiedAt' | 'deleted'> {
+): Pick<AdObject, 'id' | 'status' | 'modifiedAt' | 'createdAt' | 'deleted'> {
   return {
     id: wire.id,
     // Whatever Apple does not call paused may be spending.
     status: wire.status === 'PAUSED' ? 'PAUSED' : 'ENABLED',
     modifiedAt: wire.modificationTime ?? 0,
+    createdAt: wire.creationTime ?? undefined,
     deleted: wire.deleted,
   };
 }

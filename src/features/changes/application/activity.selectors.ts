@@ -93,10 +93,9 @@ const batchesAfter = weakMapMemoize((log: readonly Batch[], { orgId, serial }: B
   log.filter((other) => other.orgId === orgId && other.serial > serial).reverse(),
 );
 
-/** The newest change to a subject, if one was made after this batch. */
-export function selectLaterItem(state: RootState, batch: Batch, subject: string): Item | undefined {
-  const later = batchesAfter(selectLog(state), batch).find(({ items }) => itemsBySubject(items).has(subject));
-  return itemsBySubject(later?.items).get(subject);
+/** The newest batch that touches a subject, if it came after this one. */
+export function selectLaterBatch(state: RootState, batch: Batch, subject: string): Batch | undefined {
+  return batchesAfter(selectLog(state), batch).find(({ items }) => itemsBySubject(items).has(subject));
 }
 
 /** A batch's failures that no later change has dealt with. A pause may be repeated before it is settled. */
@@ -107,5 +106,5 @@ export function selectRetryable(state: RootState, batch: Batch): ProposableChang
     )
     .map((item) => item.change)
     .filter(isProposable)
-    .filter((change) => !selectLaterItem(state, batch, subjectOf(change)));
+    .filter((change) => !selectLaterBatch(state, batch, subjectOf(change)));
 }

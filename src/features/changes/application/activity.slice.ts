@@ -34,9 +34,15 @@ export const activitySlice = createSlice({
     enabledSeen(state, { payload }: PayloadAction<{ id: string; orgId: number; campaignIds: number[] }>) {
       state.entities[payload.id]?.pauseAll?.seenEnabled.push(...payload.campaignIds);
     },
-    /** It reached its end, was taken over by a later batch, or was dismissed. */
+    /** It reached its end, was taken over by a later batch, or was left as it is. */
     batchClosed(state, { payload: id }: PayloadAction<string>) {
       delete state.entities[id]?.unfinished;
+    },
+    batchesDismissed(state, { payload: ids }: PayloadAction<string[]>) {
+      batchAdapter.updateMany(
+        state,
+        ids.map((id) => ({ id, changes: { dismissed: true, unfinished: undefined } })),
+      );
     },
     batchEnded(state, { payload: id }: PayloadAction<string>) {
       state.running = state.running.filter((other) => other !== id);
@@ -53,5 +59,6 @@ export const {
   itemsAnswered,
   enabledSeen,
   batchClosed,
+  batchesDismissed,
   batchEnded,
 } = activitySlice.actions;

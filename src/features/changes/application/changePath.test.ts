@@ -9,6 +9,7 @@ import { startApp } from '../../../../test/support/appHarness';
 import { changeSteps } from '../../../../test/support/changeSteps';
 import { kindOf } from '../domain/change.rules';
 import { removeNegative } from '../domain/kinds/removeNegative.kind';
+import { selectFailedPauses } from './failedPauses.selectors';
 import { proposeUndo } from './followUp.thunks';
 import { selectProposal } from './proposal.selectors';
 import { proposeStatus, submitChange, submitEdit } from './proposal.thunks';
@@ -122,7 +123,7 @@ describe('the check', () => {
 
     expect(await confirm(await open(proposeStatus([paused], 'ENABLED'), { checked: false }))).toBeUndefined();
     expect(writes()).toEqual([]);
-    expect(review().terms).toContain('Daily budget 900.00 USD');
+    expect(review().lines[0].warning).toMatch(/^Daily budget has changed, from .* to 900.00 USD.$/);
   });
 
   test('a failed one stops a resume', async () => {
@@ -222,7 +223,7 @@ describe('sending', () => {
   });
 
   test('goes to the organization that the sheet was opened for', async () => {
-    const { app, standIn, running, make, writes } = await start({ premium: true });
+    const { app, standIn, running, make, writes, news } = await start({ premium: true });
     standIn.inject({ match: PUT, fault: { type: 'error', status: 429, retryAfter: 10 } });
 
     const making = make(proposeStatus([running], 'PAUSED'));
@@ -231,6 +232,7 @@ describe('sending', () => {
     app.clock.jump(10_000);
     await making;
     expect(writes().map(({ accountId }) => accountId)).toEqual([ACCOUNTS.typical, ACCOUNTS.typical]);
+    expect(news[0].title).toBe('Fernleaf Apps: Paused Pennywell US Generic');
   });
 
   test('with storage full, a pause goes ahead and a resume does not', async () => {
@@ -256,6 +258,20 @@ describe('sending', () => {
     expect(news).toMatchObject([
       { title: 'Not paused', detail: expect.stringContaining(reason), offer: { action: 'retry' } },
     ]);
+  });
+
+  test('a pause that failed stays in sight, after a restart too, until it is made good', async () => {
+    const { app, standIn, running, make, list } = await start();
+    const failed = () =>
+      selectFailedPauses(app.getState(), app.orgId).map(({ change }) => change.target.name);
+    standIn.inject({ match: PUT, fault: { type: 'error', status: 400 } });
+    await make(proposeStatus([running], 'PAUSED'));
+
+    await app.restart();
+    expect(failed()).toEqual(['Pennywell US Generic']);
+    await list({ level: 'campaign' });
+    await make(proposeStatus([running], 'PAUSED'));
+    expect(failed()).toEqual([]);
   });
 
   test('a reply that comes after the credentials were deleted brings nothing back', async () => {

@@ -1,9 +1,10 @@
 import type { AppThunk, StartListening } from '@/bootstrap/store.types';
+import { wait } from '@/core/time/clock';
 import { selectForeground } from '@/features/account/application/account.selectors';
 
 import { checkLookups, isProposable } from '../domain/change.rules';
 import { selectBatch } from './activity.selectors';
-import { batchClosed, batchEnded, enabledSeen } from './activity.slice';
+import { batchClosed, batchEnded, batchesDismissed, enabledSeen, itemsAnswered } from './activity.slice';
 import { restoreLog, storeBatch } from './activity.thunks';
 import { CHECK_REPEAT, checkProposal } from './check.thunks';
 import { runLookups } from './lookups.thunks';
@@ -24,19 +25,40 @@ function repeatChecks(startListening: StartListening): void {
   });
 }
 
-export function addChangesEffects(startListening: StartListening): void {
-  repeatChecks(startListening);
-  addReadBackEffects(startListening);
-  addPauseAllEffects(startListening);
+/** A long batch's replies come in quick succession, and share one write. */
+const STORE_REPLIES_AFTER = 250;
 
+function keepLogStored(startListening: StartListening): void {
+  const due = new Set<string>();
+  startListening({
+    actionCreator: itemsAnswered,
+    async effect({ payload: { id } }, { dispatch, extra: { clock } }) {
+      if (due.has(id)) return;
+      due.add(id);
+      await wait(clock, STORE_REPLIES_AFTER);
+      due.delete(id);
+      await dispatch(storeBatch(id));
+    },
+  });
   startListening({
     actionCreator: batchClosed,
-    effect: ({ payload }, { dispatch }) => void dispatch(storeBatch(payload)),
+    effect: ({ payload: id }, { dispatch }) => void dispatch(storeBatch(id)),
+  });
+  startListening({
+    actionCreator: batchesDismissed,
+    effect: ({ payload: ids }, { dispatch }) => ids.forEach((id) => void dispatch(storeBatch(id))),
   });
   startListening({
     actionCreator: enabledSeen,
-    effect: ({ payload }, { dispatch }) => void dispatch(storeBatch(payload.id)),
+    effect: ({ payload: { id } }, { dispatch }) => void dispatch(storeBatch(id)),
   });
+}
+
+export function addChangesEffects(startListening: StartListening): void {
+  keepLogStored(startListening);
+  repeatChecks(startListening);
+  addReadBackEffects(startListening);
+  addPauseAllEffects(startListening);
 
   // A refusal often means that our copy is out of date: deleted, say, or under another bid strategy.
   startListening({

@@ -1,4 +1,4 @@
-import type { AppThunk } from '@/bootstrap/store.types';
+import type { AppThunk, RootState } from '@/bootstrap/store.types';
 
 import { creationOf, sendingItem } from '../domain/activity.rules';
 import type { Batch } from '../domain/activity.types';
@@ -9,17 +9,18 @@ import { storeBatch, trimLog } from './activity.thunks';
 import { checkProposal, hasFreshCheck } from './check.thunks';
 import { runCreation } from './creationRun.thunks';
 import { announceBatch } from './news.thunks';
-import { sweepPauseAll } from './pauseAllRun.thunks';
+import { asPauseAll, sweepPauseAll } from './pauseAllRun.thunks';
 import { selectProposal, selectReview, type Review } from './proposal.selectors';
 import { proposalClosed, proposalUpdated } from './proposal.slice';
 import { gatedKind, passGate } from './proposal.thunks';
 import { sendWaiting } from './send.thunks';
 
-function batchOf({ proposal, going, world }: Review, serial: number, at: number): Batch {
+function batchOf({ proposal, going, world }: Review, state: RootState, at: number): Batch {
   const { id, orgId, pauseAll } = proposal;
   const items = going.map(({ change }) => sendingItem(change, world.objects));
-  const batch = { id, serial, orgId, at, items, pauseAll };
-  return pauseAll || creationOf(batch) ? { ...batch, unfinished: true } : batch;
+  const batch = { id, serial: (selectLog(state).at(-1)?.serial ?? 0) + 1, orgId, at, items };
+  if (pauseAll) return asPauseAll(state, batch, pauseAll.seenEnabled);
+  return creationOf(batch) ? { ...batch, unfinished: true } : batch;
 }
 
 /** The sheet stays only to show a result by item or by step. A toast is enough for the rest. */
@@ -34,8 +35,7 @@ function closeSheetIfDone(id: string): AppThunk {
 
 function run(review: Review): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const log = selectLog(getState());
-    const batch = batchOf(review, (log[log.length - 1]?.serial ?? 0) + 1, clock.now());
+    const batch = batchOf(review, getState(), clock.now());
     const { id, items, pauseAll } = batch;
     dispatch(batchBegun(batch));
     if (review.proposal.finishes) dispatch(batchClosed(review.proposal.finishes));
@@ -45,10 +45,10 @@ function run(review: Review): AppThunk<Promise<void>> {
     await dispatch(sendWaiting(id));
     if (creationOf(batch)) await dispatch(runCreation(id));
     dispatch(closeSheetIfDone(id));
-    if (pauseAll) await dispatch(sweepPauseAll(id));
+    const allPaused = pauseAll && (await dispatch(sweepPauseAll(id)));
 
     dispatch(batchEnded(id));
-    dispatch(announceBatch(id));
+    dispatch(announceBatch(id, { allPaused }));
     await dispatch(storeBatch(id));
     await dispatch(trimLog());
   };

@@ -1,31 +1,30 @@
-import type { AppThunk, RootState } from '@/bootstrap/store.types';
-import { selectObjects } from '@/features/monitoring/application/objects.selectors';
+import type { AppThunk } from '@/bootstrap/store.types';
+import { selectActiveOrg, selectOrg } from '@/features/account/application/account.selectors';
 
-import type { Batch } from '../domain/activity.types';
-import { isPause, kindOf, resumes, subjectOf } from '../domain/change.rules';
-import { batchNews, overtakenNews } from '../domain/news.rules';
-import { selectBatch, selectLaterItem } from './activity.selectors';
+import { ALL_PAUSED, batchNews, type News } from '../domain/news.rules';
+import { selectBatch } from './activity.selectors';
 import { announced } from './news.actions';
+import { takeBackOvertakenPauses } from './overtaken.thunks';
 import { selectMaybeRunning } from './pauseAll.selectors';
 
-function undidLaterPause(state: RootState, batch: Batch): boolean {
-  const objects = selectObjects(state, batch.orgId);
-  return batch.items.some(({ change, outcome }) => {
-    if (outcome !== 'applied' || !resumes(change)) return false;
-    const later = selectLaterItem(state, batch, subjectOf(change));
-    const running = kindOf(change).locate(change, objects)?.status === 'ENABLED';
-    return running && later?.outcome === 'applied' && isPause(later.change);
-  });
+/** News can come after the user has switched organization, and then says whose it is. */
+export function announceFor(orgId: number, news: News): AppThunk {
+  return (dispatch, getState) => {
+    const other = orgId === selectActiveOrg(getState())?.orgId ? undefined : selectOrg(getState(), orgId);
+    dispatch(announced(other ? { ...news, title: `${other.name}: ${news.title}` } : news));
+  };
 }
 
-export function announceBatch(id: string): AppThunk {
+/** `allPaused` is for a Pause all that a fresh list has just borne out. */
+export function announceBatch(id: string, { allPaused = false } = {}): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const batch = selectBatch(state, id);
+    const overtaken = dispatch(takeBackOvertakenPauses(id));
+    const batch = selectBatch(getState(), overtaken ?? id);
     if (!batch) return;
-    const stillRunning = selectMaybeRunning(state, batch.orgId).length;
+    const news = batchNews(batch, selectMaybeRunning(getState(), batch.orgId).length);
+    const title = overtaken ? 'Running again' : news.title;
     dispatch(
-      announced(undidLaterPause(state, batch) ? overtakenNews(batch) : batchNews(batch, stillRunning)),
+      announceFor(batch.orgId, { ...news, title: allPaused && news.tone === 'success' ? ALL_PAUSED : title }),
     );
   };
 }

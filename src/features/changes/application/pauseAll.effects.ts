@@ -8,10 +8,11 @@ import { selectObjects } from '@/features/monitoring/application/objects.selecto
 import { objectsListed, objectsSeen } from '@/features/monitoring/application/objects.slice';
 
 import { resumes } from '../domain/change.rules';
+import { ALL_PAUSED } from '../domain/news.rules';
 import { selectBatch, selectRunning } from './activity.selectors';
 import { batchBegun, batchClosed, itemsAnswered } from './activity.slice';
 import { runLookups } from './lookups.thunks';
-import { announced } from './news.actions';
+import { announceFor } from './news.thunks';
 import { selectMaybeRunning, selectUnfinishedPauseAll } from './pauseAll.selectors';
 import { campaignsHeld, campaignsReleased, ResumeSetSchema, type Held } from './resumeSet.slice';
 
@@ -38,11 +39,10 @@ function keepResumeSet(startListening: StartListening): void {
       const { orgId, items, pauseAll } = batch;
       const held = results.flatMap(({ index, result }) => {
         const change = items[index]?.change;
-        if (result.outcome !== 'applied' || change?.kind !== 'status') return [];
-        const certain = pauseAll.seenEnabled.includes(change.target.id);
-        return certain || change.from.status === 'ENABLED'
-          ? { orgId, campaignId: change.target.id, certain }
-          : [];
+        if (result.outcome !== 'applied' || change?.kind !== 'status' || change.from.status === 'PAUSED')
+          return [];
+        const campaignId = change.target.id;
+        return { orgId, campaignId, certain: pauseAll.seenEnabled.includes(campaignId) };
       });
       if (held.length > 0) dispatch(campaignsHeld(held));
     },
@@ -96,7 +96,11 @@ function followUnfinished(startListening: StartListening): void {
       if (!id) return;
       dispatch(batchClosed(id));
       dispatch(
-        announced({ tone: 'success', title: 'All paused', detail: 'Apple lists no enabled campaign.' }),
+        announceFor(orgId, {
+          tone: 'success',
+          title: ALL_PAUSED,
+          detail: 'Apple lists no enabled campaign.',
+        }),
       );
     },
   });

@@ -1,3 +1,4 @@
+import { connectionChanged } from '@/core/app/lifecycle.actions';
 import { loadScope } from '@/features/monitoring/application/scope.thunks';
 
 import { startApp } from '../../../../test/support/appHarness';
@@ -119,4 +120,74 @@ test('a campaign leaves the set once it is seen enabled or deleted, and a second
 
   await make(proposePauseAll());
   expect(resumeSet()).toEqual([resumed, ...others]);
+});
+
+test('a lagging list that leaves out a new campaign neither spares it nor counts it as deleted', async () => {
+  const { standIn, account, enabled, list, make } = await start();
+  account.addCampaign({ name: 'Made elsewhere' });
+  await list({ level: 'campaign' });
+  standIn.inject({ match: LIST, times: 2, fault: { type: 'stale' } });
+
+  await make(proposePauseAll());
+  expect(enabled()).toEqual([]);
+});
+
+test('a read-back alone never says "All paused"', async () => {
+  const { app, standIn, unfinished, make, settled, news } = await start();
+  const wholeList = { ...LIST, where: ({ body }) => body.filters.length === 0 };
+  standIn.inject({ match: wholeList, times: Infinity, fault: { type: 'error', status: 503 } });
+  standIn.inject({ match: PUT, fault: { type: 'lost', applied: false } });
+
+  await make(proposePauseAll());
+  await make(proposeRetry(unfinished().id));
+  app.clock.jump(10_000);
+  await settled();
+  expect(news.map(({ title }) => title)).not.toContain('All paused');
+});
+
+test('a campaign whose own pause was still on its way is not offered for resuming', async () => {
+  const { standIn, resumeSet, named, make, open, confirm } = await start();
+  const campaign = await named('Pennywell US Generic');
+  const pause = standIn.inject({ match: PUT, fault: { type: 'late' } });
+  await make(proposeStatus([campaign], 'PAUSED'));
+
+  await open(proposePauseAll());
+  pause.release();
+  await confirm();
+  expect(resumeSet()).toHaveLength(10);
+  expect(resumeSet()).not.toContain(campaign.id);
+});
+
+test('campaigns whose resumes were still on their way stay in the set', async () => {
+  const { app, standIn, enabled, resumeSet, make, open, confirm, writes } = await start();
+  const before = enabled();
+  await make(proposePauseAll());
+  standIn.clearRequests();
+  const resumes = standIn.inject({ match: PUT, times: 5, fault: { type: 'hold-request' } });
+  const sixth = standIn.inject({ match: PUT, fault: { type: 'hold-request' } });
+  const resuming = make(proposeResumeSet(app.orgId));
+  await sixth.reached;
+
+  const pausing = confirm(await open(proposePauseAll(), { checked: false }));
+  for (const held of [resumes, sixth]) held.release();
+  await Promise.all([resuming, pausing]);
+  expect([enabled(), resumeSet(), writes().length]).toEqual([[], before, 6 + 11]);
+});
+
+test('with the signal gone it waits, and carries on when that comes back', async () => {
+  const { app, standIn, open, confirm } = await start();
+  await open(proposePauseAll());
+  const firstRound = standIn.inject({ match: PUT, times: 5, fault: { type: 'hold-reply' } });
+  const sixth = standIn.inject({ match: PUT, fault: { type: 'hold-reply' } });
+  const pausing = confirm();
+  await sixth.reached;
+
+  const outage = standIn.inject({ fault: { type: 'unreachable' } });
+  app.dispatch(connectionChanged(false));
+  for (const held of [firstRound, sixth]) held.release();
+  await app.until((state) => selectMaybeRunning(state, app.orgId).length === 5);
+  await app.services.ads.probe();
+  outage.remove();
+  app.dispatch(connectionChanged(true));
+  expect((await pausing).items.map(({ outcome }) => outcome)).toEqual(Array(11).fill('applied'));
 });

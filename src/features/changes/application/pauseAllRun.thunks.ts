@@ -1,14 +1,37 @@
-import type { AppThunk } from '@/bootstrap/store.types';
+import type { AppThunk, RootState } from '@/bootstrap/store.types';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 import { readList } from '@/features/monitoring/application/objects.thunks';
 
-import { subjectOf } from '../domain/change.rules';
-import { itemsBySubject, selectBatch } from './activity.selectors';
+import type { Batch, Item } from '../domain/activity.types';
+import { isPause, subjectOf } from '../domain/change.rules';
+import {
+  itemsBySubject,
+  selectBatch,
+  selectLog,
+  selectOpenResumes,
+  selectUnsettled,
+} from './activity.selectors';
 import { batchClosed, enabledSeen } from './activity.slice';
 import { selectPauseAllChanges } from './pauseAll.selectors';
 import { sendMore } from './send.thunks';
 
 const MOST_SWEEPS = 3;
+
+/** "Resume these" goes by what the user last asked for, where Apple has not shown that yet. */
+export function asPauseAll(state: RootState, batch: Batch, seenEnabled: readonly number[]): Batch {
+  const resuming = [...selectOpenResumes(state, batch.orgId).values()].flatMap(({ change }) =>
+    'target' in change && change.target.level === 'campaign' ? change.target.id : [],
+  );
+  const items = batch.items.map((item): Item => {
+    const { change } = item;
+    const earlier = selectUnsettled(state, batch.orgId).get(subjectOf(change));
+    if (change.kind !== 'status' || !earlier || !isPause(earlier.change)) return item;
+    const byPauseAll = selectLog(state).some((other) => other.pauseAll && other.items.includes(earlier));
+    const from = byPauseAll && earlier.change.kind === 'status' ? earlier.change.from : change.to;
+    return { ...item, change: { ...change, from } };
+  });
+  return { ...batch, items, unfinished: true, pauseAll: { seenEnabled: [...seenEnabled, ...resuming] } };
+}
 
 /** Reads the campaigns afresh. Resolves with whether the list is complete, and rejects with an `ApiError`. */
 export function listForPauseAll(id: string, orgId: number): AppThunk<Promise<boolean>> {
@@ -24,21 +47,25 @@ export function listForPauseAll(id: string, orgId: number): AppThunk<Promise<boo
   };
 }
 
-/** Pauses what a fresh list adds. The batch stays unfinished unless such a list shows nothing running. */
-export function sweepPauseAll(id: string): AppThunk<Promise<void>> {
+/** Pauses what a fresh list adds. Only a list that shows nothing running ends the batch, and gives true. */
+export function sweepPauseAll(id: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     for (let sweep = 0; sweep < MOST_SWEEPS; sweep += 1) {
       const batch = selectBatch(getState(), id);
-      if (!batch?.unfinished) return;
+      if (!batch?.unfinished) break;
       const complete = await dispatch(listForPauseAll(id, batch.orgId)).catch(() => false);
       // A resume, or another Pause all, has taken over in the meantime.
-      if (!selectBatch(getState(), id)?.unfinished) return;
+      if (!selectBatch(getState(), id)?.unfinished) break;
 
       const running = selectPauseAllChanges(getState(), batch.orgId);
-      if (complete && running.length === 0) dispatch(batchClosed(id));
+      if (complete && running.length === 0) {
+        dispatch(batchClosed(id));
+        return true;
+      }
       const missed = running.filter((change) => !itemsBySubject(batch.items).has(subjectOf(change)));
-      if (missed.length === 0) return;
+      if (missed.length === 0) break;
       await dispatch(sendMore(id, batch.orgId, missed));
     }
+    return false;
   };
 }

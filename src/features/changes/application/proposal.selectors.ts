@@ -1,9 +1,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/bootstrap/store.types';
-import { selectOrg, selectReachable } from '@/features/account/application/account.selectors';
+import {
+  selectActiveOrg,
+  selectOrg,
+  selectReachable,
+} from '@/features/account/application/account.selectors';
 import type { ObjectView } from '@/features/ads/domain/object.types';
 import { isReadOnly } from '@/features/ads/domain/org.rules';
+import type { Org } from '@/features/ads/domain/org.types';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 
@@ -11,7 +16,7 @@ import type { Change } from '../domain/change.types';
 import { writeAccess, type WriteAccess } from '../domain/gate.rules';
 import type { World } from '../domain/kind.types';
 import { reviewChange, termsOf, type History, type Line } from '../domain/review.rules';
-import { itemsBySubject, selectBatch, selectUnsettled } from './activity.selectors';
+import { itemsBySubject, selectBatch, selectOpenResumes, selectUnsettled } from './activity.selectors';
 import type { Proposal } from './proposal.slice';
 
 /** A proposal, held against the objects as they are now. */
@@ -43,12 +48,18 @@ const reviewOf = weakMapMemoize(
     proposal: Proposal,
     objects: ObjectView,
     unsettled: History['unsettled'],
+    resuming: History['resuming'],
     undone: History['undone'],
-    timeZone: string,
+    { name, timeZone }: Org,
+    active: boolean,
   ): Review => {
     const { checkedAt, openedAt, unticked } = proposal;
     const world = { objects, timeZone, checked: checkedAt !== null, now: checkedAt ?? openedAt };
-    const lines = proposal.changes.map((change) => reviewChange(change, world, { unsettled, undone }));
+    const lines = proposal.changes
+      .map((change) => reviewChange(change, world, { unsettled, resuming, undone }))
+      .map((line) =>
+        active ? line : { ...line, warning: `This is in ${name}. ${line.warning ?? ''}`.trim() },
+      );
     const going = lines.filter((line) => !line.obstacle && !unticked?.includes(line.subject));
     return { proposal, world, lines, going, terms: termsOf(going, world) };
   },
@@ -63,7 +74,9 @@ export function selectReview(state: RootState, id?: string): Review | null {
     proposal,
     selectObjects(state, org.orgId),
     selectUnsettled(state, org.orgId),
+    selectOpenResumes(state, org.orgId),
     itemsBySubject(selectBatch(state, proposal.undoes)?.items),
-    org.timeZone,
+    org,
+    org === selectActiveOrg(state),
   );
 }

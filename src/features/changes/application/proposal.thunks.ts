@@ -14,6 +14,7 @@ import { ACCESS_REASONS, LARGEST_BATCH } from '../domain/gate.rules';
 import { editChange } from '../domain/kinds/edit.kind';
 import { statusChange } from '../domain/kinds/status.kind';
 import { fieldsOf } from '../domain/patch.rules';
+import { stakeOf } from '../domain/resume.rules';
 import { selectBatch, selectRunning } from './activity.selectors';
 import { checkProposal } from './check.thunks';
 import { announced } from './news.actions';
@@ -71,9 +72,14 @@ export function proposeStatus(
     const org = selectActiveOrg(getState());
     if (!org) return false;
     const objects = selectObjects(getState(), org.orgId);
-    const changes = refs
-      .map((ref) => objects.find(ref))
-      .flatMap((object) => (object && object.level !== 'negative' ? statusChange(object, to) : []));
+    const changes = refs.flatMap((ref) => {
+      const object = objects.find(ref);
+      if (!object || object.level === 'negative') return [];
+      return {
+        ...statusChange(object, to),
+        stake: to === 'ENABLED' ? stakeOf(object, objects)?.value : undefined,
+      };
+    });
     return (
       changes.length > 0 && (await dispatch(propose({ orgId: org.orgId, changes, ...options }))) !== null
     );

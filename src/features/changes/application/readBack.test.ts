@@ -59,10 +59,10 @@ test('until it is settled, pausing is the only change that the object accepts', 
 });
 
 test('a resume that lands after a later pause keeps its mark, and is then called out', async () => {
-  const { standIn, paused, make, pass, settled, held, markOn, news } = await start();
+  const { standIn, paused, make, pass, settled, held, markOn, outcomesOf, news } = await start();
   const resume = standIn.inject({ match: PUT, fault: { type: 'late' } });
   await make(proposeStatus([paused], 'ENABLED'));
-  await make(proposeStatus([paused], 'PAUSED'));
+  const pause = await make(proposeStatus([paused], 'PAUSED'));
   expect([held(paused).status, markOn(paused)]).toEqual(['PAUSED', 'not-confirmed']);
 
   resume.release();
@@ -70,6 +70,7 @@ test('a resume that lands after a later pause keeps its mark, and is then called
   await settled();
   expect(held(paused).status).toBe('ENABLED');
   expect(news[news.length - 1]).toMatchObject({ tone: 'error', title: 'Running again' });
+  expect(outcomesOf(pause)).toEqual(['not-applied']);
 });
 
 test('a pause stays marked while an unanswered resume could land, even one that a read has settled', async () => {

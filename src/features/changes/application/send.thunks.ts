@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import PQueue from 'p-queue';
 
-import { onAction } from '@/bootstrap/store.listeners';
+import { onAction, until } from '@/bootstrap/store.listeners';
 import type { AppThunk } from '@/bootstrap/store.types';
 import { failureOf } from '@/core/api/failure';
 import { wait } from '@/core/time/clock';
+import { selectReachable } from '@/features/account/application/account.selectors';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 import { objectsWritten } from '@/features/monitoring/application/objects.thunks';
 
@@ -22,8 +23,11 @@ import { storeBatch } from './activity.thunks';
 /** A long batch holds no more than this in the client's queue, so that a later pause gets its turn. */
 const CALLS_AT_ONCE = 6;
 const PAUSE_WAITS_FOR_LOG = 200;
+/** Long enough for a short tunnel, and short enough that nothing leaves as a surprise. */
+const BATCH_WAITS_FOR_SIGNAL = 30_000;
 
 const NOT_LOGGED = 'The activity log could not be saved on this device, so nothing was sent.';
+const NO_SIGNAL = 'Apple could not be reached, so it was not sent.';
 const OVERRULED = 'A later pause replaced it before it was sent.';
 
 /** One pass over a batch's waiting items. */
@@ -55,9 +59,19 @@ function cancelWhenOverruled(sending: Sending): AppThunk<() => void> {
     );
 }
 
+/** Sending into no connection would leave the rest of a batch not confirmed, and none of it done. */
+function awaitSignal(sending: Sending): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
+    await Promise.race([dispatch(until(selectReachable)), wait(clock, BATCH_WAITS_FOR_SIGNAL)]);
+    if (!selectReachable(getState())) sending.halt = NO_SIGNAL;
+  };
+}
+
 function sendCall(sending: Sending, planned: readonly Entry[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { ads, clock }) => {
+    if (!sending.halt && !selectReachable(getState())) await dispatch(awaitSignal(sending));
     const { id, orgId, halt } = sending;
+    if (!selectBatch(getState(), id)) return;
     const entries = halt ? [] : planned.filter((entry) => !isOverruled(entry, sending));
     if (entries.length < planned.length) {
       const result = unsentResult(halt ?? OVERRULED);

@@ -7,6 +7,8 @@ const ResultSchema = v.object({
   reason: v.optional(v.string()),
   /** Not applied because it never left the device. */
   unsent: v.optional(v.literal(true)),
+  /** Not applied, and never answered either. */
+  lost: v.optional(v.literal(true)),
   /** While an unanswered write is being read back: the latest instant at which it can have been sent. */
   sentBy: v.optional(v.number()),
   /** Apple's time on the object: before sending, and once applied, after. */
@@ -23,10 +25,12 @@ export const BatchSchema = v.object({
   orgId: v.number(),
   at: v.number(),
   items: v.array(ItemSchema),
-  /** Marks a Pause all, and holds the campaigns that a read from Apple showed to be enabled. */
+  /** Marks a Pause all, and holds the campaigns known to be enabled, by a read or by our own resume. */
   pauseAll: v.optional(v.object({ seenEnabled: v.array(v.number()) })),
-  /** A Pause all or a new campaign that has not reached its end, and has not been dismissed. */
+  /** A Pause all or a new campaign that has not reached its end. */
   unfinished: v.optional(v.literal(true)),
+  /** The user has put away the notice about what it left undone. */
+  dismissed: v.optional(v.literal(true)),
 });
 
 export type Result = v.InferOutput<typeof ResultSchema>;

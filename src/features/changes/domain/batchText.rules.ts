@@ -45,8 +45,10 @@ export function tallyText(items: readonly Item[], done: string): string {
     unverifiable: 'not confirmed',
     sending: 'to go',
   };
-  const said = items.map(({ outcome, unsent }) => (unsent ? 'not sent' : words[outcome]));
-  return [done, 'refused', 'not sent', 'not confirmed', 'to go']
+  const said = items.map(({ outcome, unsent, lost }) =>
+    unsent || lost ? 'did not go through' : words[outcome],
+  );
+  return [done, 'refused', 'did not go through', 'not confirmed', 'to go']
     .filter((word) => said.includes(word))
     .map((word) => `${formatNumber(said.filter((other) => other === word).length)} ${word}`)
     .join(', ');

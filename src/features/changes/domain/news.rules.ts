@@ -13,8 +13,9 @@ export interface News {
   offer?: { action: 'undo' | 'retry'; batchId: string };
 }
 
-function appliedTitle(batch: Batch, stillRunning: number): string {
-  if (batch.pauseAll && stillRunning === 0) return 'All paused';
+export const ALL_PAUSED = 'All paused';
+
+function appliedTitle(batch: Batch): string {
   const { done, title, detail } = batchSummary(batch);
   const capitalised = done.charAt(0).toUpperCase() + done.slice(1);
   const first = batch.items[0]?.change;
@@ -28,18 +29,8 @@ export function stillRunningText(count: number): string {
   return count > 0 ? `${countOf(count, 'campaign')} may still be running` : 'Pause all is not confirmed yet';
 }
 
-/** For a resume of ours that reached Apple after a later pause. Undoing it pauses again. */
-export function overtakenNews(batch: Batch): News {
-  return {
-    tone: 'error',
-    title: 'Running again',
-    detail: `${batchSummary(batch).title} reached Apple after your later pause.`,
-    offer: { action: 'undo', batchId: batch.id },
-  };
-}
-
 function setbackTitle(batch: Batch, stillRunning: number): string {
-  if (batch.pauseAll) return stillRunningText(stillRunning);
+  if (batch.pauseAll && batch.unfinished) return stillRunningText(stillRunning);
   const { detail, done } = batchSummary(batch);
   const standing = standingOf(batch);
   if (standing === 'partly-applied' && creationOf(batch)) return 'Not finished';
@@ -54,7 +45,7 @@ export function batchNews(batch: Batch, stillRunning: number): News {
   const standing = standingOf(batch);
 
   if (standing === 'applied') {
-    const title = appliedTitle(batch, stillRunning);
+    const title = appliedTitle(batch);
     const offer = reversalsOf(batch).length > 0 ? ({ action: 'undo', batchId } as const) : undefined;
     return { tone: 'success', title, detail: summary.detail === title ? undefined : summary.detail, offer };
   }

@@ -12,6 +12,8 @@ export const LANDING_WINDOW = 120_000;
 const READ_BACKS = [2_000, 6_000, 15_000, 30_000, 60_000, 90_000, LANDING_WINDOW];
 const OVERDUE_GAP = 15_000;
 
+const LOST: Result = { outcome: 'not-applied', reason: 'It did not go through.', lost: true };
+
 export function unsentResult(reason: string): Result {
   return { outcome: 'not-applied', reason, unsent: true };
 }
@@ -55,7 +57,8 @@ export function readBackResult(item: Item, objects: ObjectView, readAt: number):
   const proved = age > 0 && result.outcome === 'applied';
 
   if (age >= 0 && readAt >= sentBy + LANDING_WINDOW) {
-    return item.outcome === 'applied' && !proved ? { outcome: 'applied' } : result;
+    if (item.outcome === 'applied' && !proved) return { outcome: 'applied' };
+    return result.outcome === 'not-applied' && !object?.deleted ? LOST : result;
   }
   if (!proved || item.outcome === 'applied') return null;
   // The read may show someone else's resume. Ours could then still land, and undo a later pause.

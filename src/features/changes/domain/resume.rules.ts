@@ -46,3 +46,11 @@ export function idleWarning(object: Pausable, { objects, now }: World): string |
   if (!ended) return undefined;
   return `Nothing will serve: ${ended === object ? 'its' : `${its(ended)}’s`} end date has passed.`;
 }
+
+/** `seen` is the stake that the user saw before the check. */
+export function resumeWarning(object: Pausable, seen: string | undefined, world: World): string | undefined {
+  const stake = stakeOf(object, world.objects);
+  const moved =
+    seen && stake && stake.value !== seen && `${stake.label} has changed, from ${seen} to ${stake.value}.`;
+  return [moved, idleWarning(object, world)].filter(Boolean).join(' ') || undefined;
+}

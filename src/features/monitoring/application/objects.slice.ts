@@ -6,6 +6,7 @@ import type { AdObject, ListScope, ObjectRef } from '@/features/ads/domain/objec
 import {
   amend,
   inScope,
+  isTooNewToMiss,
   listKey,
   listKeysOf,
   replaces,
@@ -22,7 +23,7 @@ export type Shelf = Record<number, Copy>;
 export interface OrgObjects {
   shelves: Record<string, Shelf>;
   lists: Record<string, Stamp>;
-  amendments: Record<string, Amendment>;
+  amendments: Record<string, Amendment[]>;
 }
 
 type ObjectsState = Record<number, OrgObjects>;
@@ -67,7 +68,8 @@ export const objectsSlice = createSlice({
         const shelf = org.shelves[shelfKey(scope)] ?? {};
         for (const id of Object.keys(shelf).filter((held) => !listed.has(held))) {
           const copy = shelf[Number(id)];
-          if (copy && inScope(copy.object, scope)) markDeleted(copy, order);
+          if (copy && inScope(copy.object, scope) && !isTooNewToMiss(copy.object, fetchedAt))
+            markDeleted(copy, order);
         }
       }
       keep(org, objects, order);
@@ -91,11 +93,10 @@ export const objectsSlice = createSlice({
     objectsAmended(state, { payload }: PayloadAction<{ orgId: number; amendments: Amendment[] }>) {
       const org = orgIn(state, payload.orgId);
       for (const amendment of payload.amendments) {
-        const { target, patch } = amendment;
-        const earlier = org.amendments[objectKey(target)];
-        org.amendments[objectKey(target)] = { ...amendment, patch: { ...earlier?.patch, ...patch } };
+        const { target } = amendment;
+        (org.amendments[objectKey(target)] ??= []).push(amendment);
         const copy = org.shelves[shelfKey(target)]?.[target.id];
-        if (copy) copy.object = amend(copy.object, amendment);
+        if (copy) copy.object = amend(copy.object, [amendment]);
       }
     },
   },

@@ -3,6 +3,8 @@ import type { ReadCall } from '@/core/api/call.types';
 import type { Listing } from '@/features/ads/domain/ads.api';
 import type { AdObject, Level, ListScope, ObjectAt, ObjectRef } from '@/features/ads/domain/object.types';
 
+import { isTooNewToMiss } from '../domain/copies.rules';
+import { selectObjects } from './objects.selectors';
 import { objectsListed, objectsSeen } from './objects.slice';
 
 // A count, not the clock: two events can share a millisecond, and a phone's clock can be set back.
@@ -30,13 +32,13 @@ export function readObjects(
   level: Level,
   refs: readonly ObjectRef[],
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ads }) => {
-    const order = ++lastOrder;
+  return async (dispatch, getState, { ads, clock }) => {
+    const [order, readAt] = [++lastOrder, clock.now()];
     const objects = await ads.findObjects(call, level, [...new Set(refs.map((ref) => ref.id))]);
     const found = new Set(objects.map((object) => object.id));
-    dispatch(
-      objectsSeen({ orgId: call.orgId, objects, gone: refs.filter((ref) => !found.has(ref.id)), order }),
-    );
+    const held = selectObjects(getState(), call.orgId);
+    const gone = refs.filter((ref) => !found.has(ref.id) && !isTooNewToMiss(held.find(ref), readAt));
+    dispatch(objectsSeen({ orgId: call.orgId, objects, gone, order }));
   };
 }
 

@@ -30,9 +30,11 @@ export function selectSpend(state: RootState, orgId: number, ref: ObjectRef, per
   const holdings = selectHoldings(state, orgId);
   const campaign = holdings.objects.find(campaignRef(campaignId));
   if (!campaign || level === 'negative') return null;
+  // What the campaign's row shows for today can be fresher than a report for Today.
+  const onRow =
+    level === 'campaign' && period === 'TODAY'
+      ? spentToday(readingOf(holdings, { of: 'account' }, selectPeriod(state)), campaign)
+      : null;
   const report = reportUpTo(holdings, reportPart({ level, campaignId }, period));
-  if (!report && level === 'campaign' && period === 'TODAY') {
-    return spentToday(readingOf(holdings, { of: 'account' }, selectPeriod(state)), campaign);
-  }
-  return metricsOf(report, String(id), currencyOf(campaign))?.spend ?? null;
+  return onRow ?? metricsOf(report, String(id), currencyOf(campaign))?.spend ?? null;
 }

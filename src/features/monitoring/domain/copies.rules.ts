@@ -19,10 +19,18 @@ export function replaces(copy: Copy, held: Copy | undefined): boolean {
   return (copy.object.modifiedAt - held.object.modifiedAt || copy.order - held.order) >= 0;
 }
 
-/** A stored or lagging copy can predate a write that the activity log knows was applied. */
-export function amend(object: AdObject, amendment: Amendment | undefined): AdObject {
-  if (!amendment || amendment.modifiedAt <= object.modifiedAt) return object;
-  return { ...object, ...amendment.patch, modifiedAt: amendment.modifiedAt };
+/** A stored or lagging copy can predate writes that the activity log knows were applied. */
+export function amend(object: AdObject, oldestFirst: readonly Amendment[] = []): AdObject {
+  return oldestFirst
+    .filter(({ modifiedAt }) => modifiedAt > object.modifiedAt)
+    .reduce((amended, { patch, modifiedAt }) => ({ ...amended, ...patch, modifiedAt }), object);
+}
+
+const LONGEST_LAG_MS = 120_000;
+
+/** A lagging read leaves out what has just been created, so that absence proves no deletion. */
+export function isTooNewToMiss(object: AdObject | undefined, readAt: number): boolean {
+  return Math.abs(readAt - (object?.createdAt ?? 0)) < LONGEST_LAG_MS;
 }
 
 export function shelfKey(place: ListScope | ObjectRef): string {

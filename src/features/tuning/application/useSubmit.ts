@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import type { AppThunk, RootState } from '@/bootstrap/store.types';
-import { selectLaterItem } from '@/features/changes/application/activity.selectors';
+import { selectLaterBatch } from '@/features/changes/application/activity.selectors';
 import type { Batch } from '@/features/changes/domain/activity.types';
 import { subjectOf } from '@/features/changes/domain/change.rules';
 import type { Change } from '@/features/changes/domain/change.types';
@@ -28,7 +28,7 @@ interface Submit {
 
 function selectRetried(state: RootState, refused: Batch): boolean {
   return refused.items.every(
-    ({ change }) => selectLaterItem(state, refused, subjectOf(change))?.outcome === 'applied',
+    ({ change }) => selectLaterBatch(state, refused, subjectOf(change))?.items[0]?.outcome === 'applied',
   );
 }
 

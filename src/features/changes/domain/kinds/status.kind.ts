@@ -6,7 +6,7 @@ import { StatusSchema, type Pausable, type Status } from '@/features/ads/domain/
 import { fieldProblem } from '../editLimits.rules';
 import type { ProposableKind } from '../kind.types';
 import { patching } from '../patch.rules';
-import { idleWarning, SERVING_LAG, stakeOf } from '../resume.rules';
+import { resumeWarning, SERVING_LAG, stakeOf } from '../resume.rules';
 import { shiftOf, shiftSentence } from '../shift.rules';
 import {
   deletedObstacle,
@@ -23,6 +23,8 @@ export const StatusChangeSchema = v.object({
   target: TargetSchema,
   from: v.object({ status: StatusSchema }),
   to: v.object({ status: StatusSchema }),
+  /** For a resume: the budget or bid that it turns back on, as the user saw it. */
+  stake: v.optional(v.string()),
 });
 
 /** A plain pause or resume. */
@@ -53,7 +55,7 @@ export const statusKind: ProposableKind<StatusChange> = {
     return {
       change,
       obstacle: fieldProblem(object, to, 'status', world.objects) ?? undefined,
-      warning: to.status === 'ENABLED' ? idleWarning(object, world) : undefined,
+      warning: to.status === 'ENABLED' ? resumeWarning(object, proposed.stake, world) : undefined,
     };
   },
 
