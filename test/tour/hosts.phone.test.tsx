@@ -40,6 +40,6 @@ test("a store build addresses Apple's two hosts and no other, and NetInfo asks n
     NetInfo.configure({});
     await eventually(() => expect(otherTransports.fetch).toHaveBeenCalled());
   } finally {
-    quit();
+    await quit();
   }
 }, 600_000);

@@ -54,8 +54,10 @@ export function launchApp({ answer, origin }) {
     otherTransports,
     services: require('@/bootstrap/services').services,
     store: screen.UNSAFE_getByType(Provider).props.store,
-    quit() {
+    async quit() {
       screen.unmount();
+      // Unmounting sets off a few more timers, a moment later.
+      await new Promise(setImmediate);
       for (const timer of timers) clearTimeout(timer);
     },
   };

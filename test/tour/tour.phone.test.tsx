@@ -18,7 +18,7 @@ beforeAll(async () => {
   try {
     for (const leg of LEGS) await leg(standIn);
   } finally {
-    app.quit();
+    await app.quit();
     await standIn.close();
   }
 
