@@ -12,6 +12,7 @@ import { Dock, type DockTab } from '@/components/layout/Dock';
 import { OrgChip } from '@/components/layout/OrgChip';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
+import { isReadOnly } from '@/features/ads/domain/org.rules';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 import { requirePremium } from '@/features/premium/application/premium.thunks';
 import { CreateScreen } from '@/screens/create/CreateScreen';
@@ -35,12 +36,14 @@ function Header({ route, navigation }: BottomTabHeaderProps): ReactElement {
 function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const premium = useAppSelector(selectPremium);
+  // Premium would not help a read-only role, whose tab says so instead.
+  const locked = !isReadOnly(useActiveOrg()) && !premium;
 
   const open = async (tab: DockTab): Promise<void> => {
-    if (tab !== 'Create' || (await dispatch(requirePremium()))) navigation.navigate(tab);
+    if (tab !== 'Create' || !locked || (await dispatch(requirePremium()))) navigation.navigate(tab);
   };
 
-  return <Dock active={state.routeNames[state.index] ?? ''} createLocked={!premium} onSelect={open} />;
+  return <Dock active={state.routeNames[state.index] ?? ''} createLocked={locked} onSelect={open} />;
 }
 
 export function TabsNavigator(): ReactElement {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
 import { MoneyField } from '@/components/inputs/MoneyField';
@@ -28,16 +28,15 @@ export function EditAdGroupScreen({ route }: ScreenProps<'EditAdGroup'>): ReactE
 }
 
 function AdGroupEditor({ adGroup, campaign }: { adGroup: AdGroup; campaign: Campaign }): ReactElement {
-  const [opened] = useState(adGroup);
-  const form = useForm(adGroupForm(opened));
-  const edit = adGroupEdit(form.values, opened, campaign, useObjects());
+  const form = useForm(adGroupForm(adGroup));
+  const edit = adGroupEdit(form.values, adGroup, campaign, useObjects());
   const { problems } = edit;
-  const fields = adGroupFields(opened, campaign);
+  const fields = adGroupFields(adGroup, campaign);
   const currency = currencyOf(campaign);
 
   return (
-    <EditScreen opened={opened} form={form} edit={edit}>
-      {opened.automated && <Notice tone="neutral" text={AUTOMATED_GROUP} />}
+    <EditScreen object={adGroup} form={form} edit={edit}>
+      {adGroup.automated && <Notice tone="neutral" text={AUTOMATED_GROUP} />}
       <Card>
         <TextField label="Name" {...form.text('name', problems.name)} />
         {fields.includes('status') && (

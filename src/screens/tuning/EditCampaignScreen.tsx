@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { MoneyField } from '@/components/inputs/MoneyField';
 import { TextField } from '@/components/inputs/TextField';
@@ -23,15 +23,14 @@ export function EditCampaignScreen({ route }: ScreenProps<'EditCampaign'>): Reac
 }
 
 function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
-  const [opened] = useState(campaign);
-  const form = useForm(campaignForm(opened));
+  const form = useForm(campaignForm(campaign));
   const setting = { objects: useObjects(), now: useNow(), timeZone: useActiveOrg().timeZone };
-  const edit = campaignEdit(form.values, opened, setting);
+  const edit = campaignEdit(form.values, campaign, setting);
   const { problems } = edit;
-  const currency = currencyOf(opened);
+  const currency = currencyOf(campaign);
 
   return (
-    <EditScreen opened={opened} form={form} edit={edit}>
+    <EditScreen object={campaign} form={form} edit={edit}>
       <Card>
         <TextField label="Name" {...form.text('name', problems.name)} />
         <StatusPicker
@@ -52,9 +51,9 @@ function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
           aside="Optional"
           currency={currency}
           {...form.text('totalBudget', problems.endTime)}
-          {...totalBudgetField(form.values, opened, setting)}
+          {...totalBudgetField(form.values, campaign, setting)}
         />
-        {opened.bidStrategy === 'MAX_CONVERSIONS' && (
+        {campaign.bidStrategy === 'MAX_CONVERSIONS' && (
           <MoneyField
             label="Target CPA"
             hint="What Apple aims to pay for one tap-through install."
@@ -66,7 +65,7 @@ function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
       <SettingsRow
         icon="globe-outline"
         label="Countries (read-only)"
-        detail={opened.countries.map(countryName).join(', ')}
+        detail={campaign.countries.map(countryName).join(', ')}
       />
     </EditScreen>
   );

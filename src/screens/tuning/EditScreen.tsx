@@ -10,17 +10,14 @@ import { NoteLine } from '@/components/reports/NoteLine';
 import { LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import type { AdGroup, Campaign, Level } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
-import { FIELD_LABELS, fieldsOf, type Field } from '@/features/changes/domain/patch.rules';
+import { fieldsOf, FORM_LABELS, type Field } from '@/features/changes/domain/patch.rules';
 import type { FormStatus } from '@/features/tuning/application/useForm';
 import { useSubmit } from '@/features/tuning/application/useSubmit';
 import type { Edit } from '@/features/tuning/domain/edit.rules';
 import { DiscardGuard } from '@/screens/connect/DiscardGuard';
 
-const FORM_LABELS = { ...FIELD_LABELS, endTime: 'total budget' };
-
 interface EditScreenProps {
-  /** The copy that the form started from. */
-  opened: Campaign | AdGroup;
+  object: Campaign | AdGroup;
   form: FormStatus;
   edit: Edit;
   children: ReactNode;
@@ -31,11 +28,11 @@ function nounOf(level: Level): string {
 }
 
 /** The frame of an edit form. Save leads to the confirm sheet, and leaving with changes asks first. */
-export function EditScreen({ opened, form, edit, children }: EditScreenProps): ReactElement {
+export function EditScreen({ object, form, edit, children }: EditScreenProps): ReactElement {
   const navigation = useNavigation();
   const [faulty] = Object.keys(edit.problems) as Field[];
   const unsaved = faulty !== undefined || fieldsOf(edit.patch).length > 0;
-  const submission = faulty ? null : submitEdit(opened, edit.patch);
+  const submission = faulty ? null : submitEdit(object, edit.patch);
   const { button, done } = useSubmit({ kind: 'edit', submission, form, onDone: navigation.goBack });
 
   // The field with the problem may be scrolled away, or under the keyboard.
@@ -50,8 +47,8 @@ export function EditScreen({ opened, form, edit, children }: EditScreenProps): R
     <FormScreen
       header={
         <InnerHeader
-          title={`Edit ${nounOf(opened.level)}`}
-          subtitle={opened.name}
+          title={`Edit ${nounOf(object.level)}`}
+          subtitle={object.name}
           onBack={navigation.goBack}
         />
       }

@@ -53,7 +53,8 @@ export function FormSheet({
   const footer = (
     <>
       {button.disabled && <Notice tone="warning" text={ACCESS_REASONS.offline} />}
-      <Button label="Apply" {...button} />
+      {button.dimmed && <Notice tone="neutral" text={ACCESS_REASONS['read-only']} />}
+      <Button label="Apply" {...button} disabled={button.disabled || button.dimmed} />
     </>
   );
 

@@ -4,8 +4,13 @@ import type { Keyword } from './object.types';
 export const LONGEST_KEYWORD = 80;
 export const LONGEST_NAME = 200;
 
+/** Drops the invisible marks that come with copied text. Persian spelling and emoji need the two joiners. */
+export function visibleText(text: string): string {
+  return text.replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '');
+}
+
 function parseLine(text: string, what: string, longest: number): Parsed<string> {
-  const value = text.replace(/\s+/g, ' ').trim();
+  const value = visibleText(text).replace(/\s+/g, ' ').trim();
   const characters = Array.from(value).length;
   if (characters === 0) return { problem: `Enter a ${what}.` };
   if (characters > longest) {
@@ -24,7 +29,7 @@ export function parseName(text: string): Parsed<string> {
 
 /** The form in which keyword texts are compared. iOS types curly quotes where a desktop types straight ones. */
 export function foldKeywordText(text: string): string {
-  return text
+  return visibleText(text)
     .normalize('NFC')
     .replace(/[\u2018\u2019]/g, "'")
     .replace(/[\u201C\u201D]/g, '"')
@@ -36,4 +41,11 @@ export function foldKeywordText(text: string): string {
 /** Equal for duplicates. The same text may exist once for each match type. */
 export function keywordIdentity({ text, matchType }: Pick<Keyword, 'text' | 'matchType'>): string {
   return `${matchType}:${foldKeywordText(text)}`;
+}
+
+/** An exact negative blocks that very search, and a broad one any search that has all of its words. */
+export function blocks({ text, matchType }: Pick<Keyword, 'text' | 'matchType'>, search: string): boolean {
+  const [negative, sought] = [foldKeywordText(text), foldKeywordText(search)];
+  if (matchType === 'EXACT') return negative === sought;
+  return negative.split(' ').every((word) => ` ${sought} `.includes(` ${word} `));
 }

@@ -97,15 +97,15 @@ export function submitChange(change: ProposableChange): AppThunk<Promise<Batch |
   };
 }
 
-/** `object` is the copy that the form started from, and `patch` holds only what the user changed. */
+/** `object` is the copy that the form shows, and `patch` holds only what the user changed. */
 export function submitEdit(object: Pausable, patch: Patch): AppThunk<Promise<Batch | null>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     const org = selectActiveOrg(getState());
     if (!org) return null;
-    if (patch.status && fieldsOf(patch).length === 1)
-      return dispatch(submitChange(statusChange(object, patch.status)));
+    const world = { objects: selectObjects(getState(), org.orgId), now: clock.now(), timeZone: org.timeZone };
+    const onlyStatus = fieldsOf(patch).length === 1 && patch.status;
     return dispatch(
-      submitChange(editChange(object, patch, selectObjects(getState(), org.orgId), org.timeZone)),
+      submitChange(onlyStatus ? statusChange(object, onlyStatus) : editChange(object, patch, world)),
     );
   };
 }

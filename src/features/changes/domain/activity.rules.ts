@@ -33,7 +33,9 @@ export function reversalsOf(batch: Batch): ProposableChange[] {
   if (creationOf(batch)) return [];
   return batch.items.flatMap(
     ({ change, outcome }) =>
-      (outcome === 'applied' && isProposable(change) ? kindOf(change).reverse?.(change) : null) ?? [],
+      (['applied', 'unverifiable'].includes(outcome) && isProposable(change)
+        ? kindOf(change).reverse?.(change)
+        : null) ?? [],
   );
 }
 

@@ -1,5 +1,6 @@
 import { paceOf, totalUntil } from '@/features/ads/domain/budget.rules';
-import { isZeroMoney, sameMoney } from '@/features/ads/domain/money.rules';
+import { isZeroMoney } from '@/features/ads/domain/money.rules';
+import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { campaignRef, hasKeywords } from '@/features/ads/domain/object.rules';
 import type { Campaign, Patch, Pausable } from '@/features/ads/domain/object.types';
@@ -12,34 +13,39 @@ export type Consequences = Partial<Pick<Description, 'facts' | 'warnings' | 'not
 
 type Schedule = Pick<Campaign, 'dailyBudget' | 'startTime' | 'endTime'>;
 
-/** Apple has no total budget, only an end date. `before` is the schedule that is being replaced, if any. */
-export function totalBudgetConsequences(
-  after: Schedule,
-  before: Schedule | null,
-  world: World,
-): Consequences {
-  const { now, timeZone } = world;
-  const totalOf = ({ dailyBudget, startTime, endTime }: Schedule): ReturnType<typeof totalUntil> =>
-    totalUntil(endTime, paceOf(dailyBudget, startTime, now, timeZone));
-  const [oldTotal, newTotal] = [before && totalOf(before), totalOf(after)];
+/** Apple has no total budget. This is what the end date allows. */
+export function totalOf(
+  { dailyBudget, startTime, endTime }: Schedule,
+  { now, timeZone }: Omit<World, 'checked'>,
+): Money | null {
+  return totalUntil(endTime, paceOf(dailyBudget, startTime, now, timeZone));
+}
 
-  if (after.endTime === null) {
-    return before?.endTime
-      ? { warnings: ['With no end date, the campaign can spend until you pause it.'] }
-      : {};
-  }
-  if (!newTotal || sameMoney(oldTotal, newTotal)) return {};
+function endDateNote(endTime: number, timeZone: string): string {
+  return `The campaign ends on ${endDateText(endTime, timeZone)}. Apple enforces that date, not the amount.`;
+}
 
-  const total = moneyText(newTotal, 'setting');
-  const date = endDateText(after.endTime, timeZone);
-  const moved = oldTotal && before?.endTime === after.endTime;
+/** For a campaign that is yet to be created. */
+export function totalBudgetConsequences(schedule: Schedule, world: World): Consequences {
+  const total = totalOf(schedule, world);
+  if (!total || schedule.endTime === null) return {};
   return {
-    facts: [
-      { label: 'Total budget', value: oldTotal ? `${moneyText(oldTotal, 'setting')} → ${total}` : total },
-    ],
-    warnings: moved ? [`The end date stays, so the new daily budget moves the total to ${total}.`] : [],
-    notes: [`The campaign ends on ${date}. Apple enforces that date, not the amount.`],
+    facts: [{ label: 'Total budget', value: moneyText(total, 'setting') }],
+    notes: [endDateNote(schedule.endTime, world.timeZone)],
   };
+}
+
+function scheduleConsequences(campaign: Campaign, patch: Patch, world: World): Consequences {
+  if (patch.endTime === null)
+    return { warnings: ['With no end date, the campaign can spend until you pause it.'] };
+  const total = totalOf(campaign, world);
+  if (!total || campaign.endTime === null) return {};
+  const moved = `The end date stays, so the new daily budget moves the total to ${moneyText(total, 'setting')}.`;
+  return { warnings: patch.endTime ? [] : [moved], notes: [endDateNote(campaign.endTime, world.timeZone)] };
+}
+
+export function movesSchedule(patch: Patch): boolean {
+  return patch.dailyBudget !== undefined || patch.endTime !== undefined;
 }
 
 function placementConsequences(campaign: Campaign): Consequences {
@@ -70,7 +76,7 @@ export function editConsequences(object: Pausable, patch: Patch, world: World): 
   if (object.level !== 'campaign') return consequences;
 
   const campaign = { ...object, ...patch };
-  consequences.push(totalBudgetConsequences(campaign, object, world));
+  if (movesSchedule(patch)) consequences.push(scheduleConsequences(campaign, patch, world));
   if (patch.placements) consequences.push(placementConsequences(campaign));
   return consequences;
 }

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import type { NegativeDraft } from '@/features/ads/domain/draft.types';
 import { MATCH_LABELS } from '@/features/ads/domain/object.rules';
-import { MatchTypeSchema, type ObjectView } from '@/features/ads/domain/object.types';
+import { MatchTypeSchema, type Negative, type ObjectView } from '@/features/ads/domain/object.types';
+import { blocks } from '@/features/ads/domain/text.rules';
 
 import type { Description } from './kind.types';
 import { parentFacts, phrase } from './target.rules';
@@ -13,6 +14,22 @@ export const negativeEntries = {
   text: v.string(),
   matchType: MatchTypeSchema,
 };
+
+/** A campaign's negatives hold in every one of its ad groups. */
+export function appliesIn(negative: Negative, adGroupId: number | undefined): boolean {
+  return negative.adGroupId === null || negative.adGroupId === adGroupId;
+}
+
+/** The negative that keeps a search out of an ad group, if one does. */
+export function blockerOf(
+  negatives: readonly Negative[],
+  adGroupId: number | undefined,
+  search: string,
+): Negative | undefined {
+  return negatives.find(
+    (negative) => negative.status === 'ENABLED' && appliesIn(negative, adGroupId) && blocks(negative, search),
+  );
+}
 
 function levelOf({ adGroupId }: NegativeDraft): string {
   return adGroupId === null ? 'Campaign level' : 'Ad group level';

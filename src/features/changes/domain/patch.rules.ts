@@ -12,6 +12,7 @@ export type Field = keyof Patch;
 
 interface Patching {
   target: Target;
+  from: Patch;
   to: Patch;
 }
 
@@ -27,6 +28,9 @@ export const FIELD_LABELS: Record<Field, string> = {
   searchMatch: 'Search Match',
   bid: 'bid',
 };
+
+/** In a form, the user sets the end date by way of a total. */
+export const FORM_LABELS = { ...FIELD_LABELS, endTime: 'total budget' };
 
 export function fieldsOf(patch: Patch): Field[] {
   return (Object.keys(FIELD_LABELS) as Field[]).filter((field) => patch[field] !== undefined);
@@ -50,13 +54,14 @@ export function differingFields(patch: Patch, values: Patch): Field[] {
 }
 
 /** A 200 proves nothing: Apple's object is compared with the request, field by field. */
-function verifyPatch(patch: Patch, object: AdObject | undefined): Verdict {
+function verifyPatch({ from, to: patch }: Patching, object: AdObject | undefined): Verdict {
   if (!object || object.deleted) return { outcome: 'not-applied', reason: 'It has been deleted.' };
   const unchanged = differingFields(patch, object);
-  if (unchanged.length === 0) return { outcome: 'applied' };
-  if (unchanged.join() === 'cpaGoal' && object.level === 'adGroup' && object.cpaGoal === null) {
+  const goalHidden = unchanged.join() === 'cpaGoal' || (unchanged.length === 0 && from.cpaGoal === null);
+  if (goalHidden && object.level === 'adGroup' && object.cpaGoal === null) {
     return { outcome: 'unverifiable', reason: 'Apple accepted the change, but does not show the CPA goal.' };
   }
+  if (unchanged.length === 0) return { outcome: 'applied' };
   const labels = unchanged.map((field) => FIELD_LABELS[field]).join(' and ');
   const rest = unchanged.length < fieldsOf(patch).length ? ' The rest was saved.' : '';
   return { outcome: 'not-applied', reason: `Apple left the ${labels} unchanged.${rest}` };
@@ -79,7 +84,7 @@ export const patching: Omit<ChangeKind<Patching>, 'summarize'> = {
   subject: ({ target }) => objectKey(target),
   lookup: ({ target }) => ({ object: target }),
   locate: ({ target }, objects) => objects.find(target),
-  verify: ({ to }, object) => verifyPatch(to, object),
+  verify: verifyPatch,
   isBulk: ({ target }) => target.level === 'keyword',
   send: sendPatches,
 };

@@ -1,7 +1,7 @@
 import { formatDay } from '@/core/format/dates';
 import { dayInZone } from '@/core/format/zones';
 import { percentChange } from '@/features/ads/domain/money.rules';
-import type { Figure } from '@/features/ads/domain/money.types';
+import type { Figure, Money } from '@/features/ads/domain/money.types';
 import { figureText, moneyFigure } from '@/features/ads/domain/moneyDisplay.rules';
 import { placementsLabel, statusLabel } from '@/features/ads/domain/object.rules';
 import type { Level, Patch } from '@/features/ads/domain/object.types';
@@ -28,20 +28,23 @@ function valueWords(values: Patch, field: Field, { level, timeZone }: Reading): 
   return typeof value === 'string' ? value : 'None';
 }
 
-export function fieldFigure(values: Patch, field: Field, reading: Reading): Figure {
-  const value = values[field];
-  if (isMoney(value)) return moneyFigure(value, 'setting');
-  return { value: valueWords(values, field, reading), currency: null };
+function amountFigure(money: Money | null): Figure {
+  return money ? moneyFigure(money, 'setting') : { value: 'None', currency: null };
+}
+
+export function moneyShift(label: string, from: Money | null, to: Money | null): Shift {
+  const percent = (from && to && percentChange(from, to)) ?? undefined;
+  return { label, from: amountFigure(from), to: amountFigure(to), percent };
 }
 
 export function shiftOf(from: Patch, to: Patch, field: Field, reading: Reading): Shift {
-  const [before, after] = [from[field], to[field]];
-  return {
-    label: FIELD_LABELS[field],
-    from: fieldFigure(from, field, reading),
-    to: fieldFigure(to, field, reading),
-    percent: (isMoney(before) && isMoney(after) ? percentChange(before, after) : null) ?? undefined,
-  };
+  const label = FIELD_LABELS[field];
+  const [before = null, after = null] = [from[field], to[field]].map((value) =>
+    isMoney(value) ? value : null,
+  );
+  if (before || after) return moneyShift(label, before, after);
+  const words = (values: Patch): Figure => ({ value: valueWords(values, field, reading), currency: null });
+  return { label, from: words(from), to: words(to) };
 }
 
 /** "Keyword 'budget planner' (Exact) bid 1.20 USD → 1.44 USD". */

@@ -8,7 +8,8 @@ interface TextBinding<Value> {
 }
 
 export interface FormStatus {
-  values: object;
+  /** Stays the same object until the user enters something. */
+  entered: object;
   /** Some new value came from the keyboard, and would take more than a tap to enter again. */
   typed: boolean;
   /** The user has tried to send it with a problem. */
@@ -25,22 +26,24 @@ export interface Form<Values extends object> extends FormStatus {
 
 type Flags<Values> = Partial<Record<keyof Values, boolean>>;
 
-export function useForm<Values extends object>(initial: Values): Form<Values> {
-  const [opened] = useState(initial);
-  const [values, setValues] = useState(initial);
+/** A field shows its value in `saved`, however that moves, until the user enters one. */
+export function useForm<Values extends object>(saved: Values): Form<Values> {
+  const [entered, setEntered] = useState<Partial<Values>>({});
+  const values = { ...saved, ...entered };
   const [typedIn, setTypedIn] = useState<Flags<Values>>({});
   const [typing, setTyping] = useState<keyof Values>();
   const [submitted, setSubmitted] = useState(false);
-  const changed = (Object.keys(values) as (keyof Values)[]).filter((name) => values[name] !== opened[name]);
+  const changed = (Object.keys(values) as (keyof Values)[]).filter((name) => values[name] !== saved[name]);
 
   function enter(name: keyof Values, value: unknown, byKeyboard: boolean): void {
-    setValues((others) => ({ ...others, [name]: value }));
+    setEntered((others) => ({ ...others, [name]: value }));
     setTypedIn((others) => ({ ...others, [name]: byKeyboard }));
     setTyping(byKeyboard ? name : undefined);
   }
 
   return {
     values,
+    entered,
     submitted,
     typed: changed.some((name) => typedIn[name]),
     showProblems() {

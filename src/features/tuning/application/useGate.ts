@@ -7,6 +7,8 @@ import type { Change } from '@/features/changes/domain/change.types';
 export interface GatedPress {
   locked: boolean;
   disabled: boolean;
+  /** The role is read-only. Pressing says so. */
+  dimmed: boolean;
   onPress: () => void;
 }
 
@@ -20,5 +22,10 @@ export function useGate(kind: Change['kind'], action: () => unknown): GatedPress
     if (await dispatch(requestAccess(orgId, kind))) action();
   }
 
-  return { locked: access === 'locked', disabled: access === 'offline', onPress: () => void enter() };
+  return {
+    locked: access === 'locked',
+    disabled: access === 'offline',
+    dimmed: access === 'read-only',
+    onPress: () => void enter(),
+  };
 }

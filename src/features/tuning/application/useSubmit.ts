@@ -36,10 +36,10 @@ function selectRetried(state: RootState, refused: Batch): boolean {
 export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Submit {
   const dispatch = useAppDispatch();
   const [stage, setStage] = useState<'editing' | 'busy' | 'done'>('editing');
-  const [refusal, setRefusal] = useState<{ batch: Batch; values: object }>();
+  const [refusal, setRefusal] = useState<{ batch: Batch; entered: object }>();
   // The toast's "Try again" can save the very values that the form still holds.
   const retried = useAppSelector(
-    (state) => refusal?.values === form.values && selectRetried(state, refusal.batch),
+    (state) => refusal?.entered === form.entered && selectRetried(state, refusal.batch),
   );
   const done = stage === 'done' || retried;
 
@@ -54,7 +54,7 @@ export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Su
     setStage('busy');
     const batch = await dispatch(submission);
     const refused = batch?.items.every(({ outcome }) => outcome === 'not-applied');
-    if (batch && refused) setRefusal({ batch, values: form.values });
+    if (batch && refused) setRefusal({ batch, entered: form.entered });
     setStage(batch && !refused ? 'done' : 'editing');
   });
 

@@ -28,7 +28,6 @@ export function adGroupFields(adGroup: AdGroup, campaign: Campaign): (keyof AdGr
   return fields;
 }
 
-/** `adGroup` is the copy that the form started from. */
 export function adGroupEdit(
   form: AdGroupForm,
   adGroup: AdGroup,
@@ -43,7 +42,7 @@ export function adGroupEdit(
     searchMatch: { value: form.searchMatch },
     status: { value: form.status },
   };
-  const opened = adGroupForm(adGroup);
-  const edited = adGroupFields(adGroup, campaign).filter((field) => form[field] !== opened[field]);
+  const saved = adGroupForm(adGroup);
+  const edited = adGroupFields(adGroup, campaign).filter((field) => form[field] !== saved[field]);
   return editOf(adGroup, entries, edited, objects);
 }

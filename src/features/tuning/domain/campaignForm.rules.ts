@@ -13,6 +13,8 @@ import { amountText, editOf, type Edit } from './edit.rules';
 
 const PLAIN_FIELDS = ['name', 'dailyBudget', 'targetCpa', 'status'] as const;
 
+const ENDED = 'Apple does not let an end date move once it has passed. Create a new campaign instead.';
+
 export interface CampaignForm {
   name: string;
   dailyBudget: string;
@@ -78,17 +80,20 @@ export function totalBudgetField(
   };
 }
 
-/** `campaign` is the copy that the form started from. */
 export function campaignEdit(form: CampaignForm, campaign: Campaign, setting: Setting): Edit {
   const currency = currencyOf(campaign);
+  const ended = (campaign.endTime ?? Infinity) < setting.now;
   const entries = {
     name: parseName(form.name),
     dailyBudget: parseMoney(form.dailyBudget, currency),
-    endTime: endTimeIn(form, campaign, paceIn(form, campaign, setting)),
+    endTime:
+      ended && form.totalBudget?.trim()
+        ? { problem: ENDED }
+        : endTimeIn(form, campaign, paceIn(form, campaign, setting)),
     targetCpa: parseMoney(form.targetCpa, currency),
     status: { value: form.status },
   };
-  const opened = campaignForm(campaign);
-  const edited = PLAIN_FIELDS.filter((field) => form[field] !== opened[field]);
+  const saved = campaignForm(campaign);
+  const edited = PLAIN_FIELDS.filter((field) => form[field] !== saved[field]);
   return editOf(campaign, entries, [...edited, 'endTime'], setting.objects);
 }

@@ -2,12 +2,13 @@ import { parseWithinBudget } from '@/features/ads/domain/budget.rules';
 import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import type { AdGroup, Campaign, MatchType, ObjectView } from '@/features/ads/domain/object.types';
-import { parseKeywordText } from '@/features/ads/domain/text.rules';
 import {
   ALREADY_A_KEYWORD,
   sameKeyword,
   type AddKeyword,
 } from '@/features/changes/domain/kinds/addKeyword.kind';
+
+import { parseOneKeyword } from './oneKeyword.rules';
 
 export interface KeywordForm {
   text: string;
@@ -36,7 +37,7 @@ function parseOwnBid(text: string, { bidStrategy, dailyBudget }: Campaign): Pars
 }
 
 export function keywordAddition(form: KeywordForm, campaign: Campaign, objects: ObjectView): KeywordAddition {
-  const text = parseKeywordText(form.text);
+  const text = parseOneKeyword(form.text);
   const bid = parseOwnBid(form.bid, campaign);
   const refused = (textProblem?: string): KeywordAddition => ({
     change: null,

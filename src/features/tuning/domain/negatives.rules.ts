@@ -1,17 +1,10 @@
 import type { NegativeDraft } from '@/features/ads/domain/draft.types';
 import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Negative, ObjectView } from '@/features/ads/domain/object.types';
-import { parseKeywordText } from '@/features/ads/domain/text.rules';
-import {
-  ALREADY_EXCLUDED,
-  sameNegative,
-  type AddNegative,
-} from '@/features/changes/domain/kinds/addNegative.kind';
+import { duplicateProblem, type AddNegative } from '@/features/changes/domain/kinds/addNegative.kind';
+import { appliesIn } from '@/features/changes/domain/negative.rules';
 
-/** A campaign's negatives hold in every one of its ad groups. */
-export function appliesIn(negative: Negative, adGroupId: number | undefined): boolean {
-  return negative.adGroupId === null || negative.adGroupId === adGroupId;
-}
+import { parseOneKeyword } from './oneKeyword.rules';
 
 /** Each level under its heading, newest first. With an ad group, only the negatives that hold there. */
 export function negativeSections(negatives: readonly Negative[], adGroupId?: number): (Negative | string)[] {
@@ -29,8 +22,9 @@ export function negativeSections(negatives: readonly Negative[], adGroupId?: num
 
 /** `typed` holds the text as it is in the field. */
 export function parseNegative(typed: NegativeDraft, objects: ObjectView): Parsed<AddNegative> {
-  const text = parseKeywordText(typed.text);
+  const text = parseOneKeyword(typed.text);
   if (text.problem !== undefined) return text;
   const change: AddNegative = { ...typed, kind: 'addNegative', text: text.value };
-  return sameNegative(change, objects) ? { problem: ALREADY_EXCLUDED } : { value: change };
+  const problem = duplicateProblem(change, objects);
+  return problem ? { problem } : { value: change };
 }

@@ -1,5 +1,6 @@
 import { formatNumber } from '@/core/format/numbers';
 import type { Parsed } from '@/features/ads/domain/input.types';
+import { visibleText } from '@/features/ads/domain/text.rules';
 
 export interface ListedKeyword {
   text: string;
@@ -12,8 +13,6 @@ const LONGEST_LIST = 20_000;
 const LINE_BREAK = /\r\n|[\n\r\v\u0085\u2028\u2029]/;
 /** What stands between commas, semicolons or tabs, in any script. The comma of "10,000 steps" divides nothing. */
 const ENTRY = /(?:\d,(?=\d{2,3}\b)|[^,;\t，、；،؛])+/g;
-/** The two joiners are not here: Persian spelling and emoji need them. */
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const BULLET = /^\s*(?:[•◦▪・]|[-–*+]\s|\d{1,2}[.)]\s)/;
 /** Markdown's fences and headings, around a list copied from a document or a chat. */
 const MARKUP = /^\s*(?:```|#+\s).*/;
@@ -45,8 +44,7 @@ export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
   if (list.length > LONGEST_LIST) {
     return { problem: `A list can have at most ${formatNumber(LONGEST_LIST)} characters.` };
   }
-  const typed = list
-    .replace(INVISIBLE, '')
+  const typed = visibleText(list)
     .split(LINE_BREAK)
     .map((line) => line.replace(MARKUP, ''));
   const several = typed.filter((line) => line.trim() !== '').length > 1;

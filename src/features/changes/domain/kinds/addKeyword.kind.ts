@@ -9,6 +9,7 @@ import { keywordIdentity } from '@/features/ads/domain/text.rules';
 
 import { bidProblem } from '../editLimits.rules';
 import type { ProposableKind } from '../kind.types';
+import { blockerOf } from '../negative.rules';
 import { bulkReplies } from '../patch.rules';
 import { deletedParentObstacle, parentFacts, parentLookups, phrase } from '../target.rules';
 
@@ -47,6 +48,14 @@ function obstacleTo(change: AddKeyword, objects: ObjectView): string | undefined
   return problem ?? deletedParentObstacle(change, objects);
 }
 
+function blockedWarning(
+  { campaignId, adGroupId, text }: AddKeyword,
+  objects: ObjectView,
+): string | undefined {
+  const negative = blockerOf(objects.list({ level: 'negative', campaignId }), adGroupId, text);
+  return negative && `Your negative keyword ‘${negative.text}’ blocks this search.`;
+}
+
 function bidText({ campaignId, adGroupId, bid }: AddKeyword, objects: ObjectView): string {
   if (bid) return moneyText(bid, 'setting');
   const defaultBid = objects.find(adGroupRef(campaignId, adGroupId))?.defaultBid;
@@ -58,7 +67,11 @@ export const addKeywordKind: ProposableKind<AddKeyword> = {
   lookup: ({ campaignId, adGroupId }) => ({ list: { level: 'keyword', campaignId, adGroupId } }),
   context: parentLookups,
   locate: sameKeyword,
-  review: (change, { objects }) => ({ change, obstacle: obstacleTo(change, objects) }),
+  review: (change, { objects }) => ({
+    change,
+    obstacle: obstacleTo(change, objects),
+    warning: blockedWarning(change, objects),
+  }),
 
   describe(change, { objects }) {
     const subject = phrase('keyword', change.text, change.matchType);

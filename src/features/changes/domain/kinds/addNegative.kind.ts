@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
+import { formatNumber } from '@/core/format/numbers';
 import type { NegativeDraft } from '@/features/ads/domain/draft.types';
 import { MATCH_LABELS } from '@/features/ads/domain/object.rules';
 import type { Negative, ObjectView } from '@/features/ads/domain/object.types';
-import { foldKeywordText, keywordIdentity } from '@/features/ads/domain/text.rules';
+import { blocks, keywordIdentity } from '@/features/ads/domain/text.rules';
 
 import type { ProposableKind } from '../kind.types';
 import { describeNegative, negativeDetail, negativeEntries } from '../negative.rules';
@@ -12,8 +13,6 @@ import { deletedParentObstacle, parentLookups } from '../target.rules';
 export const AddNegativeSchema = v.object({ kind: v.literal('addNegative'), ...negativeEntries });
 
 export type AddNegative = v.InferOutput<typeof AddNegativeSchema>;
-
-export const ALREADY_EXCLUDED = 'Already excluded.';
 
 function keywordsUnder({ campaignId, adGroupId }: NegativeDraft): {
   level: 'keyword';
@@ -24,21 +23,27 @@ function keywordsUnder({ campaignId, adGroupId }: NegativeDraft): {
 }
 
 /** The negative that the new one would duplicate. */
-export function sameNegative(draft: NegativeDraft, objects: ObjectView): Negative | undefined {
+function sameNegative(draft: NegativeDraft, objects: ObjectView): Negative | undefined {
   const identity = keywordIdentity(draft);
   return objects
     .list({ level: 'negative', campaignId: draft.campaignId })
     .find((negative) => negative.adGroupId === draft.adGroupId && keywordIdentity(negative) === identity);
 }
 
+export function duplicateProblem(draft: NegativeDraft, objects: ObjectView): string | undefined {
+  const status = sameNegative(draft, objects)?.status;
+  if (status === 'PAUSED')
+    return 'This negative exists, but is paused. Remove it under Negatives, then add it again.';
+  return status && 'Already excluded.';
+}
+
 export function blockedKeywordWarning(draft: NegativeDraft, objects: ObjectView): string | undefined {
-  const text = foldKeywordText(draft.text);
-  const blocked = objects
+  const [blocked, ...others] = objects
     .list(keywordsUnder(draft))
-    .find((keyword) => keyword.status === 'ENABLED' && foldKeywordText(keyword.text) === text);
-  return (
-    blocked && `This would block your active keyword ‘${blocked.text}’ (${MATCH_LABELS[blocked.matchType]}).`
-  );
+    .filter((keyword) => keyword.status === 'ENABLED' && blocks(draft, keyword.text));
+  if (!blocked) return undefined;
+  const more = others.length > 0 ? `, and ${formatNumber(others.length)} more` : '';
+  return `This would block your active keyword ‘${blocked.text}’ (${MATCH_LABELS[blocked.matchType]})${more}.`;
 }
 
 export const addNegativeKind: ProposableKind<AddNegative> = {
@@ -49,7 +54,7 @@ export const addNegativeKind: ProposableKind<AddNegative> = {
 
   review: (change, { objects }) => ({
     change,
-    obstacle: sameNegative(change, objects) ? ALREADY_EXCLUDED : deletedParentObstacle(change, objects),
+    obstacle: duplicateProblem(change, objects) ?? deletedParentObstacle(change, objects),
     warning: blockedKeywordWarning(change, objects),
   }),
 

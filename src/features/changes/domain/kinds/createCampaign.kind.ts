@@ -109,7 +109,7 @@ export const createCampaignKind: ProposableKind<CreateCampaign> = {
     const finishing = campaignId !== null;
     const subject = phrase('campaign', plan.campaign.name);
     const budget = `${moneyText(plan.campaign.dailyBudget, 'setting')} a day`;
-    const total = totalBudgetConsequences(plan.campaign, null, world);
+    const total = totalBudgetConsequences(plan.campaign, world);
     const quiet = finishing
       ? 'Only what is missing is added. The campaign’s status stays as it is.'
       : 'It is created paused, and spends nothing until you resume it.';

@@ -1,14 +1,16 @@
 import * as v from 'valibot';
 
-import { figureText } from '@/features/ads/domain/moneyDisplay.rules';
+import { sameMoney } from '@/features/ads/domain/money.rules';
+import { MoneySchema } from '@/features/ads/domain/money.types';
+import { figureText, moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { adGroupRef, effectiveBid, LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import { PatchSchema, type ObjectView, type Patch, type Pausable } from '@/features/ads/domain/object.types';
 
-import { editConsequences } from '../editConsequences.rules';
+import { editConsequences, movesSchedule, totalOf } from '../editConsequences.rules';
 import { fieldProblem } from '../editLimits.rules';
-import type { ProposableKind, Shift } from '../kind.types';
-import { differingFields, fieldsOf, patching, pickFields, type Field } from '../patch.rules';
-import { shiftOf, shiftSentence } from '../shift.rules';
+import type { ProposableKind, Shift, World } from '../kind.types';
+import { differingFields, fieldsOf, FORM_LABELS, patching, pickFields, type Field } from '../patch.rules';
+import { moneyShift, shiftOf, shiftSentence } from '../shift.rules';
 import {
   deletedObstacle,
   parentFacts,
@@ -26,6 +28,8 @@ export const EditChangeSchema = v.object({
   to: PatchSchema,
   /** The account's zone, in which an end time is read as a date. */
   timeZone: v.string(),
+  /** What a campaign's end date allows before and after, where the edit bears on that. */
+  total: v.optional(v.object({ from: v.nullable(MoneySchema), to: v.nullable(MoneySchema) })),
 });
 
 /** New values for an object's fields: a bid, a budget, a name and so on. */
@@ -44,13 +48,48 @@ function valuesOf(object: Pausable, objects: ObjectView): Patch {
   };
 }
 
-export function editChange(object: Pausable, to: Patch, objects: ObjectView, timeZone: string): EditChange {
-  const from = pickFields(valuesOf(object, objects), fieldsOf(to));
-  return { kind: 'edit', target: targetOf(object), from, to, timeZone };
+export function editChange(object: Pausable, to: Patch, world: Omit<World, 'checked'>): EditChange {
+  const from = pickFields(valuesOf(object, world.objects), fieldsOf(to));
+  const total =
+    object.level === 'campaign' && movesSchedule(to)
+      ? { from: totalOf(object, world), to: totalOf({ ...object, ...to }, world) }
+      : undefined;
+  return { kind: 'edit', target: targetOf(object), from, to, timeZone: world.timeZone, total };
 }
 
-function shiftsOf({ target, from, to, timeZone }: EditChange, fields = fieldsOf(to)): Shift[] {
+function fieldShifts({ target, from, to, timeZone }: EditChange, fields: readonly Field[]): Shift[] {
   return fields.map((field) => shiftOf(from, to, field, { level: target.level, timeZone }));
+}
+
+/** The total budget comes just before the end date that stands for it. */
+function shiftsOf(change: EditChange): Shift[] {
+  const { to, total } = change;
+  const fields = fieldsOf(to);
+  return [
+    ...fieldShifts(
+      change,
+      fields.filter((field) => field !== 'endTime'),
+    ),
+    ...(total?.from || total?.to ? [moneyShift(FORM_LABELS.endTime, total.from, total.to)] : []),
+    ...fieldShifts(
+      change,
+      fields.filter((field) => field === 'endTime'),
+    ),
+  ];
+}
+
+/** The name of the one thing that the user changed, if it was only one. */
+function soleLabel({ to }: EditChange): string | undefined {
+  const [field, other] = fieldsOf(to);
+  return field && !other ? FORM_LABELS[field] : undefined;
+}
+
+/** An end date was worked out from a daily budget and a day, and means another total once either moves. */
+function totalObstacle(proposed: EditChange, { total }: EditChange): string | undefined {
+  const asked = proposed.to.endTime ? proposed.total?.to : undefined;
+  if (!asked || !total?.to || sameMoney(asked, total.to)) return undefined;
+  const amounts = `${moneyText(total.to, 'setting')}, not ${moneyText(asked, 'setting')}`;
+  return `That end date would now allow ${amounts}. Cancel, and save again.`;
 }
 
 export const editKind: ProposableKind<EditChange> = {
@@ -65,20 +104,25 @@ export const editKind: ProposableKind<EditChange> = {
     if (!object || deleted) return { change: proposed, obstacle: deleted };
 
     const current = valuesOf(object, world.objects);
-    const warning = shiftsOf({ ...proposed, to: current }, differingFields(proposed.from, current))
+    const warning = fieldShifts({ ...proposed, to: current }, differingFields(proposed.from, current))
       .map(
         ({ label, from, to }) =>
           `The ${label} has changed since, from ${figureText(from)} to ${figureText(to)}.`,
       )
       .join(' ');
 
-    const fields = differingFields(proposed.to, current);
+    // Apple may hold a CPA goal that it does not show, so a removal is always worth sending.
+    const fields = differingFields(proposed.to, { ...current, cpaGoal: current.cpaGoal ?? undefined });
     const to = fields.length > 0 ? pickFields(proposed.to, fields) : proposed.to;
-    const change = editChange(object, to, world.objects, world.timeZone);
+    const change = editChange(object, to, world);
     if (fields.length === 0) return { change, obstacle: 'It already has this value.' };
 
     const problems = fields.map((field) => fieldProblem(object, to, field, world.objects));
-    return { change, obstacle: problems.find((problem) => problem !== null), warning: warning || undefined };
+    return {
+      change,
+      obstacle: problems.find((problem) => problem !== null) ?? totalObstacle(proposed, change),
+      warning: warning || undefined,
+    };
   },
 
   describe(change, world) {
@@ -91,7 +135,7 @@ export const editKind: ProposableKind<EditChange> = {
     const subject = targetPhrase(target, world.objects);
     const consequences = object ? editConsequences(object, to, world) : [];
     return {
-      title: shifts.length === 1 ? `Confirm ${shifts[0]?.label} change` : 'Confirm changes',
+      title: soleLabel(change) ? `Confirm ${soleLabel(change)} change` : 'Confirm changes',
       subject,
       sentence: shiftSentence(subject, shifts),
       shifts,
@@ -115,9 +159,9 @@ export const editKind: ProposableKind<EditChange> = {
 
   summarize(change) {
     const shifts = shiftsOf(change);
-    const only = shifts.length === 1 ? shifts[0]?.label : undefined;
+    const only = soleLabel(change);
     const values = shifts.map(
-      ({ label, from, to }) => `${only ? '' : `${label} `}${figureText(from)} → ${figureText(to)}`,
+      ({ label, from, to }) => `${label === only ? '' : `${label} `}${figureText(from)} → ${figureText(to)}`,
     );
     const name = shortName(change.target);
     return {
