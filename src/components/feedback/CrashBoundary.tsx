@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/inputs/Button';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -8,6 +9,8 @@ import { EmptyState } from './EmptyState';
 interface CrashBoundaryProps {
   /** Adds a "Go back" button beside "Try again". */
   onBack?: () => void;
+  /** Set inside a sheet, which has no page to fill. */
+  inSheet?: boolean;
   children: ReactNode;
 }
 
@@ -20,19 +23,21 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   }
 
   override render(): ReactNode {
-    const { onBack, children } = this.props;
+    const { onBack, inSheet, children } = this.props;
     if (!this.state.crashed) return children;
-    return (
-      <FormScreen centered>
+    const wayBack = (
+      <>
         <EmptyState
           icon="warning-outline"
           tone="error"
-          title="This screen could not be shown"
+          title="This could not be shown"
           detail="If you had just confirmed a change, Activity shows what became of it."
           action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
         />
         {onBack && <Button variant="text" label="Go back" onPress={onBack} />}
-      </FormScreen>
+      </>
     );
+    if (inSheet) return <SafeAreaView edges={['bottom']}>{wayBack}</SafeAreaView>;
+    return <FormScreen centered>{wayBack}</FormScreen>;
   }
 }

@@ -19,7 +19,7 @@ interface NoticeProps {
   /** Makes the line a button, with a chevron. */
   onPress?: () => void;
   action?: { label: string; onPress: () => void; disabled?: boolean };
-  /** Adds a "Dismiss" button. */
+  /** Adds a "Dismiss notice" button. */
   onDismiss?: () => void;
 }
 
@@ -73,7 +73,7 @@ export function Notice({ tone, text, detail, icon, onPress, action, onDismiss }:
             </View>
           </Tappable>
         )}
-        {onDismiss && <IconButton icon="close" label="Dismiss" tone={tone} onPress={onDismiss} />}
+        {onDismiss && <IconButton icon="close" label="Dismiss notice" tone={tone} onPress={onDismiss} />}
       </View>
     </View>
   );

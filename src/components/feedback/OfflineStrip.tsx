@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/layout/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLook, usePalette, type Look } from '@/theme/look';
 import { FIXED_TEXT_SCALE } from '@/theme/scales';
 import { font } from '@/theme/typography';
@@ -24,12 +25,14 @@ export function OfflineStrip({
   const styles = useLook(stripLook);
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
+  // What follows the dot can change every second.
+  useAnnouncement(text?.split(' · ')[0]);
   return (
     <View style={styles.fill}>
       {text ? (
         <View style={[styles.strip, { paddingTop: top }]}>
           <StatusBar style="light" />
-          <View accessible role="status" aria-live="polite" style={styles.line}>
+          <View accessible role="status" style={styles.line}>
             <Icon name={icon} size={16} color={palette.white} />
             <Text maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.text}>
               {text}

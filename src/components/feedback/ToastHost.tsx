@@ -1,23 +1,21 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { Button } from '@/components/inputs/Button';
 import { IconButton } from '@/components/inputs/IconButton';
-import { useDockClearance } from '@/components/layout/FloatingBar';
-import { toneIcons } from '@/components/layout/Icon';
-import { IconTile } from '@/components/layout/IconTile';
-import { RowLabel } from '@/components/layout/RowLabel';
-import { useLargeText } from '@/hooks/useLargeText';
+import { AppText } from '@/components/layout/AppText';
+import { Icon, toneIcons } from '@/components/layout/Icon';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useLook, type Look } from '@/theme/look';
-import { space } from '@/theme/scales';
+import { useLook, usePalette, type Look } from '@/theme/look';
+import { FIXED_TEXT_SCALE, size, space } from '@/theme/scales';
 
 import { presentToast, type ToastMessage } from './toast';
 
-/** The most characters that leave room for an action beside them. */
-const SHORT_DETAIL = 40;
+/** The characters that fit two lines beside both buttons, for each point of the window's width. */
+const FITS_TWO_LINES = 72 / 390;
 
 const config: ToastConfig = {
   // A hidden toast is only moved off screen, where a screen reader would still find it.
@@ -25,74 +23,96 @@ const config: ToastConfig = {
     isVisible ? <ToastCard {...props} onHide={() => hide()} /> : null,
 };
 
-/** Draws toasts just above the dock, within reach of a thumb. Mount it once, last in the app. */
+/**
+ * Draws toasts over the header's title, clear of Back, the rows and any footer. Mount one last in the app
+ * and one in a modal, which hands the current toast back when it closes.
+ */
 export function ToastHost(): ReactElement {
-  return <Toasts position="bottom" bottomOffset={useDockClearance()} />;
-}
-
-/** Draws toasts above an open sheet, and hands the current one back to the app when the sheet closes. */
-export function SheetToastHost(): ReactElement {
   const statusBar = useSafeAreaInsets().top + useSafeAreaFrame().y;
-  useEffect(() => presentToast, []);
-  return <Toasts position="top" topOffset={statusBar + space.sm} />;
-}
-
-function Toasts(placement: ToastProps): ReactElement {
   const duration = useReducedMotion() ? 0 : 180;
-  return <Toast type="card" config={config} animationConfig={{ type: 'timing', duration }} {...placement} />;
+  useEffect(() => presentToast, []);
+  return (
+    <Toast
+      type="card"
+      config={config}
+      topOffset={statusBar + space.xs}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
 
 function ToastCard({
   tone,
   title,
-  detail,
+  detail = '',
   action,
   onHide,
 }: ToastMessage & { onHide: () => void }): ReactElement {
   const styles = useLook(toastLook);
-  const largeText = useLargeText();
-  const actionBelow = largeText || (detail?.length ?? 0) > SHORT_DETAIL;
-  const button = action && (
-    <Button
-      compact
-      variant="text"
-      label={action.label}
-      onPress={() => {
-        onHide();
-        action.onPress();
-      }}
-    />
-  );
+  const { ink, edge } = usePalette().tones[tone];
+  const { width, fontScale } = useWindowDimensions();
+  const tall = (title.length + detail.length) * fontScale > width * FITS_TWO_LINES;
   return (
-    <View style={styles.frame}>
-      <View style={styles.card}>
-        <View style={styles.row}>
-          <View accessible role="alert" style={[styles.row, styles.message]}>
-            {!largeText && <IconTile icon={toneIcons[tone]} tone={tone} />}
-            <RowLabel strong label={title} detail={detail} />
-          </View>
-          {!actionBelow && button}
-          <IconButton icon="close" label="Hide message" onPress={onHide} />
+    <View style={[styles.card, useIsTablet() ? styles.centered : styles.besideBack, { borderColor: edge }]}>
+      <View accessible role="alert" style={styles.message}>
+        <Icon name={toneIcons[tone]} color={ink} />
+        <View style={styles.lines}>
+          <AppText variant="control" tone={tone} numberOfLines={3} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+              {detail}
+            </AppText>
+          ) : null}
         </View>
-        {actionBelow && button && <View style={styles.below}>{button}</View>}
+      </View>
+      <View style={tall ? styles.stacked : styles.across}>
+        {action && (
+          <Button
+            compact
+            inBar
+            variant="text"
+            label={action.label}
+            style={!tall && styles.beside}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton icon="close" label="Dismiss message" onPress={onHide} />
       </View>
     </View>
   );
 }
 
-const toastLook = ({ palette, radius, shadow, size }: Look) =>
+const toastLook = ({ palette, radius, shadow }: Look) =>
   StyleSheet.create({
-    frame: { width: '100%', maxWidth: size.sheetWidth, paddingHorizontal: space.gutter },
     card: {
-      paddingLeft: space.md,
-      paddingRight: space.xs,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: 10,
       backgroundColor: palette.raised,
-      borderColor: palette.tones.neutral.edge,
       borderWidth: 1,
       borderRadius: radius.card,
       boxShadow: shadow.dock,
     },
-    row: { flexDirection: 'row', alignItems: 'center' },
-    message: { flex: 1, gap: 10, paddingVertical: space.md },
-    below: { alignItems: 'flex-end', marginTop: -space.md, paddingRight: space.xs },
+    centered: { width: size.sheetWidth },
+    besideBack: {
+      alignSelf: 'stretch',
+      marginLeft: space.gutter + size.target + 2,
+      marginRight: space.sm,
+    },
+    across: { flexDirection: 'row', alignItems: 'center' },
+    message: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      paddingVertical: space.sm,
+    },
+    lines: { flex: 1 },
+    beside: { marginRight: -space.sm },
+    stacked: { flexDirection: 'column-reverse', alignItems: 'center' },
   });

@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { announce } from '@/hooks/useAnnouncement';
 import type { Tone } from '@/theme/palette';
 
 export interface ToastMessage {
@@ -21,7 +21,7 @@ let showing: ToastMessage | null = null;
 export function showToast(message: ToastMessage): void {
   showing = message;
   presentToast();
-  AccessibilityInfo.announceForAccessibility([message.title, message.detail].filter(Boolean).join('. '));
+  announce([message.title, message.detail].filter(Boolean).join('. '));
 }
 
 /** Draws the current toast, if there is one, in whichever host is now on top. */

@@ -6,6 +6,7 @@ import { cardSurface } from '@/components/layout/Card';
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLook, usePalette, type Look } from '@/theme/look';
+import { size } from '@/theme/scales';
 
 import { LOCKED_HINT, Padlock } from './Padlock';
 import { Tappable } from './Tappable';
@@ -22,6 +23,11 @@ interface ActionTileProps {
   disabled?: boolean;
   /** Looks out of use but stays tappable, so that it can say why. */
   dimmed?: boolean;
+}
+
+/** Tiles share their row equally, except that none is narrower than its label on one line. */
+function roomFor(label: string): number {
+  return Math.max(size.target, label.length * 6.7 + 12);
 }
 
 /** A bordered tile with an orange icon over its label, for an `ActionRow`. */
@@ -44,13 +50,13 @@ export function ActionTile({
       accessibilityHint={locked ? LOCKED_HINT : hint}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.tile, !largeText && styles.equalShare]}
+      style={[styles.tile, !largeText && { flexBasis: 0, minWidth: roomFor(label) }]}
     >
       <Icon name={icon} color={dimmed ? palette.inkHint : palette.accent} />
       <AppText centered muted={dimmed} variant="labelStrong">
         {label}
       </AppText>
-      {locked && <Padlock inset={5} />}
+      {locked && <Padlock inset={-4} />}
     </Tappable>
   );
 }
@@ -73,5 +79,4 @@ const tileLook = (look: Look) =>
       gap: 2,
       padding: look.space.xs,
     },
-    equalShare: { flexBasis: 0 },
   });

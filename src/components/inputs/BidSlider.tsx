@@ -36,7 +36,7 @@ export function BidSlider({
   valueLabel,
 }: BidSliderProps): ReactElement {
   const styles = useLook(sliderLook);
-  const palette = usePalette();
+  const { pageClear } = usePalette();
   const onTrack = (position: number): number => Math.min(max, Math.max(min, position));
   const percentAt = (position: number): number =>
     max > min ? ((onTrack(position) - min) / (max - min)) * 100 : 0;
@@ -44,6 +44,12 @@ export function BidSlider({
   const roomForWord = !useLargeText() && currentPercent > 28 && currentPercent < 70;
   return (
     <View>
+      {/* The platforms draw sliders differently, so theirs is clear, and takes the touches over this one. */}
+      <View style={styles.drawing}>
+        <View style={[styles.track, styles.filled, { flex: percentAt(value) }]} />
+        <View style={styles.thumb} />
+        <View style={[styles.track, { flex: 100 - percentAt(value) }]} />
+      </View>
       <Slider
         aria-label="Bid"
         aria-valuetext={valueLabel}
@@ -57,9 +63,9 @@ export function BidSlider({
         value={onTrack(value)}
         onValueChange={onChange}
         thumbSize={THUMB}
-        thumbTintColor={palette.accent}
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.tones.neutral.edge}
+        thumbTintColor={pageClear}
+        minimumTrackTintColor={pageClear}
+        maximumTrackTintColor={pageClear}
         style={styles.slider}
       />
       <View style={styles.travel}>
@@ -84,9 +90,28 @@ export function BidSlider({
   );
 }
 
-const sliderLook = ({ palette, size }: Look) =>
+const sliderLook = ({ palette, radius, shadow, size }: Look) =>
   StyleSheet.create({
     slider: { height: size.target },
+    drawing: {
+      position: 'absolute',
+      width: '100%',
+      height: size.target,
+      flexDirection: 'row',
+      alignItems: 'center',
+    },
+    track: { height: 6, marginHorizontal: -1, borderRadius: 3, backgroundColor: palette.tones.neutral.edge },
+    filled: { backgroundColor: palette.accent },
+    thumb: {
+      zIndex: 1,
+      width: THUMB,
+      height: THUMB,
+      borderRadius: radius.pill,
+      borderWidth: 2.5,
+      borderColor: palette.accent,
+      backgroundColor: palette.white,
+      boxShadow: shadow.header,
+    },
     marker: { position: 'absolute', width: 64, marginLeft: -32, alignItems: 'center' },
     travel: { height: 7, marginHorizontal: THUMB / 2, marginTop: -7, pointerEvents: 'none' },
     tick: { width: 2, height: 7, borderRadius: 1, backgroundColor: palette.outline },

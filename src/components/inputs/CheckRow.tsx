@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     minHeight: size.target,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },

@@ -15,7 +15,7 @@ interface IconButtonProps {
   hint?: string;
   /** Bordered, like Back and a row's Pause. */
   outlined?: boolean;
-  /** Tinted orange, for a tool that is in use. */
+  /** Ringed in orange, for a tool that is in use. */
   active?: boolean;
   tone?: Tone;
   /** Shows a spinner and ignores presses. */
@@ -51,6 +51,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       aria-busy={busy}
+      accessibilityState={{ selected: active }}
       accessibilityHint={locked ? LOCKED_HINT : hint}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -82,7 +83,7 @@ const iconButtonLook = ({ opacity, palette, radius, size }: Look) =>
       borderRadius: radius.icon,
     },
     outlined: { borderWidth: 1, borderColor: palette.tones.neutral.edge, backgroundColor: palette.card },
-    active: { backgroundColor: palette.tones.accent.tint },
+    active: { borderWidth: 1, borderColor: palette.accent, backgroundColor: palette.tones.accent.tint },
     pressed: { backgroundColor: palette.hairline },
     disabled: { opacity: opacity.disabled },
   });

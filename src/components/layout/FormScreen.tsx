@@ -6,6 +6,7 @@ import { useFooterInset } from '@/hooks/useFooterInset';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { size, space } from '@/theme/scales';
 
+import { Rise } from './Rise';
 import { useDockClearance } from './FloatingBar';
 import { Screen } from './Screen';
 
@@ -17,6 +18,8 @@ interface FormScreenProps {
   aboveDock?: boolean;
   /** Centres short content vertically. */
   centered?: boolean;
+  /** Takes a tablet's whole width, for content in `Columns`. */
+  wide?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -27,6 +30,7 @@ export function FormScreen({
   footer,
   aboveDock,
   centered,
+  wide,
   scrollRef,
   children,
 }: FormScreenProps): ReactElement {
@@ -40,18 +44,22 @@ export function FormScreen({
     <Screen header={header}>
       {/* Android needs the padding too: an edge-to-edge window does not shrink for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.fill}>
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            centered && styles.centered,
-            !footer && foot,
-          ]}
-        >
-          {children}
-        </ScrollView>
+        <Rise style={styles.fill}>
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              centered && styles.centered,
+              wide && styles.wide,
+              !footer && foot,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </Rise>
         {footer ? <View style={[styles.column, foot]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </Screen>
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   content: { flexGrow: 1, paddingBottom: space.gutter },
+  wide: { maxWidth: '100%' },
   centered: { justifyContent: 'center' },
 });

@@ -1,14 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/inputs/Tappable';
-import { useLargeText } from '@/hooks/useLargeText';
 import { useLook, type Look } from '@/theme/look';
 import type { Tone } from '@/theme/palette';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+
+/** The window width, at the usual text size, that leaves room for a badge beside the text. */
+const BADGE_BESIDE_FROM = 360;
+const TILE = 38;
 
 interface HistoryRowProps {
   icon: IconName;
@@ -35,12 +38,15 @@ export function HistoryRow({
   onPress,
 }: HistoryRowProps): ReactElement {
   const styles = useLook(rowLook);
-  const stacked = useLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = Boolean(badge) && width / fontScale < BADGE_BESIDE_FROM;
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={tone} size={TILE} />
       <View style={styles.lines}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={4}>
+          {title}
+        </AppText>
         {detail ? (
           <AppText muted variant="detail">
             {detail}
@@ -84,7 +90,13 @@ const rowLook = ({ palette, size, space }: Look) =>
     grow: { flex: 1 },
     lines: { flex: 1, gap: 3 },
     side: { alignItems: 'flex-end', justifyContent: 'space-between' },
-    below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+    below: {
+      marginLeft: TILE + space.md,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
     // The action's target reaches into the margins, so that its label lines up with the badge.
     action: { marginRight: -space.sm },
     underBadge: { marginBottom: -space.md },

@@ -13,32 +13,44 @@ interface InnerHeaderProps {
   subtitle?: string;
   /** Without it there is no Back button. */
   onBack?: () => void;
-  /** A badge or one action. */
+  /** Beside the title alone, which leaves the whole width to the subtitle. */
+  badge?: ReactNode;
+  /** One or two buttons. */
   right?: ReactNode;
 }
 
 /** The header of a pushed screen: Back, a title over a subtitle, and a slot at the right. */
-export function InnerHeader({ title, subtitle, onBack, right }: InnerHeaderProps): ReactElement {
+export function InnerHeader({ title, subtitle, onBack, badge, right }: InnerHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const stacked = useLargeText();
-  const slot = right ? (
-    <View style={[styles.slot, stacked ? styles.under : styles.beside]}>{right}</View>
-  ) : null;
   return (
     <View style={[styles.bar, { marginTop: top }]}>
       {onBack && <IconButton outlined icon="arrow-back" label="Back" onPress={onBack} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
-          {title}
-        </AppText>
+        <View style={stacked ? styles.overBadge : styles.besideBadge}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {subtitle ? (
-          <AppText muted variant="label" numberOfLines={2} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+          <AppText
+            muted
+            variant="label"
+            numberOfLines={stacked ? 3 : 2}
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}
-        {stacked && slot}
       </View>
-      {!stacked && slot}
+      {right ? <View style={styles.slot}>{right}</View> : null}
     </View>
   );
 }
@@ -53,7 +65,8 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   titles: { flex: 1 },
-  under: { marginTop: space.xs },
-  beside: { maxWidth: '48%' },
+  title: { flexShrink: 1 },
+  overBadge: { alignItems: 'flex-start', marginBottom: 2 },
+  besideBadge: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   slot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -33,7 +33,9 @@ export function SelectionBar({ onDone, onPause, onResume, disabled }: SelectionB
           onPress={onDone}
           style={styles.done}
         />
-        {onResume && <Button label="Resume selected" onPress={onResume} {...action} />}
+        {onResume && (
+          <Button variant={onPause && 'secondary'} label="Resume selected" onPress={onResume} {...action} />
+        )}
         {onPause && <Button label="Pause selected" onPress={onPause} {...action} />}
       </View>
     </FloatingBar>

@@ -1,9 +1,10 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/inputs/IconButton';
 import { useFooterInset } from '@/hooks/useFooterInset';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { usePalette } from '@/theme/look';
 import type { Tone } from '@/theme/palette';
 import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
@@ -38,19 +39,28 @@ export function SheetBody({
   children,
 }: SheetBodyProps): ReactElement {
   const dragHandlers = useContext(SheetDragContext);
+  const { card, hairline } = usePalette();
   const footerInset = useFooterInset();
   const paddingBottom = useIsTablet() ? space.sheet : footerInset;
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
+  const scrolls = ownList || needed > room + 1;
   return (
     <View style={[styles.body, { paddingBottom }]}>
       <View style={styles.heading}>
         <View {...dragHandlers} style={styles.draggable}>
           <IconTile icon={icon} tone={tone} size={40} />
           <View style={styles.titles}>
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText muted variant="detail" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+              <AppText muted variant="detail" numberOfLines={3} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
                 {subtitle}
               </AppText>
             ) : null}
@@ -69,12 +79,16 @@ export function SheetBody({
           tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setNeeded(height)}
           contentContainerStyle={styles.middle}
         >
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { borderColor: scrolls ? hairline : card }]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -87,5 +101,5 @@ const styles = StyleSheet.create({
   close: { marginRight: -10 },
   middle: { gap: space.md, paddingHorizontal: space.sheet, paddingVertical: space.xs },
   listFrame: { height: 520, flexShrink: 1 },
-  footer: { gap: space.sm, paddingHorizontal: space.sheet, paddingTop: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.sheet, paddingTop: space.md, borderTopWidth: 1 },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { motion } from '@/theme/motion';
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
+import { DOUBLE_TAP_MS } from '@/theme/motion';
 
 import { SheetContext, type SheetEntry, type SheetRegistry } from './Sheet';
 import { SheetExit, SheetShell } from './SheetShell';
@@ -42,7 +43,7 @@ function SheetHost({ entries }: { entries: SheetEntry[] }): ReactElement | null 
     const timer =
       phase === 'open'
         ? setTimeout(() => setPhase('leaving'), 0)
-        : setTimeout(() => setPhase('closed'), motion.sheetOut.duration);
+        : setTimeout(() => setPhase('closed'), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [topId, phase]);
 
@@ -57,7 +58,9 @@ function SheetHost({ entries }: { entries: SheetEntry[] }): ReactElement | null 
     <SheetShell label={top?.label} onClose={() => top?.onClose()} onHeight={top && setHeight}>
       {entries.map((entry) => (
         <View key={entry.id} style={entry === top ? styles.shown : styles.hidden}>
-          {entry.children}
+          <CrashBoundary inSheet onBack={entry.onClose}>
+            {entry.children}
+          </CrashBoundary>
         </View>
       ))}
       {!top && <View style={{ height }} />}

@@ -11,9 +11,10 @@ import {
   type GestureResponderHandlers,
 } from 'react-native';
 
-import { SheetToastHost } from '@/components/feedback/ToastHost';
+import { ToastHost } from '@/components/feedback/ToastHost';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasBeenShown } from '@/hooks/useHasBeenShown';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useLook, type Look } from '@/theme/look';
@@ -37,6 +38,7 @@ export function SheetShell({ label, onClose, onHeight, children }: SheetShellPro
   const styles = useLook(shellLook);
   const presence = useAnimatedNumber(0);
   const drag = useAnimatedNumber(0);
+  const shown = useHasBeenShown(label);
   // One sheet replacing another is no new screen to a screen reader, which would otherwise say nothing.
   useAnnouncement(label);
 
@@ -69,7 +71,12 @@ export function SheetShell({ label, onClose, onHeight, children }: SheetShellPro
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, { opacity: presence }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={shown ? onClose : undefined}
+          style={styles.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.layer}>
         <Panel presence={presence} drag={drag}>
@@ -81,12 +88,15 @@ export function SheetShell({ label, onClose, onHeight, children }: SheetShellPro
           </View>
         </Panel>
       </KeyboardAvoidingView>
-      <SheetToastHost />
+      <ToastHost />
     </Modal>
   );
 }
 
-/** An empty panel that slides away after the modal has gone: a modal that lingered would eat the next tap. */
+/**
+ * An empty panel that slides away after the modal has gone. Where the sheet was, it takes the end of a
+ * double tap. The rest of the screen can be used at once.
+ */
 export function SheetExit({ height }: { height: number }): ReactElement {
   const styles = useLook(shellLook);
   const presence = useAnimatedNumber(1);
@@ -95,10 +105,16 @@ export function SheetExit({ height }: { height: number }): ReactElement {
   }, [presence]);
   return (
     <View aria-hidden style={styles.exit}>
-      <Animated.View style={[styles.scrim, { opacity: presence }]} />
-      <Panel presence={presence}>
-        <View style={{ height }} />
-      </Panel>
+      <View style={styles.untouchable}>
+        {' '}
+        <Animated.View style={[styles.scrim, { opacity: presence }]} />
+        <Panel presence={presence}>
+          <View style={{ height }} />
+        </Panel>
+      </View>
+      <View style={[styles.exit, useIsTablet() ? styles.middle : styles.bottom]}>
+        <View collapsable={false} style={[styles.shield, { height }]} />
+      </View>
     </View>
   );
 }
@@ -137,7 +153,9 @@ const shellLook = ({ palette, radius, size, space }: Look) =>
     fill: { flex: 1, outlineWidth: 0 },
     layer: { flex: 1, pointerEvents: 'box-none' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-    exit: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+    exit: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+    untouchable: { flex: 1, pointerEvents: 'none' },
+    shield: { width: '100%' },
     bottom: { justifyContent: 'flex-end' },
     middle: { justifyContent: 'center', alignItems: 'center' },
     panel: {

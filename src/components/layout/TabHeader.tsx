@@ -41,8 +41,9 @@ const headerLook = ({ palette, radius, shadow, size, space }: Look) =>
       minHeight: size.header,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: space.sm,
-      paddingHorizontal: space.gutter,
+      gap: 10,
+      paddingLeft: space.sheet,
+      paddingRight: space.gutter,
     },
     right: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   });

@@ -69,5 +69,5 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactEl
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center' },
-  heading: { paddingTop: space.gutter },
+  heading: { paddingTop: space.sm },
 });

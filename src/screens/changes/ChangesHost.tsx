@@ -12,7 +12,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 
 const OFFERS = {
   undo: { label: 'Undo', propose: proposeUndo },
-  retry: { label: 'Try again', propose: proposeRetry },
+  retry: { label: 'Retry', propose: proposeRetry },
 };
 
 /** The change path's part of every screen: the confirm sheet, and the toasts and haptics that follow it. */

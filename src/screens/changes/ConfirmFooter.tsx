@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { Notice } from '@/components/feedback/Notice';
@@ -11,18 +11,7 @@ import { proposalClosed } from '@/features/changes/application/proposal.slice';
 import { gatedKind } from '@/features/changes/application/proposal.thunks';
 import { isPause } from '@/features/changes/domain/change.rules';
 import { ACCESS_REASONS } from '@/features/changes/domain/gate.rules';
-
-/** Long enough that the second half of a double tap cannot confirm a sheet unread. */
-const READING_TIME = 400;
-
-function useHasBeenShown(terms: string): boolean {
-  const [shown, setShown] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setShown(terms), READING_TIME);
-    return () => clearTimeout(timer);
-  }, [terms]);
-  return shown === terms;
-}
+import { useHasBeenShown } from '@/hooks/useHasBeenShown';
 
 export function ConfirmFooter({ review: { proposal, going, terms } }: { review: Review }): ReactElement {
   const dispatch = useAppDispatch();

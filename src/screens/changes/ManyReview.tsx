@@ -3,13 +3,15 @@ import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { Notice } from '@/components/feedback/Notice';
+import { Button } from '@/components/inputs/Button';
 import { CheckRow } from '@/components/inputs/CheckRow';
 import { AppText } from '@/components/layout/AppText';
 import { selectOrg } from '@/features/account/application/account.selectors';
 import type { Review } from '@/features/changes/application/proposal.selectors';
-import { lineTicked } from '@/features/changes/application/proposal.slice';
+import { lineTicked, proposalUpdated } from '@/features/changes/application/proposal.slice';
 import { describeLine, describeMany } from '@/features/changes/domain/manyText.rules';
 import type { Line } from '@/features/changes/domain/review.rules';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ConfirmFooter } from './ConfirmFooter';
 import { ItemRow } from './ItemRow';
@@ -35,6 +37,20 @@ function LineRow({ line, review: { proposal, world } }: { line: Line; review: Re
   );
 }
 
+function TickAllButton({ review: { proposal, lines } }: { review: Review }): ReactElement {
+  const dispatch = useAppDispatch();
+  const allTicked = proposal.unticked?.length === 0;
+  const unticked = allTicked ? lines.map(({ subject }) => subject) : [];
+  return (
+    <Button
+      compact
+      variant="secondary"
+      label={allTicked ? 'Select none' : 'Select all'}
+      onPress={() => dispatch(proposalUpdated({ id: proposal.id, unticked }))}
+    />
+  );
+}
+
 /** The confirm sheet for pausing or resuming several objects, or every campaign. */
 export function ManyReview({ review }: { review: Review }): ReactElement {
   const { proposal, lines, going, world } = review;
@@ -43,6 +59,7 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
     { ...proposal, lines, going, orgName },
     world,
   );
+  useAnnouncement([sentence, ...warnings].join('. '));
 
   return (
     <SheetList
@@ -53,15 +70,16 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
       rows={[...lines.filter(({ obstacle }) => !obstacle), ...lines.filter(({ obstacle }) => obstacle)]}
       renderRow={(line) => <LineRow line={line} review={review} />}
     >
-      <View accessible role="group" aria-label={sentence}>
-        <ShiftView shift={shift} />
-      </View>
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}
+      <View accessible role="group" aria-label={sentence}>
+        <ShiftView shift={shift} />
+      </View>
       <AppText muted variant="detail">
         {note}
       </AppText>
+      {proposal.unticked && lines.length > 1 && <TickAllButton review={review} />}
     </SheetList>
   );
 }

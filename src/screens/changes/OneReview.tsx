@@ -18,15 +18,19 @@ import { ConfirmFooter } from './ConfirmFooter';
 import { ShiftView } from './ShiftView';
 import { useSpendText } from './useSpendText';
 
+/** The heading may cut a longer subject short, so it is repeated in full among the notes. */
+const SHORT_SUBJECT = 64;
+
 /** The confirm sheet for a single change of any kind. */
 export function OneReview({ review, line }: { review: Review; line: Line }): ReactElement {
   const dispatch = useAppDispatch();
   const { change, obstacle } = line;
   const kind = kindOf(change);
-  const { title, subject, sentence, shifts, notes, ...told } = kind.describe(change, review.world);
+  const { title, subject, sentence, shifts, ...told } = kind.describe(change, review.world);
   const spend = useSpendText(review.proposal.orgId, change);
   const facts = spend ? [{ label: 'Spent', value: spend }, ...told.facts] : told.facts;
   const warnings = line.warning ? [line.warning, ...told.warnings] : told.warnings;
+  const notes = subject.length > SHORT_SUBJECT ? [...told.notes, subject] : told.notes;
   useAnnouncement(obstacle ?? [sentence, ...warnings].join('. '));
 
   return (
@@ -37,6 +41,7 @@ export function OneReview({ review, line }: { review: Review; line: Line }): Rea
       footer={<ConfirmFooter review={review} />}
     >
       {obstacle && <Notice tone="warning" text={obstacle} />}
+      {!obstacle && warnings.map((warning) => <Notice key={warning} tone="warning" text={warning} />)}
       {shifts.length > 0 && (
         <View accessible role="group" aria-label={sentence} style={styles.shifts}>
           {shifts.map((shift) => (
@@ -51,7 +56,6 @@ export function OneReview({ review, line }: { review: Review; line: Line }): Rea
           onChange={(on) => dispatch(startNowTicked(on))}
         />
       )}
-      {!obstacle && warnings.map((warning) => <Notice key={warning} tone="warning" text={warning} />)}
       {facts.length > 0 && (
         <View>
           {facts.map((fact, index) => (

@@ -8,6 +8,7 @@ import { formatNumber } from '@/core/format/numbers';
 import type { Shift } from '@/features/changes/domain/kind.types';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLook, usePalette, type Look } from '@/theme/look';
+import { FIXED_TEXT_SCALE } from '@/theme/scales';
 
 /** The characters that fit in one box, side by side, for each point of a phone's width. */
 const FITS = { hero: 5 / 390, title: 11 / 390 };
@@ -38,8 +39,15 @@ export function ShiftView({ shift: { label, from, to, percent, fromNote } }: { s
       <Icon name={stacked ? 'arrow-down' : 'arrow-forward'} size={18} color={palette.inkMuted} />
       <View style={[styles.box, styles.after, !stacked && styles.half]}>
         <AppText tone="accent" variant="labelStrong">
-          {percent === undefined ? after : `${after} · ${percentText(percent)}`}
+          {after}
         </AppText>
+        {percent !== undefined && (
+          <View style={styles.tag}>
+            <AppText variant="badge" maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.percent}>
+              {percentText(percent)}
+            </AppText>
+          </View>
+        )}
         <Amount figure={to} size={size} />
       </View>
     </View>
@@ -48,8 +56,18 @@ export function ShiftView({ shift: { label, from, to, percent, fromNote } }: { s
 
 const shiftLook = ({ palette, radius, space }: Look) =>
   StyleSheet.create({
-    pair: { alignItems: 'center', gap: space.sm },
+    pair: { alignItems: 'center', gap: space.sm, paddingTop: 6 },
     across: { flexDirection: 'row' },
+    tag: {
+      position: 'absolute',
+      top: -10,
+      right: space.md,
+      paddingHorizontal: space.sm,
+      paddingVertical: 2,
+      borderRadius: radius.pill,
+      backgroundColor: palette.accent,
+    },
+    percent: { color: palette.onAccent },
     half: { flex: 1 },
     box: {
       alignSelf: 'stretch',

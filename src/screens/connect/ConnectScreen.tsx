@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useAppSelector } from '@/bootstrap/store.hooks';
 import { AppText } from '@/components/layout/AppText';
 import { BrandMark } from '@/components/layout/BrandMark';
-import { FormScreen } from '@/components/layout/FormScreen';
 import { Rise } from '@/components/layout/Rise';
+import { FormScreen } from '@/components/layout/FormScreen';
 import { selectRefusal } from '@/features/account/application/account.selectors';
 import { EMPTY_DRAFT } from '@/features/account/domain/credentialsForm.rules';
 import { space } from '@/theme/scales';
@@ -20,15 +20,17 @@ export function ConnectScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   return (
     <FormScreen scrollRef={scrollRef} centered>
-      <Rise style={styles.brand}>
-        <BrandMark size={70} />
+      <View style={styles.brand}>
+        <Rise by="grow">
+          <BrandMark size={70} />
+        </Rise>
         <AppText role="heading" variant="brand">
           Adtiller
         </AppText>
         <AppText centered muted>
           Watch and control your Apple Ads spend.
         </AppText>
-      </Rise>
+      </View>
       {refusal === undefined ? <OfferedLogin /> : <RefusedCredentials message={refusal} />}
       <CredentialsForm draft={draft} onChange={setDraft} scrollRef={scrollRef} />
       <AppText centered muted variant="label">

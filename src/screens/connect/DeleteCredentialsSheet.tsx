@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
 
-import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
-import { Notice } from '@/components/feedback/Notice';
+import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { showToast } from '@/components/feedback/toast';
 import { Button } from '@/components/inputs/Button';
 import { ButtonRow } from '@/components/inputs/ButtonRow';
 import { AppText } from '@/components/layout/AppText';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetBody } from '@/components/layout/SheetBody';
-import { countOf } from '@/core/format/numbers';
 import { deleteCredentials } from '@/features/account/application/signIn.thunks';
-import { selectUnsettledTitles } from '@/features/changes/application/activity.selectors';
 
+import { UnsettledWarning } from './UnsettledWarning';
 import { useAttempt } from './useAttempt';
 
 const TITLE = 'Delete credentials?';
@@ -30,7 +27,6 @@ const SHORTFALLS = {
 
 export function DeleteCredentialsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const unsettled = useAppSelector(selectUnsettledTitles, shallowEqual);
   const { busy, run } = useAttempt();
 
   async function erase(): Promise<void> {
@@ -56,13 +52,7 @@ export function DeleteCredentialsSheet({ onClose }: { onClose: () => void }): Re
           private key to connect again.
         </AppText>
         <AppText variant="bodyStrong">Enabled campaigns keep running and spending.</AppText>
-        {unsettled.length > 0 && (
-          <Notice
-            tone="warning"
-            text={`${countOf(unsettled.length, 'change')} not confirmed. Adtiller will stop checking, so look at ads.apple.com.`}
-            detail={unsettled.join('\n')}
-          />
-        )}
+        <UnsettledWarning consequence="Adtiller will stop checking" />
       </SheetBody>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { SkeletonCards } from '@/components/feedback/SkeletonCards';
 import { Button } from '@/components/inputs/Button';
 import { IconButton } from '@/components/inputs/IconButton';
+import { Columns } from '@/components/layout/Columns';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { InnerHeader } from '@/components/layout/InnerHeader';
 import {
@@ -42,7 +43,7 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
     <InnerHeader
       title="Choose an organization"
       onBack={first ? undefined : navigation.goBack}
-      right={<IconButton icon="refresh" label="Refresh" busy={busy} onPress={refresh} />}
+      right={<IconButton icon="refresh-outline" label="Refresh" busy={busy} onPress={refresh} />}
     />
   );
   const nothingListed = busy ? (
@@ -51,14 +52,14 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
     <EmptyState
       icon={failure ? 'warning-outline' : 'business-outline'}
       tone={failure ? 'error' : undefined}
-      title={failure ? 'Organizations did not load' : 'No organizations'}
+      title={failure ? 'The organizations could not be loaded' : 'No organizations'}
       detail={failure?.message ?? 'Ask an account admin to give this API user access in Apple Ads.'}
       action={{ label: 'Try again', onPress: refresh }}
     />
   );
 
   return (
-    <FormScreen header={header}>
+    <FormScreen wide header={header}>
       {orgs.length === 0 && nothingListed}
       {orgs.length > 0 && failure && (
         <Notice tone="warning" text="This list may be out of date" detail={failure.message} />
@@ -69,14 +70,19 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
           text="The free plan includes one organization. Premium switches between them."
         />
       )}
-      {orgs.map((org) => (
-        <OrgRow
-          key={org.orgId}
-          org={org}
-          active={org.orgId === activeOrgId}
-          onChoose={org.orgId === activeOrgId ? navigation.goBack : () => void dispatch(chooseOrg(org.orgId))}
-        />
-      ))}
+      <Columns>
+        {' '}
+        {orgs.map((org) => (
+          <OrgRow
+            key={org.orgId}
+            org={org}
+            active={org.orgId === activeOrgId}
+            onChoose={
+              org.orgId === activeOrgId ? navigation.goBack : () => void dispatch(chooseOrg(org.orgId))
+            }
+          />
+        ))}
+      </Columns>
       {first && (
         <Button compact variant="text" label="Use other credentials" onPress={() => setDeleting(true)} />
       )}

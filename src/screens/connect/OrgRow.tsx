@@ -84,6 +84,7 @@ const rowLook = (look: Look) =>
   StyleSheet.create({
     row: {
       ...cardSurface(look),
+      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: look.space.md,

@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/navigation/routes.types';
 
 import { CredentialsForm } from './CredentialsForm';
 import { DiscardGuard } from './DiscardGuard';
+import { UnsettledWarning } from './UnsettledWarning';
 
 export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCredentials'>): ReactElement {
   const [draft, setDraft] = useState(EMPTY_DRAFT);
@@ -19,6 +20,7 @@ export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCre
       header={<InnerHeader title="Replace credentials" onBack={navigation.goBack} />}
     >
       <Notice tone="info" text="Your current credentials keep working until Apple accepts the new ones." />
+      <UnsettledWarning consequence="New credentials may not be able to check" />
       <CredentialsForm draft={draft} onChange={setDraft} scrollRef={scrollRef} />
       <DiscardGuard unsaved={Object.values(draft).some(Boolean)} />
     </FormScreen>

@@ -5,14 +5,11 @@ import { FilterChips } from '@/components/inputs/FilterChips';
 import { IconButton } from '@/components/inputs/IconButton';
 import { TextBox } from '@/components/inputs/TextBox';
 import { AppText } from '@/components/layout/AppText';
-import { MATCH_LABELS } from '@/features/ads/domain/object.rules';
-import { MatchTypeSchema } from '@/features/ads/domain/object.types';
 import type { KeywordRow } from '@/features/wizard/domain/wizard.types';
+import { MATCH_OPTIONS } from '@/screens/tuning/pickers';
 import { size, space } from '@/theme/scales';
 
 import type { RowActions } from './useKeywordRows';
-
-const MATCH_CHOICES = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
 
 interface KeywordRowFieldsProps {
   row: KeywordRow;
@@ -86,7 +83,7 @@ export const KeywordRowFields = memo(function KeywordRowFields({
       <View style={styles.terms}>
         <FilterChips
           label={`Match type of keyword ${number}`}
-          options={MATCH_CHOICES}
+          options={MATCH_OPTIONS}
           value={matchType}
           onChange={(chosen) => actions.edit(id, { matchType: chosen })}
         />

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { showToast } from '@/components/feedback/toast';
 import type { Choice } from '@/components/inputs/choice.types';
 import { Segments } from '@/components/inputs/Segments';
+import { Columns } from '@/components/layout/Columns';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
 import { SettingsRow } from '@/components/layout/SettingsRow';
@@ -43,34 +44,40 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <FormScreen aboveDock>
-      <PlanCard />
+    <FormScreen aboveDock wide>
+      <Columns>
+        <>
+          <SectionLabel>Plan</SectionLabel>
+          <PlanCard />
 
-      <SectionLabel>Default period</SectionLabel>
-      <Segments
-        label="Default period"
-        options={PERIOD_CHOICES}
-        value={defaultPeriod}
-        onChange={(value) => save({ defaultPeriod: value })}
-      />
+          <SectionLabel>Default period</SectionLabel>
+          <Segments
+            label="Default period"
+            options={PERIOD_CHOICES}
+            value={defaultPeriod}
+            onChange={(value) => save({ defaultPeriod: value })}
+          />
 
-      <SectionLabel>Appearance</SectionLabel>
-      <Segments
-        label="Appearance"
-        options={APPEARANCES}
-        value={appearance}
-        onChange={(value) => save({ appearance: value })}
-      />
+          <SectionLabel>Appearance</SectionLabel>
+          <Segments
+            label="Appearance"
+            options={APPEARANCES}
+            value={appearance}
+            onChange={(value) => save({ appearance: value })}
+          />
+        </>
+        <>
+          <CredentialsSection />
 
-      <CredentialsSection />
-
-      <SectionLabel>About</SectionLabel>
-      <SettingsRow
-        icon="shield-checkmark-outline"
-        label="Privacy statement"
-        onPress={() => navigation.navigate('Privacy')}
-      />
-      <SettingsRow icon="information-circle-outline" label="Version" value={config.version} />
+          <SectionLabel>About</SectionLabel>
+          <SettingsRow
+            icon="shield-checkmark-outline"
+            label="Privacy statement"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <SettingsRow icon="information-circle-outline" label="Version" value={config.version} />
+        </>
+      </Columns>{' '}
     </FormScreen>
   );
 }

@@ -18,7 +18,7 @@ interface PickerProps<Value> {
   onChange: (value: Value) => void;
 }
 
-const MATCH_OPTIONS = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
+export const MATCH_OPTIONS = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
 
 export function MatchTypePicker({
   hints,
