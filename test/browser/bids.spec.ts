@@ -1,8 +1,9 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button } from './account';
-import { confirm, openOrg, row } from './support/actions';
+import { confirm, drill, openOrg, openPath, press } from './support/actions';
+import { button, field, row, said, sentence, sheet } from './support/controls';
+import { writtenBodies } from './support/requests';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
-import { AD_GROUP, CAMPAIGN, drill, field, openPath, press, said, sentence, sheet, writes } from './tuning';
 
 const keywordOf = (standIn, text, id = ACCOUNTS.typical) => standIn.account(id).keywords.find({ text });
 const anyWrite = { where: ({ isWrite }) => isWrite };
@@ -41,7 +42,7 @@ test('a double tap on Apply confirms nothing, and Cancel keeps the bid that was 
   await expect(button(page, 'Confirm')).toBeEnabled();
   await press(page, 'Cancel');
   await expect(field(page, 'New bid')).toHaveValue('1.44');
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('the slider, the presets and the field stay in step, and the chart is one tap away', async ({
@@ -90,7 +91,7 @@ test('a bid that cannot be used gets its reason, and typed text is not dropped u
   await press(page, 'Close');
   await press(page, 'Discard');
   await expect(sheet(page)).toBeHidden();
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('a refused bid stays typed, and one that Apple answers with "4" shows as 4.00', async ({
@@ -122,7 +123,7 @@ test('a bid that was changed elsewhere shows its true old value before it can be
   await press(page, 'Apply');
   await expect(sentence(page, "Keyword 'budget planner' (Exact) bid 2.00 USD → 1.44 USD")).toBeVisible();
   await expect(said(page, 'from 1.20 USD to 2.00 USD')).toBeVisible();
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('the bid controls go once the campaign turns out to bid automatically', async ({ page, standIn }) => {

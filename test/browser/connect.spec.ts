@@ -1,11 +1,11 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button, keychainItems, storedItems } from './account';
-import { connect, openOrg, row } from './support/actions';
+import { connect, openOrg } from './support/actions';
+import { button, field, row } from './support/controls';
+import { keychainItems, storedItems } from './support/storage';
 import { expect, test } from './support/test';
 
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
-const picker = (page) => page.getByRole('heading', { name: 'Choose an organization' });
+const orgPicker = (page) => page.getByRole('heading', { name: 'Choose an organization' });
 
 function newKey(namedCurve = 'prime256v1') {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve });
@@ -30,7 +30,7 @@ test('Acceptance check 1: Failed connection', async ({ page, standIn }) => {
   await expect(page.getByRole('alert')).toContainText('invalid_client');
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Connect')).toBeInViewport();
-  await expect(box(page, 'Client ID')).toHaveValue(standIn.sampleLogin.clientId);
+  await expect(field(page, 'Client ID')).toHaveValue(standIn.sampleLogin.clientId);
   expect(Object.keys(await storedItems(page))).toEqual(['device/install/']);
 });
 
@@ -61,7 +61,7 @@ test('missing ids and unusable keys are explained before any request', async ({ 
     'Enter the Key ID.',
     'Paste the private key.',
   ]);
-  await expect(box(page, 'Client ID')).toBeFocused();
+  await expect(field(page, 'Client ID')).toBeFocused();
 
   for (const [privateKeyPem, reason] of [
     [newKey().publicKeyPem, /public half.*Apple does not/],
@@ -87,23 +87,23 @@ test("two pastes connect: Apple's block of ids, and a key that then leaves the s
   await page.goto('/');
 
   await copy(`clientId ${clientId}\r\nteamId ${teamId}\r\nkeyId ${keyId}\r\n`);
-  await box(page, 'Client ID').press('ControlOrMeta+V');
-  await expect(box(page, 'Client ID')).toHaveValue(clientId);
-  await expect(box(page, 'Team ID')).toHaveValue(teamId);
-  await expect(box(page, 'Key ID')).toHaveValue(keyId);
+  await field(page, 'Client ID').press('ControlOrMeta+V');
+  await expect(field(page, 'Client ID')).toHaveValue(clientId);
+  await expect(field(page, 'Team ID')).toHaveValue(teamId);
+  await expect(field(page, 'Key ID')).toHaveValue(keyId);
 
   await copy(privateKeyPem.replaceAll('\n', '\r\n'));
   await button(page, 'Paste').click();
   await expect(page.getByText('Key added')).toBeVisible();
-  await expect(box(page, 'Private key')).toHaveValue('');
+  await expect(field(page, 'Private key')).toHaveValue('');
   await button(page, 'Connect').click();
-  await expect(picker(page)).toBeVisible();
+  await expect(orgPicker(page)).toBeVisible();
 });
 
 test('the set-up steps have commands to copy, and leave the form as it was', async ({ context, page }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto('/');
-  await box(page, 'Team ID').fill('SEARCHADS.half');
+  await field(page, 'Team ID').fill('SEARCHADS.half');
   await button(page, 'Where do I get these?').click();
   await button(page, 'Copy the private key command').click();
   await expect(page.getByText('Copied')).toBeVisible();
@@ -111,7 +111,7 @@ test('the set-up steps have commands to copy, and leave the form as it was', asy
     'openssl ecparam -genkey -name prime256v1 -noout -out private-key.pem',
   );
   await button(page, 'Back').click();
-  await expect(box(page, 'Team ID')).toHaveValue('SEARCHADS.half');
+  await expect(field(page, 'Team ID')).toHaveValue('SEARCHADS.half');
 });
 
 test('a clock 5 minutes fast is refused and named, and one 30 seconds fast connects', async ({
@@ -125,13 +125,13 @@ test('a clock 5 minutes fast is refused and named, and one 30 seconds fast conne
 
   standIn.setClock(() => Date.now() - 30_000);
   await button(page, 'Connect').click();
-  await expect(picker(page)).toBeVisible();
+  await expect(orgPicker(page)).toBeVisible();
 });
 
 test('the sample login connects in one tap, and a reload waits for no reply', async ({ page, standIn }) => {
   await page.goto('/');
   await page.getByRole('button', { name: /sample/i }).click();
-  await expect(picker(page)).toBeVisible();
+  await expect(orgPicker(page)).toBeVisible();
   await expect(button(page, 'Back')).toBeHidden();
   await row(page, 'Fernleaf Europe').click();
   await expect(button(page, 'Fernleaf Europe, switch organization')).toBeVisible();

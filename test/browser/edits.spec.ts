@@ -1,20 +1,9 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button } from './account';
-import { confirm, openOrg } from './support/actions';
+import { confirm, drill, openOrg, openPath, press } from './support/actions';
+import { button, field, picker, said, sentence, sheet } from './support/controls';
+import { writtenBodies } from './support/requests';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
-import {
-  AD_GROUP,
-  CAMPAIGN,
-  drill,
-  field,
-  openPath,
-  picker,
-  press,
-  said,
-  sentence,
-  sheet,
-  writes,
-} from './tuning';
 
 const usd = (amount) => ({ amount, currency: 'USD' });
 
@@ -45,17 +34,17 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
   await expect(page.getByRole('heading', { name: 'Pennywell Core' })).toBeVisible();
   await expect(sheet(page)).toBeHidden();
   const body = { name: 'Pennywell Core', dailyBudget: { value: usd('80.60') } };
-  expect(writes(standIn)).toEqual([body, body]);
+  expect(writtenBodies(standIn)).toEqual([body, body]);
 });
 
-test('a form closes once the toast’s Try again has saved it', async ({ page, standIn }) => {
+test('a form closes once the toast’s Retry has saved it', async ({ page, standIn }) => {
   await openEdit(page, standIn, CAMPAIGN);
   standIn.inject({ match: { method: 'PUT' }, fault: { type: 'error', status: 400 } });
   await field(page, 'Name').fill('Pennywell Core');
   await button(page, 'Save').click();
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
-  await button(page, 'Try again').click();
+  await button(page, 'Retry').click();
   await confirm(page);
   await expect(page.getByRole('heading', { name: 'Pennywell Core' })).toBeVisible();
 });
@@ -71,7 +60,7 @@ test('a total budget becomes an end date, and the sheet says when a new daily bu
   await confirm(page);
 
   await button(page, 'Edit').click();
-  expect(writes(standIn)).toEqual([{ endTime: expect.any(String) }]);
+  expect(writtenBodies(standIn)).toEqual([{ endTime: expect.any(String) }]);
   await expect(field(page, 'Total budget')).toHaveValue('600.00');
   await field(page, 'Daily budget').fill('70');
   await expect(field(page, 'Total budget')).toHaveValue('700.00');
@@ -110,7 +99,7 @@ test('a problem shows beside its field, and Back asks before dropping the form',
   await button(page, 'Back').click();
   await press(page, 'Discard');
   await expect(page.getByRole('heading', { name: CAMPAIGN })).toBeVisible();
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('an ad group’s form saves its five fields in one request', async ({ page, standIn }) => {
@@ -124,7 +113,7 @@ test('an ad group’s form saves its five fields in one request', async ({ page,
   await confirm(page);
 
   await expect(page.getByRole('heading', { name: 'Core', exact: true })).toBeVisible();
-  expect(writes(standIn)).toHaveLength(1);
+  expect(writtenBodies(standIn)).toHaveLength(1);
   expect(standIn.account(ACCOUNTS.typical).adGroups.find({ name: 'Core' })).toMatchObject({
     status: 'PAUSED',
     searchMatch: true,
@@ -148,7 +137,9 @@ test('the placement changes for the whole campaign, and leaves the ad group’s 
 
   await expect(button(page, /Placement/)).toContainText('Search tab');
   await expect(field(page, 'Name')).toHaveValue('Core');
-  expect(writes(standIn)).toEqual([{ targeting: { supplyPlacement: { include: ['APPSTORE_SEARCH_TAB'] } } }]);
+  expect(writtenBodies(standIn)).toEqual([
+    { targeting: { supplyPlacement: { include: ['APPSTORE_SEARCH_TAB'] } } },
+  ]);
 });
 
 test('Edit offers Premium and carries on to the form, which cannot be saved offline', async ({

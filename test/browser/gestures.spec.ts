@@ -1,22 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
-import { openOrg, row } from './support/actions';
-import { expect, test } from './support/test';
-
-const campaign = 'Pennywell US Generic';
-
-async function drag(page: Page, target: Locator, by: { x: number; y: number }) {
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + by.x, y + height / 2 + by.y, { steps: 12 });
-  await page.mouse.up();
-}
-
-test.beforeEach(({ page, standIn }) => openOrg(page, standIn));
+import { confirm, press } from './support/actions';
+import { button, row, tab, toast } from './support/controls';
+import { doubleTap, drag } from './support/gestures';
+import { writes } from './support/requests';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
+import { test } from './support/signedIn';
+import { expect } from './support/test';
 
 test('a sheet closes on a long drag or a tap outside, and stays after a short drag', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  const pause = page.getByRole('button', { name: `Pause ${campaign}` });
+  const pause = page.getByRole('button', { name: `Pause ${CAMPAIGN}` });
   const sheet = page.getByRole('dialog');
 
   await pause.click();
@@ -27,12 +19,14 @@ test('a sheet closes on a long drag or a tap outside, and stays after a short dr
 
   await pause.click();
   await expect(sheet).toBeVisible();
-  await page.mouse.click(20, 20);
-  await expect(sheet).toBeHidden();
+  await expect(async () => {
+    await page.mouse.click(20, 20);
+    expect(await sheet.count()).toBe(0);
+  }).toPass();
 });
 
 test('a drag across a chart reads an earlier day', async ({ page }) => {
-  await row(page, campaign).click();
+  await row(page, CAMPAIGN).click();
   const earlierDay = page.getByText(/^\w{3}, \w{3} \d+$/);
   const chart = page.getByRole('img', { name: /^Daily spend chart, 7 days/ });
   await expect(chart).toBeVisible();
@@ -41,3 +35,61 @@ test('a drag across a chart reads an earlier day', async ({ page }) => {
   await drag(page, chart, { x: -80, y: 0 });
   await expect(earlierDay).toBeVisible();
 });
+
+test('a double tap on Pause leaves its sheet open, and one on Confirm presses nothing behind it', async ({
+  page,
+  standIn,
+}) => {
+  await page.setViewportSize({ width: 390, height: 900 });
+  await doubleTap(page, button(page, `Pause ${CAMPAIGN}`));
+  await expect(button(page, 'Confirm')).toBeEnabled();
+
+  // Settings, in the dock, is under Confirm.
+  await doubleTap(page, button(page, 'Confirm'));
+  await expect(button(page, `Resume ${CAMPAIGN}`)).toBeVisible();
+  await expect(tab(page, 'Campaigns')).toHaveAttribute('aria-selected', 'true');
+  expect(writes(standIn)).toHaveLength(1);
+});
+
+test('a toast leaves Back, the period switch and everything under them free', async ({ page }) => {
+  await row(page, CAMPAIGN).click();
+  await button(page, `Pause ${AD_GROUP}`).click();
+  await confirm(page);
+  await button(page, 'Undo').hover();
+
+  const message = await toast(page, 'Paused').boundingBox();
+  const back = await button(page, 'Back').boundingBox();
+  const period = await tab(page, '30d').boundingBox();
+  expect(message.x).toBeGreaterThan(back.x + back.width);
+  expect(message.y + message.height).toBeLessThan(period.y + period.height / 2);
+});
+
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false],
+] as const) {
+  test(`a screen, a sheet and a pressed button ${moves ? 'move' : 'only fade with Reduce Motion'}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    const movement = await page.evaluateHandle(() => {
+      const seen = { moved: false };
+      const transforms = new WeakMap();
+      new MutationObserver((changes) => {
+        for (const { target } of changes) {
+          const { transform } = target.style;
+          if (transforms.has(target) && transforms.get(target) !== transform) seen.moved = true;
+          transforms.set(target, transform);
+        }
+      }).observe(document, { attributeFilter: ['style'], subtree: true });
+      return seen;
+    });
+
+    await row(page, CAMPAIGN).click();
+    await button(page, `Pause ${CAMPAIGN}`).click();
+    await press(page, 'Cancel');
+    await button(page, 'Negatives').click();
+    await expect(button(page, 'Remove jobs')).toBeVisible();
+    expect(await movement.jsonValue()).toEqual({ moved: moves });
+  });
+}

@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button } from './account';
-import { rowNames } from './figures';
-import { confirm, openOrg, row } from './support/actions';
+import { confirm, openOrg } from './support/actions';
+import { button, row } from './support/controls';
+import { rowNames } from './support/figures';
 import { expect, test } from './support/test';
 
 /** The account "Garden", whose campaigns have spent these amounts. */

@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button } from './account';
-import { choosePeriod, metricNames, METRICS, setClocks } from './figures';
-import { openOrg, row } from './support/actions';
+import { openOrg, setClocks } from './support/actions';
+import { button, row, tab } from './support/controls';
+import { metricNames, METRICS } from './support/figures';
 import { expect, test } from './support/test';
 
 const CAMPAIGN_REPORT = '/v1/reports/apps/campaigns/query';
@@ -18,7 +18,7 @@ test('Acceptance check 2: Period switch', async ({ page, standIn }) => {
   };
   await openOrg(page, standIn);
 
-  await choosePeriod(page, 'Today');
+  await tab(page, 'Today').click();
   await expectMetrics('group', 1);
   await expect(page.getByText('Mar 10 · Apple can lag up to 3 hours')).toBeVisible();
 
@@ -26,7 +26,7 @@ test('Acceptance check 2: Period switch', async ({ page, standIn }) => {
   await expectMetrics('radio', 1);
   await expect(page.getByRole('img', { name: /^Hourly spend chart, 16 hours/ })).toBeVisible();
 
-  await choosePeriod(page, '30d');
+  await tab(page, '30d').click();
   await expectMetrics('radio', 30);
   await expect(
     page.getByRole('img', { name: /^Daily spend chart, 30 days, Tue, Feb 9 to Today/ }),
@@ -114,7 +114,7 @@ test('with the phone in Los Angeles and the account in Tokyo, Today is Tokyo’s
 }) => {
   await openOrg(page, standIn, 'Kotori Works');
 
-  await choosePeriod(page, 'Today');
+  await tab(page, 'Today').click();
 
   await expect(page.getByText(/^Mar 11 · Tokyo time/)).toBeVisible();
   await expect(page.getByRole('group', { name: /^Total spend, [\d,]+ JPY$/ })).toBeVisible();

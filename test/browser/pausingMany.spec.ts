@@ -1,5 +1,9 @@
-import { button, PUT, test, toast, TOP, writes } from './control';
-import { confirm, countTaps, row } from './support/actions';
+import { confirm, press } from './support/actions';
+import { button, checkbox, heading, row, toast } from './support/controls';
+import { countTaps } from './support/gestures';
+import { PUT, writes } from './support/requests';
+import { CAMPAIGN } from './support/samples';
+import { test } from './support/signedIn';
 import { expect } from './support/test';
 
 const BULK = { path: '/keywords/bulk-update' };
@@ -75,14 +79,28 @@ test('after a reload in the middle of Pause all, it says what may still run and 
   expect(enabled(account)).toEqual(before);
 });
 
+test('the set to resume can be cleared and ticked again as a whole', async ({ page, account }) => {
+  await button(page, 'Pause all').click();
+  await confirm(page);
+  await button(page, 'Resume these').click();
+  await checkbox(page, CAMPAIGN).uncheck();
+  await press(page, 'Select all');
+  await expect(heading(page, 'Resume 11 campaigns')).toBeVisible();
+
+  await press(page, 'Select none');
+  await checkbox(page, CAMPAIGN).check();
+  await confirm(page);
+  await expect.poll(() => enabled(account)).toEqual([CAMPAIGN]);
+});
+
 test('the set to resume can be dismissed for good', async ({ page }) => {
   await button(page, 'Pause all').click();
   await confirm(page);
   await expect(toast(page, 'All paused')).toBeVisible();
 
-  await button(page, 'Dismiss').click();
+  await button(page, 'Dismiss notice').click();
   await page.reload();
-  await expect(button(page, `Resume ${TOP}`)).toBeVisible();
+  await expect(button(page, `Resume ${CAMPAIGN}`)).toBeVisible();
   await expect(button(page, 'Resume these')).toBeHidden();
 });
 
@@ -108,7 +126,7 @@ test('a batch is told by item under its toast, and only the failures are tried a
   standIn,
 }) => {
   standIn.inject({ match: BULK, fault: { type: 'partial', failed: [0, 1], message: 'Under review' } });
-  await row(page, TOP).click();
+  await row(page, CAMPAIGN).click();
   await row(page, 'Budgeting Core').click();
   await row(page, 'budget planner').waitFor();
   await pauseAllShown(page);
@@ -126,7 +144,7 @@ test('"Select all" takes only what the search shows', async ({ page, account }) 
   const others = enabled(account).filter((name) => !name.startsWith('Sproutly'));
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search by name' }).fill('sproutly');
-  await expect(row(page, TOP)).toBeHidden();
+  await expect(row(page, CAMPAIGN)).toBeHidden();
   await pauseAllShown(page);
   await confirm(page);
 

@@ -1,6 +1,7 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button, openSettings, setStore } from './account';
-import { openOrg, row } from './support/actions';
+import { openOrg, openTab } from './support/actions';
+import { button, row } from './support/controls';
+import { setStore } from './support/storage';
 import { expect, test } from './support/test';
 
 const prompt = (page) => page.getByRole('dialog', { name: 'Adtiller Premium' });
@@ -11,7 +12,7 @@ test('each purchase that does not unlock says why, and one that does outlasts a 
   standIn,
 }) => {
   await openOrg(page, standIn);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, 'Get Premium').click();
 
   for (const [store, message] of [
@@ -29,14 +30,14 @@ test('each purchase that does not unlock says why, and one that does outlasts a 
   await button(page, /^Unlock/).click();
   await expect(prompt(page)).toBeHidden();
   await page.reload();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText('Everything is unlocked.')).toBeVisible();
 });
 
 test('with no store, the prompt says so and invents no price', async ({ page, standIn }) => {
   await openOrg(page, standIn);
   await setStore(page, { offline: true });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, 'Get Premium').click();
   await expect(prompt(page)).toContainText('Store unavailable');
   await expect(prompt(page)).not.toContainText(/\d/);
@@ -47,7 +48,7 @@ test('Restore finds a purchase made on another device, or says that there is non
   standIn,
 }) => {
   await openOrg(page, standIn);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, 'Restore purchase').click();
   await expect(page.getByRole('alert')).toContainText('No purchase to restore');
 
@@ -79,7 +80,7 @@ test('with premium, a switch to an account under the same parent shows nothing o
 }) => {
   await openOrg(page, standIn, 'Fernleaf Apps', { premium: true });
   await expect(row(page, 'Pennywell US Generic')).toBeVisible();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await chip(page, 'Fernleaf Apps').click();
   await row(page, 'Fernleaf Europe').click();
   await expect(row(page, 'Pennywell DE Generic')).toBeVisible();

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { projectDir } from '../../dev/scripts/paths';
-import { row } from './support/actions';
+import { row } from './support/controls';
 import { expect, test } from './support/test';
 
 let server;

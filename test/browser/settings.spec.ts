@@ -1,7 +1,8 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { version } from '../../package.json';
-import { button, keychainItems, openSettings, storedItems } from './account';
-import { confirm, connect, openOrg, row } from './support/actions';
+import { confirm, connect, openOrg, openTab, press } from './support/actions';
+import { button, row, shown } from './support/controls';
+import { keychainItems, storedItems } from './support/storage';
 import { expect, test } from './support/test';
 
 const everythingStored = async (page) => JSON.stringify(await storedItems(page));
@@ -13,7 +14,7 @@ test.beforeEach(async ({ page, standIn }) => {
 
 test('Acceptance check 11: Delete credentials', async ({ page }) => {
   await expect.poll(() => everythingStored(page)).toContain('Pennywell US Generic');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, /^Delete credentials/).click();
   await button(page.getByRole('dialog'), 'Cancel').click();
   expect(await keychainItems(page)).not.toEqual([]);
@@ -27,21 +28,24 @@ test('Acceptance check 11: Delete credentials', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Client ID' })).toHaveValue('');
 });
 
-test('deleting first names a change that is not confirmed', async ({ page, standIn }) => {
+test('deleting or replacing first names a change that is not confirmed', async ({ page, standIn }) => {
   standIn.inject({ match: { method: 'PUT' }, fault: { type: 'late' } });
   await button(page, 'Pause Pennywell US Generic').click();
   await confirm(page);
   await expect(page.getByText('Not confirmed').first()).toBeVisible();
 
   await page.reload();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, /^Delete credentials/).click();
   await expect(page.getByRole('dialog')).toContainText(/1 change not confirmed.*Pennywell US Generic/);
+  await press(page, 'Cancel');
+  await button(page, /^Replace credentials/).click();
+  await expect(shown(page, '1 change not confirmed. New credentials')).toBeVisible();
 });
 
 test('a failed replacement keeps the old credentials working', async ({ page, standIn }) => {
   const before = await keychainItems(page);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, /^Replace credentials/).click();
   await connect(page, { ...standIn.addLogin(), privateKeyPem: standIn.sampleLogin.privateKeyPem });
   await expect(page.getByRole('alert')).toContainText('invalid_client');
@@ -58,7 +62,7 @@ test('a failed replacement keeps the old credentials working', async ({ page, st
 test('a replacement leaves nothing of what the new credentials cannot reach', async ({ page, standIn }) => {
   await expect.poll(() => everythingStored(page)).toContain('Pennywell US Generic');
   const login = standIn.addLogin({ accountIds: [ACCOUNTS.yen] });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await button(page, /^Replace credentials/).click();
   await connect(page, login);
 
@@ -66,7 +70,7 @@ test('a replacement leaves nothing of what the new credentials cannot reach', as
   await expect(page.getByText('Fernleaf')).toHaveCount(0);
   await row(page, 'Kotori Works').click();
   await expect(row(page, 'Sproutly JP Generic')).toBeVisible();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(button(page, /^Replace credentials/)).toContainText(login.keyId);
   await expect.poll(() => everythingStored(page)).not.toMatch(/Pennywell US Generic|Fernleaf/);
   expect(await everythingStored(page)).not.toContain(standIn.sampleLogin.keyId);
@@ -75,7 +79,7 @@ test('a replacement leaves nothing of what the new credentials cannot reach', as
 test('the default period and the appearance outlast a restart', async ({ page }) => {
   const titleColour = () =>
     page.getByRole('heading', { name: 'Settings' }).evaluate((title) => getComputedStyle(title).color);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const inLight = await titleColour();
   await page.getByRole('tablist', { name: 'Default period' }).getByRole('tab', { name: '30d' }).click();
   await page.getByRole('tab', { name: 'Dark' }).click();
@@ -83,12 +87,12 @@ test('the default period and the appearance outlast a restart', async ({ page })
 
   await page.reload();
   await expect(page.getByRole('tab', { name: '30d', selected: true })).toBeVisible();
-  await openSettings(page);
+  await openTab(page, 'Settings');
   expect(await titleColour()).not.toBe(inLight);
 });
 
 test('Settings gives the version and the privacy statement', async ({ page }) => {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByText(version, { exact: true })).toBeVisible();
   await button(page, 'Privacy statement').click();
   await expect(page.getByText(/no analytics and no tracking/)).toBeVisible();

@@ -1,14 +1,15 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { button } from './account';
-import { confirm, openOrg, row } from './support/actions';
+import { confirm, drill, openOrg, openPath, press } from './support/actions';
+import { button, field, picker, row, said, sheet } from './support/controls';
+import { writtenBodies } from './support/requests';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
-import { AD_GROUP, CAMPAIGN, drill, field, openPath, picker, press, said, sheet, writes } from './tuning';
 
 const TERM = 'budget planner app';
 const NEGATIVES_QUERY = { path: '/negative-keywords/query' };
 const REFUSAL = { type: 'error', status: 400, message: 'Not today.' };
 
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+const entry = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 /** The innermost box that holds both a term's name and its actions. */
 function card(page, term) {
@@ -39,7 +40,7 @@ test('Acceptance check 8: Exclude a search term', async ({ page, standIn }) => {
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await button(page, 'Negatives').click();
-  await expect(shown(page, TERM).locator('..')).toContainText('Exact · Campaign level');
+  await expect(entry(page, TERM).locator('..')).toContainText('Exact · Campaign level');
 });
 
 test('a term that is a keyword is marked, cannot be added twice, and warns before it is excluded', async ({
@@ -58,7 +59,7 @@ test('a term that is a keyword is marked, cannot be added twice, and warns befor
 
   await button(term, 'Exclude').click();
   await expect(said(page, 'would block your active keyword ‘budget planner’')).toBeVisible();
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
   // One query for each level, however many rows ask.
   expect(standIn.requests.filter(({ path }) => path.endsWith(NEGATIVES_QUERY.path))).toHaveLength(2);
 });
@@ -81,7 +82,7 @@ test('after a switch from a USD account, a term is added in EUR to its own ad gr
 
   await expect(sheet(page)).toBeHidden();
   const adGroupId = standIn.account(ACCOUNTS.euro).adGroups.find({ name: 'Verträge' }).id;
-  expect(writes(standIn)).toMatchObject([
+  expect(writtenBodies(standIn)).toMatchObject([
     { items: [{ data: { adGroupId, text, matchType: 'BROAD', bid: { amount: '0.80', currency: 'EUR' } } }] },
   ]);
 });
@@ -105,7 +106,7 @@ test('an open sheet stays with its term while the list’s rows are handed to ot
   await press(page, 'Apply');
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
-  expect(writes(standIn)).toMatchObject([{ text: TERM }]);
+  expect(writtenBodies(standIn)).toMatchObject([{ text: TERM }]);
 });
 
 test('negatives are added and removed at both levels', async ({ page, standIn }) => {
@@ -114,7 +115,7 @@ test('negatives are added and removed at both levels', async ({ page, standIn })
   await button(page, 'Negatives').click();
   await button(page, 'Remove jobs').click();
   await confirm(page);
-  await expect(shown(page, 'jobs')).toHaveCount(0);
+  await expect(entry(page, 'jobs')).toHaveCount(0);
 
   await button(page, 'Add negative keyword').click();
   await field(page, 'Negative keyword').fill(' Free ');
@@ -127,9 +128,9 @@ test('negatives are added and removed at both levels', async ({ page, standIn })
   await press(page, 'Apply');
   await confirm(page);
 
-  await expect(shown(page, 'duck bills').locator('..')).toContainText('Broad · Ad group levelBills');
+  await expect(entry(page, 'duck bills').locator('..')).toContainText('Broad · Ad group levelBills');
   expect(negatives.find({ text: 'duck bills' }).adGroupId).toBe(adGroups.find({ name: 'Bills' }).id);
-  expect(writes(standIn)).toHaveLength(2);
+  expect(writtenBodies(standIn)).toHaveLength(2);
 });
 
 test('a failed look-up of negatives is a failure and not an empty list', async ({ page, standIn }) => {
@@ -147,7 +148,7 @@ test('a failed look-up of negatives is a failure and not an empty list', async (
   await press(page, 'Retry');
   await expect(said(page, 'Already excluded.')).toBeVisible();
   await expect(button(page, 'Confirm')).toBeDisabled();
-  expect(writes(standIn)).toEqual([]);
+  expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('negatives can be read on the free tier and offline, but not changed', async ({
@@ -158,8 +159,8 @@ test('negatives can be read on the free tier and offline, but not changed', asyn
   await openOrg(page, standIn);
   await drill(page, [CAMPAIGN, 'Bills']);
   await button(page, 'Negatives').click();
-  await expect(shown(page, 'free')).toBeVisible();
-  await expect(shown(page, 'car rental')).toHaveCount(0);
+  await expect(entry(page, 'free')).toBeVisible();
+  await expect(entry(page, 'car rental')).toHaveCount(0);
 
   await context.setOffline(true);
   await expect(page.getByText(/Offline · Last updated/)).toBeVisible();

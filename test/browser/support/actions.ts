@@ -1,19 +1,15 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import type { StandIn } from './test';
-
-const credentialBoxes = {
-  clientId: 'Client ID',
-  teamId: 'Team ID',
-  keyId: 'Key ID',
-  privateKeyPem: 'Private key',
-};
+import type { Page } from '@playwright/test';
+import { BILLING_KEY } from '../../../dev/app/billingFake';
+import type { Credentials, StandIn } from '../../../dev/stand-in/standIn';
+import { button, field, row, sheet, tab } from './controls';
 
 /** Fills in the Connect screen and submits it. */
-export async function connect(page: Page, credentials: Record<keyof typeof credentialBoxes, string>) {
-  for (const [field, name] of Object.entries(credentialBoxes)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(credentials[field]);
-  }
-  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+export async function connect(page: Page, { clientId, teamId, keyId, privateKeyPem }: Credentials) {
+  await field(page, 'Client ID').fill(clientId);
+  await field(page, 'Team ID').fill(teamId);
+  await field(page, 'Key ID').fill(keyId);
+  await field(page, 'Private key').fill(privateKeyPem);
+  await button(page, 'Connect').click();
 }
 
 /** Goes from a new install to an organization's Campaigns tab. */
@@ -24,48 +20,45 @@ export async function openOrg(
   { premium = false } = {},
 ) {
   if (premium) {
-    await page.addInitScript(() => {
+    await page.addInitScript((key) => {
       // Only once, so that a refund during the test outlives a reload.
       if (sessionStorage.getItem('premiumGranted')) return;
       sessionStorage.setItem('premiumGranted', 'yes');
-      localStorage.setItem('adtiller.dev.billing', '{"owned":true}');
-    });
+      localStorage.setItem(key, '{"owned":true}');
+    }, BILLING_KEY);
   }
   await page.goto(standIn.url);
   await connect(page, standIn.sampleLogin);
   await row(page, name).click();
-  await expect(page.getByRole('tab', { name: /^Campaigns/ })).toBeVisible();
+  await tab(page, 'Campaigns').waitFor();
 }
 
-/** The main button of an object's or organization's row. "budget" does not find "budget planner". */
-export function row(within: Page | Locator, name: string) {
-  const literal = name.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
-  return within.getByRole('button', { name: new RegExp(`^${literal}(,|$)`) });
+/** Taps these rows in turn. */
+export async function drill(page: Page, path: readonly string[]) {
+  for (const name of path) await row(page, name).click();
 }
 
-/** Presses Confirm on the open sheet, once it is enabled. The test asserts the outcome. */
-export async function confirm(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Confirm', exact: true }).click();
+/** Opens the typical account with Premium, and taps these rows in turn. */
+export async function openPath(page: Page, standIn: StandIn, ...path: string[]) {
+  await openOrg(page, standIn, undefined, { premium: true });
+  await drill(page, path);
 }
 
-/** Drags a row to the left, which proposes its pause or resume. */
-export async function swipe(page: Page, target: Locator) {
-  // Hovering waits until the row is in view, still and uncovered.
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  const start = { x: x + width - 8, y: y + height / 2 };
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(Math.max(start.x - 180, 0), start.y, { steps: 12 });
-  await page.mouse.up();
+export function openTab(page: Page, name: 'Campaigns' | 'Create' | 'Settings') {
+  return tab(page, new RegExp(`^${name}`)).click();
 }
 
-/** Counts taps and swipes from now until the page reloads. Call the result to read the count. */
-export async function countTaps(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const seen = { taps: 0 };
-    window.addEventListener('pointerdown', () => (seen.taps += 1), { capture: true });
-    return seen;
-  });
-  return () => counter.evaluate((seen) => seen.taps);
+/** Presses a button of the open sheet, once it is enabled. */
+export function press(page: Page, name: string | RegExp) {
+  return button(sheet(page), name).click();
+}
+
+export function confirm(page: Page) {
+  return press(page, 'Confirm');
+}
+
+/** Sets the phone's and Apple's clocks, which keep ticking. */
+export async function setClocks(page: Page, standIn: StandIn, instant: string) {
+  standIn.setClock(Date.parse(instant));
+  await page.clock.setSystemTime(instant);
 }

@@ -1,11 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 import { previewDir } from '../../../dev/scripts/paths';
-import { startStandIn } from '../../../dev/stand-in/standIn';
+import { startStandIn, type StandIn } from '../../../dev/stand-in/standIn';
 import { allowLoopbackOnly, isLoopback } from '../../jest/loopbackOnly';
 
 allowLoopbackOnly();
-
-export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 
 /** Each test has its own stand-in, which also serves the app. */
 export const test = base.extend<{ seed: number | undefined; standIn: StandIn }>({

@@ -3,10 +3,6 @@ import Big from 'big.js';
 
 export const METRICS = ['Spend', 'Impressions', 'Taps', 'Installs', 'Avg CPT', 'Avg CPA'];
 
-export function choosePeriod(page: Page, name: 'Today' | '7d' | '30d') {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
-
 /** The names of the rows that are mounted, from the top of the screen down. */
 export async function rowNames(page: Page) {
   const switches = page.getByRole('button', { name: /^(Pause|Resume) (?!all$|selected$)/ });
@@ -25,10 +21,4 @@ export function metricNames({ spend, impressions, taps, installs }, currency = '
   const counts = [impressions, taps, installs].map((count) => count.toLocaleString('en-US'));
   const figures = [money(Big(spend)), ...counts, average(taps), average(installs)];
   return METRICS.map((label, index) => `${label}, ${figures[index]}`);
-}
-
-/** Sets the phone's and Apple's clocks, which keep ticking. */
-export async function setClocks(page: Page, standIn, instant: string) {
-  standIn.setClock(Date.parse(instant));
-  await page.clock.setSystemTime(instant);
 }

@@ -1,9 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-import { BILLING_KEY, type FakeStoreState } from '../../dev/app/billingFake';
-
-export function button(within: Page | Locator, name: string | RegExp) {
-  return within.getByRole('button', { name, exact: true });
-}
+import type { Page } from '@playwright/test';
+import { BILLING_KEY, type FakeStoreState } from '../../../dev/app/billingFake';
 
 export function storedItems(page: Page): Promise<Record<string, string>> {
   return page.evaluate(() => ({ ...localStorage }));
@@ -18,8 +14,4 @@ export function setStore(page: Page, state: FakeStoreState) {
     ([key, value]) => localStorage.setItem(key, value),
     [BILLING_KEY, JSON.stringify(state)],
   );
-}
-
-export function openSettings(page: Page) {
-  return page.getByRole('tab', { name: /^Settings/ }).click();
 }

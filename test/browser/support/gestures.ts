@@ -1,0 +1,48 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Hovering waits until the target is in view, still and uncovered. */
+async function restOn(target: Locator) {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2, right: x + width };
+}
+
+async function dragTo(page: Page, x: number, y: number) {
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 12 });
+  await page.mouse.up();
+}
+
+/** Drags from the middle of the target. */
+export async function drag(page: Page, target: Locator, by: { x: number; y: number }) {
+  const { x, y } = await restOn(target);
+  await dragTo(page, x + by.x, y + by.y);
+}
+
+/** Drags a row to the left, which proposes its pause or resume. */
+export async function swipe(page: Page, target: Locator) {
+  const { right, y } = await restOn(target);
+  await page.mouse.move(right - 8, y);
+  await dragTo(page, Math.max(right - 188, 0), y);
+}
+
+/** Taps one spot twice, 150 ms apart by the page's clock, however busy the machine is. */
+export async function doubleTap(page: Page, target: Locator) {
+  const { x, y } = await restOn(target);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await page.mouse.click(x, y);
+  // In steps, so that the page draws between them.
+  for (let passed = 0; passed < 150; passed += 25) await page.clock.runFor(25);
+  await page.mouse.click(x, y);
+  await page.clock.resume();
+}
+
+/** Counts taps and swipes from now until the page reloads. Call the result to read the count. */
+export async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const seen = { taps: 0 };
+    window.addEventListener('pointerdown', () => (seen.taps += 1), { capture: true });
+    return seen;
+  });
+  return () => counter.evaluate((seen) => seen.taps);
+}
