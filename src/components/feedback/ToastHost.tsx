@@ -49,11 +49,11 @@ function ToastCard({
   onHide,
 }: ToastMessage & { onHide: () => void }): ReactElement {
   const styles = useLook(toastLook);
-  const { ink, edge } = usePalette().tones[tone];
+  const { ink } = usePalette().tones[tone];
   const { width, fontScale } = useWindowDimensions();
   const tall = (title.length + detail.length) * fontScale > width * FITS_TWO_LINES;
   return (
-    <View style={[styles.card, useIsTablet() ? styles.centered : styles.besideBack, { borderColor: edge }]}>
+    <View style={[styles.card, useIsTablet() ? styles.centered : styles.besideBack, { borderColor: ink }]}>
       <View accessible role="alert" style={styles.message}>
         <Icon name={toneIcons[tone]} color={ink} />
         <View style={styles.lines}>
@@ -98,7 +98,7 @@ const toastLook = ({ palette, radius, shadow }: Look) =>
       borderRadius: radius.card,
       boxShadow: shadow.dock,
     },
-    centered: { width: size.sheetWidth },
+    centered: { width: 420 },
     besideBack: {
       alignSelf: 'stretch',
       marginLeft: space.gutter + size.target + 2,

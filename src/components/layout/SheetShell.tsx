@@ -106,7 +106,6 @@ export function SheetExit({ height }: { height: number }): ReactElement {
   return (
     <View aria-hidden style={styles.exit}>
       <View style={styles.untouchable}>
-        {' '}
         <Animated.View style={[styles.scrim, { opacity: presence }]} />
         <Panel presence={presence}>
           <View style={{ height }} />

@@ -71,7 +71,6 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
         />
       )}
       <Columns>
-        {' '}
         {orgs.map((org) => (
           <OrgRow
             key={org.orgId}
