@@ -77,7 +77,7 @@ export function SettingsScreen(): ReactElement {
           />
           <SettingsRow icon="information-circle-outline" label="Version" value={config.version} />
         </>
-      </Columns>{' '}
+      </Columns>
     </FormScreen>
   );
 }
