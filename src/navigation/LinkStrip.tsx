@@ -21,9 +21,7 @@ function useCountdownText(until: number | null): string | null {
     const timer = setInterval(tick, 250);
     return () => clearInterval(timer);
   }, [until]);
-  return until !== null && seconds > 0
-    ? `Apple’s rate limit was reached · Trying again in ${seconds} s`
-    : null;
+  return until !== null && seconds > 0 ? `Apple’s rate limit · Trying again in ${seconds} s` : null;
 }
 
 /** The one strip above every screen: offline, or waiting out a rate limit. */

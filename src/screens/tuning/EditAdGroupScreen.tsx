@@ -59,7 +59,7 @@ function AdGroupEditor({ adGroup, campaign }: { adGroup: AdGroup; campaign: Camp
         <Card>
           <MoneyField
             label="Default bid"
-            hint="The most you pay for a tap, unless a keyword has its own bid."
+            hint="The most that a tap may cost, unless a keyword has its own bid."
             currency={currency}
             {...form.text('defaultBid', problems.defaultBid)}
           />

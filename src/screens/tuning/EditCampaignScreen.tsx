@@ -42,7 +42,7 @@ function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
       <Card>
         <MoneyField
           label="Daily budget"
-          hint="An average: a single day can go over it."
+          hint="An average. A single day can go over it."
           currency={currency}
           {...form.text('dailyBudget', problems.dailyBudget)}
         />
@@ -56,7 +56,7 @@ function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
         {campaign.bidStrategy === 'MAX_CONVERSIONS' && (
           <MoneyField
             label="Target CPA"
-            hint="What Apple aims to pay for one tap-through install."
+            hint="What one tap-through install should cost."
             currency={currency}
             {...form.text('targetCpa', problems.targetCpa)}
           />

@@ -37,7 +37,7 @@ export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Su
   const dispatch = useAppDispatch();
   const [stage, setStage] = useState<'editing' | 'busy' | 'done'>('editing');
   const [refusal, setRefusal] = useState<{ batch: Batch; entered: object }>();
-  // The toast's "Try again" can save the very values that the form still holds.
+  // The toast's Retry can save the very values that the form still holds.
   const retried = useAppSelector(
     (state) => refusal?.entered === form.entered && selectRetried(state, refusal.batch),
   );
