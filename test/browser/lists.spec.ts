@@ -176,3 +176,25 @@ test('an idle ad group has no search terms for the period', async ({ page, stand
 
   await expect(page.getByRole('heading', { name: 'No search terms for this period' })).toBeVisible();
 });
+
+test('a search typed while the list is still measuring its rows throws nothing', async ({
+  page,
+  standIn,
+}) => {
+  addGarden(standIn, { Ash: '40', Birch: '30' });
+  await openOrg(page, standIn, 'Garden');
+
+  await button(page, 'Search').click();
+  const search = page.getByRole('textbox', { name: 'Search by name' });
+  await search.fill('Oak');
+  // A browser reports a new row's size from a timer. Held back, it comes after the search has moved the row.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await search.fill('h');
+  await page.screenshot();
+  await search.fill('ch');
+  await page.clock.runFor(100);
+  await page.clock.resume();
+  await row(page, 'Birch').click();
+
+  await expect(page.getByRole('heading', { name: 'Birch' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/inputs/IconButton';
 import { useDockClearance } from '@/components/layout/FloatingBar';
 import { InnerHeader } from '@/components/layout/InnerHeader';
+import { ListCell } from '@/components/layout/ListCell';
 import { Rise } from '@/components/layout/Rise';
 import { Screen } from '@/components/layout/Screen';
 import type { Keyword, Level } from '@/features/ads/domain/object.types';
@@ -51,6 +52,8 @@ interface ReportScreenProps {
 
 const NO_LINES: readonly Line[] = [];
 const HALF_GAP = 5;
+/** FlashList's default on a phone. In a browser it would build twice as far past the screen. */
+const DRAW_AHEAD = 250;
 
 /** The frame of every monitoring screen: the period switch over one list, with its tools and states. */
 export function ReportScreen({ view, header, list, children }: ReportScreenProps): ReactElement {
@@ -79,6 +82,26 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   function arrange(change: Partial<Arrangement>): void {
     if (change.search === '') scroller.current?.scrollToOffset({ offset: 0, animated: false });
     setArrangement({ ...arrangement, ...change });
+  }
+
+  function renderLine({ item: line, index }: ListRenderItemInfo<Line>): ReactElement {
+    const row = (
+      <LineRow
+        line={line}
+        reading={reading}
+        loading={standing.loading && !line.metrics}
+        evidence={evidenceFor(view.attention, line.key)}
+        selection={selection?.of(line)}
+        onBid={setBidOn}
+      />
+    );
+    // A pushed screen slides in, so only the tab's rows rise.
+    if (header) return <View style={styles.cell}>{row}</View>;
+    return (
+      <Rise index={index} style={styles.cell}>
+        {row}
+      </Rise>
+    );
   }
 
   const top = (
@@ -132,19 +155,9 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
         numColumns={columns}
         keyExtractor={(line) => line.key}
         getItemType={(line) => line.kind}
-        // A pushed screen slides in, so only the tab's rows rise.
-        renderItem={({ item: line, index }) => (
-          <Rise index={header ? Infinity : index} style={styles.cell}>
-            <LineRow
-              line={line}
-              reading={reading}
-              loading={standing.loading}
-              evidence={evidenceFor(view.attention, line.key)}
-              selection={selection?.of(line)}
-              onBid={setBidOn}
-            />
-          </Rise>
-        )}
+        renderItem={renderLine}
+        CellRendererComponent={ListCell}
+        drawDistance={DRAW_AHEAD}
         ListHeaderComponent={top}
         ListEmptyComponent={
           list && (
