@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { ActionRow, ActionTile } from '@/components/inputs/ActionTile';
 import { proposePauseAll } from '@/features/changes/application/pauseAll.thunks';
+import { useGate } from '@/features/tuning/application/useGate';
 
 import { NoticeLine } from './NoticeLine';
 import { ReportScreen, type ListProps } from './ReportScreen';
@@ -16,6 +17,7 @@ export function CampaignsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { navigate } = useNavigation();
   const view = useScope({ of: 'account' });
+  const create = useGate('createCampaign', () => navigate('Tabs', { screen: 'Create' }));
   const list: ListProps = {
     lines: useLines(view.reading),
     noun: 'campaign',
@@ -24,7 +26,7 @@ export function CampaignsScreen(): ReactElement {
       icon: 'megaphone-outline',
       title: 'No campaigns yet',
       detail: 'Create one to show your app in App Store search results.',
-      action: { label: 'Create', onPress: () => navigate('Tabs', { screen: 'Create' }) },
+      action: { label: 'Create', ...create },
     },
   };
 
