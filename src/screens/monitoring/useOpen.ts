@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
-import { loadScope } from '@/features/monitoring/application/scope.thunks';
+import { headStart } from '@/features/monitoring/application/scope.thunks';
 import { scopeBelow, type Line } from '@/features/monitoring/domain/lines.rules';
 
 /** The way to open a row's own screen, if it has one. */
@@ -18,9 +18,5 @@ export function useOpen(line: Line): (() => void) | undefined {
     else if (scope.of === 'terms') navigate('SearchTerms', scope);
     else navigate('SearchTermDetail', scope);
   };
-  return () => {
-    // The requests leave first, so that the screen is built while Apple answers.
-    void dispatch(loadScope(scope));
-    setTimeout(show, 0);
-  };
+  return () => void dispatch(headStart(scope)).then(show);
 }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type CaseReducer, type PayloadAction } from '@reduxjs/toolkit';
 
 import { objectKey } from '@/features/ads/domain/object.rules';
 import type { AdObject, ListScope, ObjectRef } from '@/features/ads/domain/object.types';
@@ -36,23 +36,55 @@ interface Arrival {
 }
 
 const initialState: ObjectsState = {};
+const NO_OBJECTS: OrgObjects = { shelves: {}, lists: {}, amendments: {} };
 
-function orgIn(state: ObjectsState, orgId: number): OrgObjects {
-  return (state[orgId] ??= { shelves: {}, lists: {}, amendments: {} });
+/** Immer would wrap and walk thousands of copies, so it gets a finished organization, frozen at the top. */
+function inOrg<Payload extends { orgId: number }>(
+  change: (org: OrgObjects, payload: Payload) => Partial<OrgObjects>,
+): CaseReducer<ObjectsState, PayloadAction<Payload>> {
+  return (state, { payload }) => {
+    const org = original(state)?.[payload.orgId] ?? NO_OBJECTS;
+    state[payload.orgId] = freeze({ ...org, ...change(org, payload) });
+  };
 }
 
-function keep({ shelves, amendments }: OrgObjects, objects: readonly AdObject[], order: number): void {
-  for (const object of objects) {
-    const shelf = (shelves[shelfKey(object)] ??= {});
-    const copy = { object: amend(object, amendments[objectKey(object)]), order };
-    if (replaces(copy, shelf[object.id])) shelf[object.id] = copy;
+function copyOf({ shelves }: OrgObjects, ref: ObjectRef): Copy | undefined {
+  return shelves[shelfKey(ref)]?.[ref.id];
+}
+
+/** The shelves, with each of these copies that is newer than the one held. */
+function shelve(held: OrgObjects['shelves'], copies: readonly Copy[]): OrgObjects['shelves'] {
+  const changed: OrgObjects['shelves'] = {};
+  for (const copy of copies) {
+    const key = shelfKey(copy.object);
+    const { id } = copy.object;
+    if (replaces(copy, (changed[key] ?? held[key])?.[id])) (changed[key] ??= { ...held[key] })[id] = copy;
   }
+  return Object.keys(changed).length > 0 ? { ...held, ...changed } : held;
 }
 
-function markDeleted(copy: Copy | undefined, order: number): void {
-  if (!copy || copy.order >= order) return;
-  copy.object = { ...copy.object, deleted: true };
-  copy.order = order;
+/** The shelves after a read that found some objects, and found others gone. */
+function shelveRead(
+  org: OrgObjects,
+  { objects, order }: Omit<Arrival, 'orgId'>,
+  gone: readonly ObjectRef[] = [],
+): OrgObjects['shelves'] {
+  const deleted = gone
+    .flatMap((ref) => copyOf(org, ref) ?? [])
+    .filter((copy) => copy.order < order)
+    .map(({ object }) => ({ object: { ...object, deleted: true }, order }));
+  const found = objects.map((object) => ({
+    object: amend(object, org.amendments[objectKey(object)]),
+    order,
+  }));
+  return shelve(org.shelves, [...deleted, ...found]);
+}
+
+function leftOut({ shelves }: OrgObjects, scope: ListScope, listed: readonly AdObject[]): AdObject[] {
+  const ids = new Set(listed.map(({ id }) => id));
+  return Object.values(shelves[shelfKey(scope)] ?? {})
+    .map(({ object }) => object)
+    .filter((object) => !ids.has(object.id) && inScope(object, scope));
 }
 
 /** Every campaign, ad group, keyword and negative, stored once. Figures are kept apart, in reports. */
@@ -60,45 +92,37 @@ export const objectsSlice = createSlice({
   name: 'objects',
   initialState,
   reducers: {
-    objectsListed(state, { payload }: PayloadAction<Arrival & Stamp & { scope: ListScope }>) {
-      const { scope, objects, order, fetchedAt, complete, cut } = payload;
-      const org = orgIn(state, payload.orgId);
-      if (complete) {
-        const listed = new Set(objects.map((object) => String(object.id)));
-        const shelf = org.shelves[shelfKey(scope)] ?? {};
-        for (const id of Object.keys(shelf).filter((held) => !listed.has(held))) {
-          const copy = shelf[Number(id)];
-          if (copy && inScope(copy.object, scope) && !isTooNewToMiss(copy.object, fetchedAt))
-            markDeleted(copy, order);
-        }
-      }
-      keep(org, objects, order);
-      org.lists[listKey(scope)] = { fetchedAt, complete, cut };
-    },
-    objectsSeen(state, { payload }: PayloadAction<Arrival & { gone?: readonly ObjectRef[] }>) {
-      const org = orgIn(state, payload.orgId);
-      for (const ref of payload.gone ?? []) markDeleted(org.shelves[shelfKey(ref)]?.[ref.id], payload.order);
-      keep(org, payload.objects, payload.order);
-    },
+    objectsListed: inOrg<Arrival & Stamp & { scope: ListScope }>((org, listing) => {
+      const { scope, objects, fetchedAt, complete, cut } = listing;
+      const missing = complete ? leftOut(org, scope, objects) : [];
+      const gone = missing.filter((object) => !isTooNewToMiss(object, fetchedAt));
+      return {
+        shelves: shelveRead(org, listing, gone),
+        lists: { ...org.lists, [listKey(scope)]: { fetchedAt, complete, cut } },
+      };
+    }),
+    objectsSeen: inOrg<Arrival & { gone?: readonly ObjectRef[] }>((org, sighting) => ({
+      shelves: shelveRead(org, sighting, sighting.gone),
+    })),
     /** Storage can be slower than Apple, and must not bring back what a fresh list has left out. */
-    objectsRestored(state, { payload }: PayloadAction<Omit<Arrival, 'order'> & Pick<OrgObjects, 'lists'>>) {
-      const org = orgIn(state, payload.orgId);
-      const unlisted = payload.objects.filter(
+    objectsRestored: inOrg<Omit<Arrival, 'order'> & Pick<OrgObjects, 'lists'>>((org, stored) => {
+      const objects = stored.objects.filter(
         (object) => !listKeysOf(object).some((key) => org.lists[key]?.complete),
       );
-      keep(org, unlisted, 0);
-      org.lists = { ...payload.lists, ...org.lists };
-    },
+      return { shelves: shelveRead(org, { objects, order: 0 }), lists: { ...stored.lists, ...org.lists } };
+    }),
     /** Takes amendments oldest first. */
-    objectsAmended(state, { payload }: PayloadAction<{ orgId: number; amendments: Amendment[] }>) {
-      const org = orgIn(state, payload.orgId);
+    objectsAmended: inOrg<{ orgId: number; amendments: Amendment[] }>((org, payload) => {
+      const amendments = { ...org.amendments };
+      const amended: Copy[] = [];
       for (const amendment of payload.amendments) {
-        const { target } = amendment;
-        (org.amendments[objectKey(target)] ??= []).push(amendment);
-        const copy = org.shelves[shelfKey(target)]?.[target.id];
-        if (copy) copy.object = amend(copy.object, [amendment]);
+        const key = objectKey(amendment.target);
+        amendments[key] = [...(amendments[key] ?? []), amendment];
+        const copy = copyOf(org, amendment.target);
+        if (copy) amended.push({ ...copy, object: amend(copy.object, amendments[key]) });
       }
-    },
+      return { amendments, shelves: shelve(org.shelves, amended) };
+    }),
   },
   extraReducers: forgetLostOrgs,
 });

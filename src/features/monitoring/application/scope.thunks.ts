@@ -20,6 +20,8 @@ import { clockRead } from './view.slice';
 const GUESSES_AT_ONCE = 2;
 
 interface LoadOptions {
+  /** The active organization, unless given. */
+  orgId?: number;
   /** Reads everything again, however fresh. */
   force?: boolean;
   /** Aborting starts no further reads. */
@@ -42,11 +44,11 @@ function runSweep(sweep: OwnersPart, demand: Demand, signal?: AbortSignal): AppT
   };
 }
 
-/** Loads what a scope shows, for the active organization and the chosen period. It never rejects. */
-export function loadScope(scope: Scope, { force, signal }: LoadOptions = {}): AppThunk<Promise<void>> {
+/** Loads what a scope shows, for the chosen period. It never rejects. */
+export function loadScope(scope: Scope, options: LoadOptions = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     dispatch(clockRead(clock.now()));
-    const orgId = selectActiveOrg(getState())?.orgId;
+    const { orgId = selectActiveOrg(getState())?.orgId, force, signal } = options;
     if (orgId === undefined) return;
     const period = selectPeriod(getState());
     const maxAge = force ? 0 : FRESH_MS;
@@ -72,6 +74,14 @@ export function loadScope(scope: Scope, { force, signal }: LoadOptions = {}): Ap
     await dispatch(
       runSweep(sweepOf(reading().holdings, scope, period), { orgId, lane: 'sweep', maxAge }, signal),
     );
+  };
+}
+
+/** Resolves once a scope's requests have left, so that its screen can be built while Apple answers. */
+export function headStart(scope: Scope, orgId?: number): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    void dispatch(loadScope(scope, { orgId }));
+    return new Promise((resolve) => setTimeout(resolve, 0));
   };
 }
 

@@ -1,6 +1,6 @@
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { Money } from '@/features/ads/domain/money.types';
-import type { Campaign } from '@/features/ads/domain/object.types';
+import type { Campaign, Keyword } from '@/features/ads/domain/object.types';
 import type { Org } from '@/features/ads/domain/org.types';
 import { shiftDay } from '@/features/ads/domain/period.rules';
 import { PERIODS, type Period } from '@/features/ads/domain/period.types';
@@ -16,9 +16,17 @@ import {
   type ChildScope,
   type Line,
 } from './lines.rules';
-import { CAMPAIGNS, partKey, reportPart, reportUpTo } from './parts.rules';
+import { CAMPAIGNS, keywordsOf, partKey, reportPart, reportUpTo } from './parts.rules';
 import { levelSeriesPart, seriesPart, shownParts, subjectOf } from './plan.rules';
-import { findRow, metricsAt, metricsOf, currenciesIn, totalOf, type Series } from './reports.rules';
+import {
+  findRow,
+  metricsAt,
+  metricsOf,
+  currenciesIn,
+  oncePerReport,
+  totalOf,
+  type Series,
+} from './reports.rules';
 import type { Scope } from './scope.types';
 import { denseSeries } from './series.rules';
 import { activeCampaigns } from './sweep.rules';
@@ -49,12 +57,27 @@ function childLines(reading: Reading, scope: ChildScope): Line[] {
   return joinLines(reading.holdings.objects, scope, reportIn(reading, scope));
 }
 
+type Reported = ReturnType<typeof reportedLines>;
+
+/** By the keywords that the report was joined with, so that a change to one campaign joins no other again. */
+const joinsOf = oncePerReport(() => new WeakMap<readonly Keyword[], Reported>());
+
+function reportedKeywords(reading: Reading, campaignId: number): Reported | undefined {
+  const { objects } = reading.holdings;
+  const scope = keywordsOf(campaignId);
+  const report = reportIn(reading, scope);
+  if (!report) return undefined;
+  const keywords = objects.list(scope);
+  const joined = joinsOf(report).get(keywords) ?? reportedLines(objects, scope, report);
+  joinsOf(report).set(keywords, joined);
+  return joined;
+}
+
 function activeKeywordLines(reading: Reading): Line[] {
   const { holdings, period, day } = reading;
-  const campaigns = activeCampaigns(holdings, period, day).map(({ campaignId }) => {
-    const scope = { level: 'keyword', campaignId } as const;
-    return reportedLines(holdings.objects, scope, reportIn(reading, scope));
-  });
+  const campaigns = activeCampaigns(holdings, period, day).flatMap(
+    ({ id }) => reportedKeywords(reading, id) ?? [],
+  );
   const deleted = campaigns.flatMap((lines) => lines.deleted);
   return [...campaigns.flatMap((lines) => lines.live), ...deletedLines('keyword', deleted)];
 }
