@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pulse } from '@/components/feedback/Pulse';
 import { SkeletonBar } from '@/components/feedback/SkeletonCards';
 import { AppText } from '@/components/layout/AppText';
+import { Rise } from '@/components/layout/Rise';
 import { metricFigure } from '@/features/ads/domain/metrics.rules';
 import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import type { Money } from '@/features/ads/domain/money.types';
@@ -57,7 +58,7 @@ export function LineChart({ series, metric, today, dailyBudget, fallback }: Line
       {read ? (
         <View accessible role="img" aria-label={chartSummary(points, metric, today)} style={{ height }}>
           {/* Out of the flow, so that the old drawing cannot hold the card open when the window narrows. */}
-          <View style={StyleSheet.absoluteFill}>
+          <Rise by="fade" style={StyleSheet.absoluteFill}>
             {width > 0 && (
               <ChartPlot
                 series={points}
@@ -70,7 +71,7 @@ export function LineChart({ series, metric, today, dailyBudget, fallback }: Line
                 onTouch={setTouchedAt}
               />
             )}
-          </View>
+          </Rise>
         </View>
       ) : (
         <View style={[styles.fallback, { minHeight: height }]}>

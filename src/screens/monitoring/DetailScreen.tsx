@@ -48,7 +48,7 @@ function ObjectDetail({
   const header = {
     title: nameOf(object),
     subtitle: subtitleOf(object, objects),
-    right: <StatusBadge serving={serving} mark={control.mark} />,
+    badge: <StatusBadge serving={serving} mark={control.mark} />,
   };
 
   return (

@@ -6,7 +6,7 @@ import { SearchField } from '@/components/inputs/SearchField';
 import { AppText } from '@/components/layout/AppText';
 import type { Level } from '@/features/ads/domain/object.types';
 import { BY_SPEND, type Arrangement } from '@/features/monitoring/domain/arrange.rules';
-import { space } from '@/theme/scales';
+import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
 import { ArrangeSheet } from './ArrangeSheet';
 
@@ -33,7 +33,12 @@ export function ListHeading({
   return (
     <>
       <View style={styles.heading}>
-        <AppText role="heading" variant="cardTitle" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="cardTitle"
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <View style={styles.tools}>
@@ -53,12 +58,14 @@ export function ListHeading({
         </View>
       </View>
       {search !== null && (
-        <SearchField
-          autoFocus
-          label="Search by name"
-          value={search}
-          onChangeText={(text) => onArrange({ search: text })}
-        />
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            label="Search by name"
+            value={search}
+            onChangeText={(text) => onArrange({ search: text })}
+          />
+        </View>
       )}
       {sheetOpen && (
         <ArrangeSheet
@@ -76,5 +83,6 @@ const styles = StyleSheet.create({
   // The tools' targets reach into the gaps above and below.
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -space.sm },
   title: { flexGrow: 1, flexBasis: 100, paddingLeft: space.xs },
+  search: { marginTop: space.xs },
   tools: { flexDirection: 'row', marginRight: -space.xs },
 });

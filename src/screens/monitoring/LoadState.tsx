@@ -27,7 +27,7 @@ export function Absence({ view, children }: { view: ScopeView; children: ReactNo
       tone="error"
       title="This could not be loaded"
       detail={failure?.message ?? 'Apple did not send the whole list.'}
-      action={{ label: 'Retry', onPress: view.refresh }}
+      action={{ label: 'Try again', onPress: view.refresh }}
     />
   );
 }

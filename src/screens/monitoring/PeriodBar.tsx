@@ -9,6 +9,7 @@ import { PERIOD_LABELS } from '@/features/ads/domain/period.rules';
 import { PERIODS } from '@/features/ads/domain/period.types';
 import { periodChosen } from '@/features/monitoring/application/view.slice';
 import { datesCaption } from '@/features/monitoring/domain/captions.rules';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
 import type { ScopeView } from './useScope';
@@ -19,20 +20,25 @@ const OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }))
 export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
   const dispatch = useAppDispatch();
   const now = useAppSelector((state) => state.monitoring.view.now);
+  const tablet = useIsTablet();
   const behind = reading.day !== reading.holdings.today;
   const caption = { muted: true, variant: 'label', maxFontSizeMultiplier: FIXED_TEXT_SCALE } as const;
 
   return (
-    <View style={[styles.bar, reading.scope.of === 'account' && styles.underTabHeader]}>
+    <View
+      style={[styles.bar, tablet && styles.across, reading.scope.of === 'account' && styles.underTabHeader]}
+    >
       {reading.scope.of !== 'attention' && (
-        <Segments
-          label="Period"
-          options={OPTIONS}
-          value={reading.period}
-          onChange={(period) => dispatch(periodChosen(period))}
-        />
+        <View style={tablet && styles.half}>
+          <Segments
+            label="Period"
+            options={OPTIONS}
+            value={reading.period}
+            onChange={(period) => dispatch(periodChosen(period))}
+          />
+        </View>
       )}
-      <View style={styles.captions}>
+      <View style={[styles.captions, tablet && styles.half]}>
         <AppText {...caption} tone={behind ? 'warning' : undefined} style={styles.dates}>
           {datesCaption(reading, org.timeZone)}
         </AppText>
@@ -46,7 +52,9 @@ export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeVie
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.xs },
+  across: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  half: { flex: 1 },
   underTabHeader: { paddingTop: 10 },
-  captions: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
-  dates: { flex: 1 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, paddingHorizontal: space.xs },
+  dates: { flexGrow: 1, flexShrink: 1 },
 });

@@ -142,6 +142,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   );
   const selectingHeader = selection && {
     subtitle: selectionCaption(selection),
+    badge: null,
     right: <SelectAllButton selection={selection} />,
   };
 

@@ -14,7 +14,13 @@ export function selectionCaption({ chosen, total }: Selection): string {
 export function SelectAllButton({ selection }: { selection: Selection }): ReactElement {
   const all = selection.total > 0 && selection.chosen.length === selection.total;
   return (
-    <Button compact variant="text" label={all ? 'Select none' : 'Select all'} onPress={selection.toggleAll} />
+    <Button
+      compact
+      inBar
+      variant="text"
+      label={all ? 'Select none' : 'Select all'}
+      onPress={selection.toggleAll}
+    />
   );
 }
 

@@ -11,17 +11,20 @@ import type { Figure } from '@/features/ads/domain/money.types';
 import { moneyFigure } from '@/features/ads/domain/moneyDisplay.rules';
 import { shiftDay } from '@/features/ads/domain/period.rules';
 import { overviewOf } from '@/features/monitoring/domain/reading.rules';
-import { space } from '@/theme/scales';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
 import type { ScopeView } from './useScope';
 
-/** The gutters, the card's padding and a usual total. The sparkline takes what is left. */
-const BESIDE_SPARKLINE = 250;
-const WIDEST_SPARKLINE = 420;
+/** Widths in points: what a line takes besides its figures, and what each of their characters adds. */
+const TOTAL_LINE = { fixed: 154, character: 16 };
+const FOUR_FIGURES = { fixed: 240, character: 18 };
+const SPARKLINE = { least: 56, most: 420 };
 
 /** The account's spend for the period, with the two latest days. */
 export function TotalCard({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const tablet = useIsTablet();
   const overview = useMemo(() => overviewOf(reading, org), [reading, org]);
   if (!overview) {
     return <NoteLine tone="neutral" text="Currencies differ, so nothing is added up." />;
@@ -37,48 +40,48 @@ export function TotalCard({ view: { org, reading, standing } }: { view: ScopeVie
 
   const { day, holdings } = reading;
   const current = day === holdings.today;
+  const total = metrics && metricFigure(metrics, 'spend');
+  const yesterday = dayBefore && moneyFigure(dayBefore, 'metric');
+
+  const room = tablet ? width / 2 : width;
+  const sparkline = room - widthOf(TOTAL_LINE, total) * Math.min(fontScale, FIXED_TEXT_SCALE);
+  const twoByTwo = room < widthOf(FOUR_FIGURES, yesterday) * fontScale;
   const cell = (label: string, figure: Figure | null): ReactElement | null =>
-    figure || standing.loading ? <MetricCell label={label} figure={figure} style={styles.cell} /> : null;
+    figure || standing.loading ? (
+      <MetricCell label={label} figure={figure} style={[styles.cell, twoByTwo && styles.halfCell]} />
+    ) : null;
   return (
-    <Card style={styles.card}>
-      <View style={styles.line}>
-        <MetricCell
-          hero
-          label="Total spend"
-          figure={metrics && metricFigure(metrics, 'spend')}
-          style={styles.cell}
-        />
-        {series && (
-          <Sparkline
-            series={series}
-            today={holdings.today}
-            width={Math.min(width - BESIDE_SPARKLINE, WIDEST_SPARKLINE)}
-          />
+    <Card style={[styles.card, tablet && styles.across]}>
+      <View style={[styles.line, tablet && styles.half]}>
+        <MetricCell hero label="Total spend" figure={total} style={styles.cell} />
+        {series && sparkline >= SPARKLINE.least && (
+          <Sparkline series={series} today={holdings.today} width={Math.min(sparkline, SPARKLINE.most)} />
         )}
       </View>
-      <View style={styles.line}>
-        <View style={[styles.line, styles.cell]}>
-          {cell(
-            current ? 'Yesterday' : formatDay(shiftDay(day, -1)),
-            dayBefore && moneyFigure(dayBefore, 'metric'),
-          )}
-          {cell(
-            current ? 'Today so far' : `${formatDay(day)} in part`,
-            lastDay && moneyFigure(lastDay, 'metric'),
-          )}
-        </View>
-        <View style={[styles.line, styles.cell]}>
-          {cell(METRIC_LABELS.installs, metrics && metricFigure(metrics, 'installs'))}
-          {cell(METRIC_LABELS.avgCpa, metrics && metricFigure(metrics, 'avgCpa'))}
-        </View>
+      <View style={[styles.line, tablet && styles.half]}>
+        {cell(current ? 'Yesterday' : formatDay(shiftDay(day, -1)), yesterday)}
+        {cell(
+          current ? 'Today so far' : `${formatDay(day)} in part`,
+          lastDay && moneyFigure(lastDay, 'metric'),
+        )}
+        {cell(METRIC_LABELS.installs, metrics && metricFigure(metrics, 'installs'))}
+        {cell(METRIC_LABELS.avgCpa, metrics && metricFigure(metrics, 'avgCpa'))}
       </View>
     </Card>
   );
+}
+
+/** A short figure counts as a usual one, so that the card keeps its layout from one period to the next. */
+function widthOf({ fixed, character }: typeof TOTAL_LINE, figure: Figure | null): number {
+  return fixed + character * Math.max(figure?.value.length ?? 0, '100.00'.length);
 }
 
 const styles = StyleSheet.create({
   // One height in every state, so that the tiles below never move.
   card: { minHeight: 116, justifyContent: 'center', gap: space.xs, paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  across: { flexDirection: 'row', alignItems: 'center', gap: 2 * space.sheet },
+  half: { flex: 1 },
+  halfCell: { minWidth: '48%' },
   cell: { flexGrow: 1, flexShrink: 1 },
 });
