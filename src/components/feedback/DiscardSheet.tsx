@@ -8,19 +8,25 @@ import { SheetBody } from '@/components/layout/SheetBody';
 const TITLE = 'Discard what you entered?';
 
 interface DiscardSheetProps {
+  /** What would be lost, where the title does not say enough. */
+  detail?: string;
   onStay: () => void;
   onDiscard: () => void;
 }
 
 /** The question that comes before typed text is lost. */
-export function DiscardSheet({ onStay, onDiscard }: DiscardSheetProps): ReactElement {
+export function DiscardSheet({
+  detail = 'It has not been saved.',
+  onStay,
+  onDiscard,
+}: DiscardSheetProps): ReactElement {
   return (
     <Sheet label={TITLE} onClose={onStay}>
       <SheetBody
         icon="alert-circle-outline"
         tone="warning"
         title={TITLE}
-        subtitle="It has not been saved."
+        subtitle={detail}
         footer={
           <ButtonRow>
             <Button variant="secondary" label="Keep editing" onPress={onStay} />

@@ -98,7 +98,7 @@ export function useChangeNotices(): ChangeNotice[] {
       onDismiss: () => dispatch(campaignsReleased(resumeSet)),
     });
   }
-  if (creation) {
+  if (creation && !creation.dismissed) {
     const text = `${creationOf(creation)?.plan.campaign.name} is not finished`;
     notices.push({ tone: 'warning', text, ...finishing(creation, 'Finish') });
   }

@@ -13,6 +13,7 @@ import {
   enterKey,
   ID_FIELDS,
   ID_LABELS,
+  likelyCause,
   type CredentialsDraft,
   type DraftProblems,
 } from '@/features/account/domain/credentialsForm.rules';
@@ -84,7 +85,7 @@ export function CredentialsForm({ draft, onChange, scrollRef }: CredentialsFormP
         />
         {failure && credentials && (
           <View onLayout={() => scrollRef.current?.scrollToEnd()}>
-            <SignInFailure {...failure} />
+            <SignInFailure {...failure} advice={likelyCause(credentials)} />
           </View>
         )}
         <Button label="Connect" busy={busy} onPress={submit} />

@@ -8,6 +8,11 @@ const WHAT_TO_CHECK =
   'Check that the three IDs match Apple’s API page, that the public key saved there belongs to this ' +
   'private key, and that this device’s clock is right.';
 
-export function SignInFailure({ kind, message }: Pick<Failure, 'kind' | 'message'>): ReactElement {
-  return <Notice tone="error" text={message} detail={kind === 'signed-out' ? WHAT_TO_CHECK : undefined} />;
+interface SignInFailureProps extends Pick<Failure, 'kind' | 'message'> {
+  /** Shown if Apple refused the credentials. */
+  advice?: string;
+}
+
+export function SignInFailure({ kind, message, advice = WHAT_TO_CHECK }: SignInFailureProps): ReactElement {
+  return <Notice tone="error" text={message} detail={kind === 'signed-out' ? advice : undefined} />;
 }

@@ -11,7 +11,7 @@ import { DRAFT_LABELS } from '@/features/wizard/domain/draft.rules';
 import { fieldProps, type StepProps } from './stepProps';
 
 export function AdGroupStep(step: StepProps): ReactElement {
-  const { org, draft, setting, problems, edit } = step;
+  const { org, draft, setting, problems, remainder, edit } = step;
   const manual = draft.bidStrategy === 'MANUAL';
   const zone = isKnownZone(org.timeZone) ? org.timeZone.replace(/_/g, ' ') : 'UTC';
   return (
@@ -25,14 +25,16 @@ export function AdGroupStep(step: StepProps): ReactElement {
             hint="The most that a tap may cost, unless a keyword has its own bid."
           />
         )}
-        <DateField
-          label={DRAFT_LABELS.startDay}
-          hint={`Days are counted in ${zone} time.`}
-          error={problems.startDay}
-          min={setting.today}
-          value={draft.startDay ?? setting.today}
-          onChange={(day) => edit({ startDay: day === setting.today ? null : day })}
-        />
+        {!remainder && (
+          <DateField
+            label={DRAFT_LABELS.startDay}
+            hint={`Days are counted in ${zone} time.`}
+            error={problems.startDay}
+            min={setting.today}
+            value={draft.startDay ?? setting.today}
+            onChange={(day) => edit({ startDay: day === setting.today ? null : day })}
+          />
+        )}
       </Card>
       {!manual && (
         <Notice

@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { CheckRow } from '@/components/inputs/CheckRow';
 import { Field } from '@/components/inputs/Field';
 import { AppText } from '@/components/layout/AppText';
+import { countryAliases, countryName, FRANCE } from '@/features/ads/domain/countries.rules';
 import { catalogApi, ofApp } from '@/features/wizard/application/catalog.api';
-import { countryName, FRANCE } from '@/features/wizard/domain/countries.rules';
 import { useLook, type Look } from '@/theme/look';
 
 import { CatalogWait, KEEP_FRESH } from './CatalogWait';
@@ -52,6 +52,12 @@ export function CountriesStep({ org, draft, edit }: StepProps): ReactElement {
   }
 
   const chosen = draft.countries;
+  const choices = [...new Set([...eligible, ...chosen])].map((code) => ({
+    code,
+    name: countryName(code),
+    aliases: countryAliases(code),
+  }));
+  const hasQuestion = (code: string): boolean => code === FRANCE && chosen.includes(code);
   const tick = (code: string, ticked: boolean): void =>
     edit({ countries: ticked ? [...chosen, code] : chosen.filter((other) => other !== code) });
 
@@ -64,7 +70,8 @@ export function CountriesStep({ org, draft, edit }: StepProps): ReactElement {
       </AppText>
       <SearchableChoices
         what="countries"
-        choices={[...new Set([...eligible, ...chosen])].map((code) => ({ code, name: countryName(code) }))}
+        choices={choices}
+        isPinned={({ code }) => hasQuestion(code)}
         renderChoice={({ code, name }) => (
           <Fragment key={code}>
             <CheckRow
@@ -73,7 +80,7 @@ export function CountriesStep({ org, draft, edit }: StepProps): ReactElement {
               checked={chosen.includes(code)}
               onChange={(ticked) => tick(code, ticked)}
             />
-            {code === FRANCE && chosen.includes(code) && <FranceQuestion draft={draft} edit={edit} />}
+            {hasQuestion(code) && <FranceQuestion draft={draft} edit={edit} />}
           </Fragment>
         )}
       />

@@ -9,6 +9,7 @@ import { selectUnfinishedCreation } from '@/features/changes/application/activit
 import { ACCESS_REASONS } from '@/features/changes/domain/gate.rules';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 import { requirePremium } from '@/features/premium/application/premium.thunks';
+import { selectEditingRemainder } from '@/features/wizard/application/wizard.selectors';
 
 import { UnfinishedCreation } from './UnfinishedCreation';
 import { Wizard } from './Wizard';
@@ -18,9 +19,11 @@ export function CreateScreen(): ReactElement {
   const org = useActiveOrg();
   const premium = useAppSelector(selectPremium);
   const unfinished = useAppSelector((state) => selectUnfinishedCreation(state, org.orgId));
+  const editing = useAppSelector((state) => selectEditingRemainder(state, org.orgId));
 
+  const mayCreate = premium && !isReadOnly(org);
+  if (mayCreate && (editing || !unfinished)) return <Wizard />;
   if (unfinished) return <UnfinishedCreation batch={unfinished} />;
-  if (premium && !isReadOnly(org)) return <Wizard />;
 
   return (
     <FormScreen aboveDock centered>

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import { FilterChips } from '@/components/inputs/FilterChips';
@@ -12,6 +12,7 @@ import { size, space } from '@/theme/scales';
 import type { RowActions } from './useKeywordRows';
 
 interface KeywordRowFieldsProps {
+  ref?: Ref<View>;
   row: KeywordRow;
   number: number;
   /** Undefined where Apple sets the bids. */
@@ -25,6 +26,7 @@ interface KeywordRowFieldsProps {
 
 /** Memoized, so that a keystroke redraws one row and not fifty. */
 export const KeywordRowFields = memo(function KeywordRowFields({
+  ref,
   row: { id, text, matchType, bid },
   number,
   currency,
@@ -44,7 +46,7 @@ export const KeywordRowFields = memo(function KeywordRowFields({
   }
 
   return (
-    <View style={styles.row}>
+    <View ref={ref} collapsable={false} style={styles.row}>
       <View style={styles.keyword}>
         {/* A box of one line would join the lines of a pasted list into a single keyword. */}
         <TextBox

@@ -12,11 +12,21 @@ import { PasteListSheet } from './PasteListSheet';
 import type { StepProps } from './stepProps';
 import { useKeywordRows } from './useKeywordRows';
 
-export function KeywordsStep({ org, draft, check, problems, edit }: StepProps): ReactElement {
+export function KeywordsStep({
+  org,
+  draft,
+  check,
+  problems,
+  remainder,
+  faultRef,
+  edit,
+}: StepProps): ReactElement {
   const { actions, currentId } = useKeywordRows(org.orgId);
   const [pasting, setPasting] = useState(false);
   const manual = draft.bidStrategy === 'MANUAL';
   const readings = new Map(check.rows.map((reading) => [reading.row.id, reading]));
+  const firstFaulty = check.rows.find(({ text, bid }) => text.problem ?? bid.problem)?.row;
+  const groupMade = remainder?.firstStep === 'keywords';
 
   return (
     <>
@@ -27,6 +37,7 @@ export function KeywordsStep({ org, draft, check, problems, edit }: StepProps): 
         return (
           <KeywordRowFields
             key={row.id}
+            ref={row === firstFaulty ? faultRef : undefined}
             row={row}
             number={index + 1}
             currency={manual ? org.currency : undefined}
@@ -53,7 +64,7 @@ export function KeywordsStep({ org, draft, check, problems, edit }: StepProps): 
           ? 'One with no bid of its own uses the default bid.'
           : 'They are optional, since Apple finds searches by itself.'}
       </AppText>
-      {manual && (
+      {manual && !groupMade && (
         <Card>
           <SwitchRow
             label="Search Match"

@@ -4,22 +4,26 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/inputs/SearchField';
 import { Card } from '@/components/layout/Card';
-import { findByName } from '@/features/wizard/domain/search.rules';
+import { findByName, type Findable } from '@/features/wizard/domain/search.rules';
 
 interface SearchableChoicesProps<Choice> {
   /** What is listed, such as "apps". */
   what: string;
   choices: readonly Choice[];
+  /** Holds for a choice that follows the matches whatever the search. */
+  isPinned?: (choice: Choice) => boolean;
   renderChoice: (choice: Choice) => ReactNode;
 }
 
-export function SearchableChoices<Choice extends { name: string }>({
+export function SearchableChoices<Choice extends Findable>({
   what,
   choices,
+  isPinned,
   renderChoice,
 }: SearchableChoicesProps<Choice>): ReactElement {
   const [search, setSearch] = useState('');
   const found = findByName(choices, search);
+  const pinned = choices.filter((choice) => isPinned?.(choice) && !found.includes(choice));
   return (
     <>
       <SearchField label={`Search ${what}`} value={search} onChangeText={setSearch} />
@@ -33,6 +37,11 @@ export function SearchableChoices<Choice extends { name: string }>({
           title={`No ${what} match`}
           detail="Check the spelling, or clear the search."
         />
+      )}
+      {pinned.length > 0 && (
+        <Card>
+          <View>{pinned.map(renderChoice)}</View>
+        </Card>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, type ScrollView } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -8,10 +8,17 @@ import { StepSlide } from '@/components/layout/StepSlide';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { catalogApi, ofApp } from '@/features/wizard/application/catalog.api';
 import { draftEdited } from '@/features/wizard/application/wizard.reducer';
-import { selectDraft, selectDraftCheck, selectSetting } from '@/features/wizard/application/wizard.selectors';
+import {
+  selectDraft,
+  selectDraftCheck,
+  selectRemainder,
+  selectSetting,
+} from '@/features/wizard/application/wizard.selectors';
 import { advance } from '@/features/wizard/application/wizard.thunks';
 import { problemSummary, stepBeside } from '@/features/wizard/domain/draft.rules';
+import { stepRange } from '@/features/wizard/domain/remainder.rules';
 import { STEPS, type Draft, type WizardStep } from '@/features/wizard/domain/wizard.types';
+import { space } from '@/theme/scales';
 
 import { AdGroupStep } from './AdGroupStep';
 import { AppStep } from './AppStep';
@@ -56,8 +63,11 @@ export function Wizard(): ReactElement {
   const draft = useAppSelector((state) => selectDraft(state, orgId));
   const setting = useAppSelector((state) => selectSetting(state, org));
   const check = useAppSelector((state) => selectDraftCheck(state, org));
-  const [stoppedAt, setStoppedAt] = useState<WizardStep>();
+  const remainder = useAppSelector((state) => selectRemainder(state, orgId));
+  const [attempt, setAttempt] = useState<{ stoppedAt?: WizardStep }>({});
   const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const fault = useRef<View>(null);
 
   // Read as soon as the app is chosen, so that no later step waits.
   catalogApi.useEligibleCountriesQuery(ofApp(orgId, draft));
@@ -65,19 +75,27 @@ export function Wizard(): ReactElement {
 
   const { step } = draft;
   const { title, lead, Body } = PAGES[step];
-  const problems = stoppedAt === step ? check.problems[step] : {};
+  const problems = attempt.stoppedAt === step ? check.problems[step] : {};
   const edit = (edits: Partial<Draft>): void => void dispatch(draftEdited({ orgId, edits }));
-  const goBack = step === 'app' ? undefined : () => edit({ step: stepBeside(step, -1) });
+  const { first, last } = stepRange(remainder);
+  // An unfinished campaign shows what exists of it in Review's place.
+  const previous = step === first ? 'review' : stepBeside(step, -1);
+  const goBack = step === 'app' ? undefined : () => edit({ step: previous });
+  const submitLabel = remainder ? 'Finish' : 'Create campaign';
 
   function goOn(): void {
     Keyboard.dismiss();
-    setStoppedAt(dispatch(advance(org)));
+    setAttempt({ stoppedAt: dispatch(advance(org)) });
   }
 
   useHardwareBack(goBack);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
+  useEffect(() => {
+    if (!attempt.stoppedAt || !page.current) return;
+    fault.current?.measureLayout(page.current, (_x, y) => scroller.current?.scrollTo({ y, animated: false }));
+  }, [attempt]);
 
   return (
     <FormScreen
@@ -85,18 +103,31 @@ export function Wizard(): ReactElement {
       scrollRef={scroller}
       footer={
         <WizardFooter
-          last={step === 'review'}
+          submitLabel={step === last ? submitLabel : undefined}
           problem={problemSummary(problems)}
           onBack={goBack}
           onNext={goOn}
         />
       }
     >
-      <WizardProgress orgId={orgId} step={step} begun={draft.app !== null} />
-      <StepSlide step={STEPS.indexOf(step)}>
-        <StepHeading title={title} lead={lead} />
-        <Body org={org} draft={draft} setting={setting} check={check} problems={problems} edit={edit} />
-      </StepSlide>
+      <View ref={page} collapsable={false} style={styles.page}>
+        <WizardProgress orgId={orgId} step={step} begun={draft.app !== null && !remainder} />
+        <StepSlide step={STEPS.indexOf(step)}>
+          <StepHeading title={title} lead={lead} />
+          <Body
+            org={org}
+            draft={draft}
+            setting={setting}
+            check={check}
+            remainder={remainder}
+            faultRef={fault}
+            problems={problems}
+            edit={edit}
+          />
+        </StepSlide>
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, gap: space.md } });

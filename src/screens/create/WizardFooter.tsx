@@ -12,17 +12,18 @@ import { selectDraftUnsaved } from '@/features/wizard/application/wizard.selecto
 import { useLook, usePalette, type Look } from '@/theme/look';
 
 interface WizardFooterProps {
-  last: boolean;
+  /** On the last step, what the button says in place of Next. */
+  submitLabel?: string;
   problem?: string;
   onBack?: () => void;
   onNext: () => void;
 }
 
-export function WizardFooter({ last, problem, onBack, onNext }: WizardFooterProps): ReactElement {
+export function WizardFooter({ submitLabel, problem, onBack, onNext }: WizardFooterProps): ReactElement {
   const styles = useLook(footerLook);
   const { ink } = usePalette();
   const unsaved = useAppSelector(selectDraftUnsaved);
-  const blocked = !useAppSelector(selectReachable) && last;
+  const blocked = !useAppSelector(selectReachable) && submitLabel !== undefined;
   return (
     <>
       {unsaved && (
@@ -36,13 +37,7 @@ export function WizardFooter({ last, problem, onBack, onNext }: WizardFooterProp
             <Icon name="arrow-back" color={ink} />
           </Tappable>
         )}
-        <Button
-          inBar
-          label={last ? 'Create campaign' : 'Next'}
-          disabled={blocked}
-          onPress={onNext}
-          style={styles.next}
-        />
+        <Button inBar label={submitLabel ?? 'Next'} disabled={blocked} onPress={onNext} style={styles.next} />
       </View>
     </>
   );

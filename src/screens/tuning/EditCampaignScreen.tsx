@@ -5,13 +5,13 @@ import { TextField } from '@/components/inputs/TextField';
 import { Card } from '@/components/layout/Card';
 import { SettingsRow } from '@/components/layout/SettingsRow';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
+import { countryName } from '@/features/ads/domain/countries.rules';
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { Campaign } from '@/features/ads/domain/object.types';
 import { useForm } from '@/features/tuning/application/useForm';
 import { useNow } from '@/features/tuning/application/useNow';
 import { useObjects } from '@/features/tuning/application/useObjects';
 import { campaignEdit, campaignForm, totalBudgetField } from '@/features/tuning/domain/campaignForm.rules';
-import { countryName } from '@/features/wizard/domain/countries.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { EditScreen, NothingToEdit } from './EditScreen';

@@ -3,6 +3,7 @@ import { isFulfilled, isRejectedWithValue, type UnknownAction } from '@reduxjs/t
 import type { AppThunk, StartListening } from '@/bootstrap/store.types';
 import type { Failure } from '@/core/api/failure';
 import { foregrounded } from '@/core/app/lifecycle.actions';
+import { refreshAsked } from '@/features/monitoring/application/view.slice';
 
 import { orgsListed } from './account.actions';
 import { ORGS_RECORD } from './account.records';
@@ -33,10 +34,15 @@ function keepDetailsFresh(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: isAnsweredRead,
-    async effect(_action, { dispatch, getState, extra: { clock } }) {
+    predicate: (action) => isAnsweredRead(action) || refreshAsked.match(action),
+    async effect(action, { dispatch, getState, extra: { clock } }) {
       const org = selectActiveOrg(getState());
-      if (!org || Math.abs(clock.now() - readAt) < DETAILS_FRESH_MS) return;
+      if (!org) return;
+      // Someone who has just cured a problem, such as a declined card, refreshes to see it gone.
+      const due = refreshAsked.match(action)
+        ? !org.active || org.problems.length > 0
+        : Math.abs(clock.now() - readAt) >= DETAILS_FRESH_MS;
+      if (!due) return;
       readAt = clock.now();
       // Nobody asked for this read, so after a failure the stored details simply stand.
       await dispatch(refreshOrg(org)).catch(() => undefined);

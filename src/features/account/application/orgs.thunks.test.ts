@@ -1,4 +1,5 @@
 import { loadScope } from '@/features/monitoring/application/scope.thunks';
+import { refreshAsked } from '@/features/monitoring/application/view.slice';
 import { promptDismissed } from '@/features/premium/application/premium.reducer';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 import { buyPremium } from '@/features/premium/application/premium.thunks';
@@ -78,6 +79,20 @@ describe('keeping up with Apple', () => {
     await openCampaigns(app);
     await app.until((state) => selectActiveOrg(state).problems.length === 0);
     expect(accountCalls(app)).toHaveLength(2);
+  });
+
+  test('a refresh reads the organization again only while it has a problem', async () => {
+    const app = await startApp();
+    const { profile } = app.standIn.account(ACCOUNTS.typical);
+    profile.systemStatusReasons = ['PAYMENT_DECLINED'];
+    await app.dispatch(listOrgs());
+    profile.systemStatusReasons = [];
+    app.standIn.clearRequests();
+    app.dispatch(refreshAsked());
+    await app.until((state) => selectActiveOrg(state).problems.length === 0);
+    app.dispatch(refreshAsked());
+    await openCampaigns(app);
+    expect(accountCalls(app)).toHaveLength(1);
   });
 
   test('costs nothing straight after connecting', async () => {

@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 
-import { checkDraft, EMPTY_DRAFT, enterId, enterKey } from './credentialsForm.rules';
+import { checkDraft, EMPTY_DRAFT, enterId, enterKey, likelyCause } from './credentialsForm.rules';
 
 const ids = {
   clientId: 'SEARCHADS.1b7e0c52-4f0a-4d19-9c33-5a2e8d6f7a01',
@@ -60,9 +60,32 @@ test.each([
 
 test.each([
   ['a private key', pem, /at most 100 characters/],
-  ['two ids', `${ids.teamId} ${ids.keyId}`, /only letters, digits/],
+  ['two ids', `${ids.teamId} ${ids.keyId}`, /holds 2 IDs/],
+  ['a sentence', 'my client id', /only letters, digits/],
 ])('%s in an id box is never sent', (_case, clientId, reason) => {
   expect(checkDraft({ ...filled, clientId })).toEqual({
     problems: { clientId: expect.stringMatching(reason) },
   });
+});
+
+test('an id in the other letter case reads as Apple gives it', () => {
+  const typed = { ...filled, clientId: ids.clientId.toLowerCase(), keyId: ids.keyId.toUpperCase() };
+  expect(checkDraft(typed).credentials).toMatchObject(ids);
+});
+
+test.each(['\r\n', ' ', ''])("three bare ids joined by %j fill the boxes, in Apple's order only", (gap) => {
+  const values = Object.values(ids);
+  expect(enterId(EMPTY_DRAFT, 'clientId', values.join(gap))).toEqual({ ...EMPTY_DRAFT, ...ids });
+  const reversed = enterId(filled, 'clientId', values.reverse().join(gap));
+  expect(checkDraft(reversed).problems.clientId).toMatch(/holds 3 IDs/);
+});
+
+test.each([
+  [{ teamId: ids.keyId, keyId: ids.teamId }, expect.stringMatching(/Team ID and the Key ID look swapped/)],
+  [{ teamId: ids.keyId, keyId: '7Q4WZ8K2LM' }, expect.stringMatching(/App Store Connect/)],
+  [{}, undefined],
+])('ids with %j are sent as they are, and their shapes can explain a refusal', (typed, cause) => {
+  const { credentials } = checkDraft({ ...filled, ...typed });
+  expect(credentials).toMatchObject({ ...ids, ...typed });
+  expect(likelyCause(credentials)).toEqual(cause);
 });

@@ -39,10 +39,11 @@ export const activitySlice = createSlice({
       delete state.entities[id]?.unfinished;
     },
     batchesDismissed(state, { payload: ids }: PayloadAction<string[]>) {
-      batchAdapter.updateMany(
-        state,
-        ids.map((id) => ({ id, changes: { dismissed: true, unfinished: undefined } })),
-      );
+      for (const batch of ids.flatMap((id) => state.entities[id] ?? [])) {
+        batch.dismissed = true;
+        // A new campaign can still be finished from the Create tab.
+        if (batch.pauseAll) delete batch.unfinished;
+      }
     },
     batchEnded(state, { payload: id }: PayloadAction<string>) {
       state.running = state.running.filter((other) => other !== id);

@@ -1,4 +1,5 @@
 import type { AppThunk } from '@/bootstrap/store.types';
+import { selectRevisedPlan } from '@/features/wizard/application/wizard.selectors';
 
 import { creationOf, reversalsOf } from '../domain/activity.rules';
 import { subjectOf } from '../domain/change.rules';
@@ -34,7 +35,8 @@ export function proposeRetry(id: string): AppThunk<Promise<void>> {
     if (batch.pauseAll && batch.unfinished) {
       await dispatch(proposePauseAll(orgId));
     } else if (creation) {
-      const changes = [{ ...creation, plan: { ...creation.plan, startNow: false } }];
+      const plan = selectRevisedPlan(getState(), batch) ?? creation.plan;
+      const changes = [{ ...creation, plan: { ...plan, startNow: false } }];
       await dispatch(propose({ orgId, changes, finishes: id }));
     } else {
       const changes = selectRetryable(getState(), batch);

@@ -5,7 +5,7 @@ import { ChangeSchema } from './change.types';
 const ResultSchema = v.object({
   outcome: v.picklist(['sending', 'applied', 'not-applied', 'not-confirmed', 'unverifiable']),
   reason: v.optional(v.string()),
-  /** Not applied because it never left the device. */
+  /** Not applied, though not refused: it never left the device, or was turned away unread, as by a 429. */
   unsent: v.optional(v.literal(true)),
   /** Not applied, and never answered either. */
   lost: v.optional(v.literal(true)),

@@ -5,6 +5,7 @@ import { creationOf } from './activity.rules';
 import type { Batch, Item, Outcome } from './activity.types';
 import { kindOf } from './change.rules';
 import type { Change } from './change.types';
+import { stepsLeft } from './creation.rules';
 import type { Summary } from './kind.types';
 import { STATUS_VERBS } from './kinds/status.kind';
 
@@ -27,13 +28,20 @@ export function manyTitle(first: Change, count: number): string {
   return `${STATUS_VERBS[first.to.status]} ${countOf(count, LEVEL_LABELS[first.target.level].toLowerCase())}`;
 }
 
-export function standingOf({ items, unfinished }: Batch): Standing {
+export function standingOfItems(items: readonly Item[]): Standing {
   const has = (outcome: Outcome): boolean => items.some((item) => item.outcome === outcome);
   if (has('sending')) return 'sending';
   if (has('not-confirmed')) return 'not-confirmed';
   if (has('not-applied')) return has('applied') ? 'partly-applied' : 'not-applied';
   if (has('unverifiable')) return 'unverifiable';
-  return unfinished ? 'partly-applied' : 'applied';
+  return 'applied';
+}
+
+export function standingOf(batch: Batch): Standing {
+  const standing = standingOfItems(batch.items);
+  const plan = creationOf(batch)?.plan;
+  const short = batch.unfinished ?? (plan && stepsLeft(plan, batch.items).length > 0);
+  return standing === 'applied' && short ? 'partly-applied' : standing;
 }
 
 /** "18 paused, 2 refused". */

@@ -9,6 +9,30 @@ import { plannedGroups, sameAdGroup, type CreateAdGroup } from './kinds/createAd
 import { statusChange } from './kinds/status.kind';
 import type { CampaignPlan } from './plan.types';
 
+/** The kind and the label of each step that a plan calls for, in order. */
+export function plannedSteps(plan: CampaignPlan): { kind: Change['kind']; label: string }[] {
+  const steps: [Change['kind'], string, boolean][] = [
+    ['createCampaign', 'Campaign', true],
+    ['createAdGroup', plannedGroups(plan).length > 1 ? 'Ad groups' : 'Ad group', true],
+    ['addKeyword', 'Keywords', plan.keywords.length > 0],
+    ['addPage', 'Custom product page', plan.page !== null],
+    ['status', 'Start', plan.startNow],
+  ];
+  return steps.flatMap(([kind, label, wanted]) => (wanted ? { kind, label } : []));
+}
+
+export function itemsOfKind(items: readonly Item[], kind: Change['kind']): Item[] {
+  return items.filter(({ change }) => change.kind === kind);
+}
+
+/** The kinds of the steps that are not wholly applied. */
+export function stepsLeft(plan: CampaignPlan, items: readonly Item[]): Change['kind'][] {
+  return plannedSteps(plan).flatMap(({ kind }) => {
+    const own = itemsOfKind(items, kind);
+    return own.length > 0 && own.every(({ outcome }) => outcome === 'applied') ? [] : kind;
+  });
+}
+
 /**
  * The changes of a new campaign's next step. Starting it comes last, so nothing spends until every other step
  * has succeeded. Empty when what the step builds on is not there.
@@ -19,7 +43,7 @@ export function nextStep(
   objects: ObjectView,
   items: readonly Item[],
 ): Change[] {
-  const isDue = (kind: Change['kind']): boolean => items.every(({ change }) => change.kind !== kind);
+  const isDue = (kind: Change['kind']): boolean => itemsOfKind(items, kind).length === 0;
 
   const groups = plannedGroups(plan).map((group): CreateAdGroup => ({
     kind: 'createAdGroup',

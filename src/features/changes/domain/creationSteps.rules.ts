@@ -1,9 +1,8 @@
 import { isUnsettled } from './activity.rules';
 import type { Batch, Item } from './activity.types';
-import { standingOf, type Standing } from './batchText.rules';
+import { standingOfItems, type Standing } from './batchText.rules';
 import type { Change } from './change.types';
-import { isDeadEnd } from './creation.rules';
-import { plannedGroups } from './kinds/createAdGroup.kind';
+import { isDeadEnd, itemsOfKind, plannedSteps } from './creation.rules';
 import type { CampaignPlan } from './plan.types';
 
 export interface Step {
@@ -36,19 +35,10 @@ function detailOf(kind: Change['kind'], items: readonly Item[]): string {
 
 /** How far each step of a new campaign has come. */
 export function creationSteps(plan: CampaignPlan, batch: Batch): Step[] {
-  const planned: [Change['kind'], string, boolean][] = [
-    ['createCampaign', 'Campaign', true],
-    ['createAdGroup', plannedGroups(plan).length > 1 ? 'Ad groups' : 'Ad group', true],
-    ['addKeyword', 'Keywords', plan.keywords.length > 0],
-    ['addPage', 'Custom product page', plan.page !== null],
-    ['status', 'Start', plan.startNow],
-  ];
-  const steps = planned.filter(([, , wanted]) => wanted);
-
-  return steps.map(([kind, label]) => {
-    const items = batch.items.filter(({ change }) => change.kind === kind);
+  return plannedSteps(plan).map(({ kind, label }) => {
+    const items = itemsOfKind(batch.items, kind);
     if (items.length === 0) return { label };
-    const outcome = standingOf({ ...batch, items, unfinished: undefined });
+    const outcome = standingOfItems(items);
     return { label, outcome, detail: detailOf(kind, items) || undefined };
   });
 }

@@ -10,6 +10,10 @@ import { FIELD_LABELS, type Field } from './patch.rules';
 export const AUTOMATED_GROUP =
   'Apple runs this automated ad group, and only its name can change. Pause the campaign to stop it.';
 
+export function campaignNameProblem(name: string): string | null {
+  return name.includes('|') ? 'Apple does not allow a vertical bar (|) in a campaign’s name.' : null;
+}
+
 /** Also for the bid of a keyword that is about to be added. */
 export function bidProblem(what: string, bid: Money, campaign: Campaign): string | null {
   if (campaign.bidStrategy === 'MANUAL') return overBudgetProblem(what, bid, campaign.dailyBudget);
@@ -36,6 +40,7 @@ export function fieldProblem(
   objects: ObjectView,
 ): string | null {
   if (object.level === 'adGroup' && object.automated && field !== 'name') return AUTOMATED_GROUP;
+  if (object.level === 'campaign' && field === 'name') return campaignNameProblem(patch.name ?? '');
 
   const current = objects.find(campaignRef(object.campaignId));
   if (!current) return null;

@@ -53,7 +53,9 @@ export function batchNews(batch: Batch, stillRunning: number): News {
   const title = setbackTitle(batch, stillRunning);
   const detail = `${summary.title}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
   if (standing === 'not-applied' || standing === 'partly-applied') {
-    return { tone: 'error', title, detail, offer: { action: 'retry', batchId } };
+    // With no campaign made, the way on is the wizard's draft, which may have been corrected by then.
+    const backToDraft = creationOf(batch)?.campaignId === null;
+    return { tone: 'error', title, detail, offer: backToDraft ? undefined : { action: 'retry', batchId } };
   }
   return { tone: 'warning', title, detail: standing === 'not-confirmed' ? `${detail} Checking…` : detail };
 }

@@ -26,8 +26,9 @@ function failureResult(change: Change, failure: Failure, now: number): Result {
   // Android can repeat a POST by itself, so the duplicate that Apple names may be our own.
   const maybeOurs = !('target' in change) && /DUPLICATE/i.test(failure.code ?? '');
   if (failure.unanswered || maybeOurs) return unansweredResult(failure.message, now);
-  const answered = failure.kind === 'refused' || failure.status !== undefined;
-  return answered ? { outcome: 'not-applied', reason: failure.message } : unsentResult(failure.message);
+  return failure.kind === 'refused'
+    ? { outcome: 'not-applied', reason: failure.message }
+    : unsentResult(failure.message);
 }
 
 function objectResult(change: Change, object: AdObject | undefined): Result {

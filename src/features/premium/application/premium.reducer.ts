@@ -4,6 +4,8 @@ import type { Setback } from '../domain/billing.types';
 
 export interface PremiumState {
   owned: boolean;
+  /** A purchase waits for its payment to be approved. */
+  pending: boolean;
   prompting: boolean;
   /** Undefined until the store has been asked, and null when it did not answer. */
   price: string | null | undefined;
@@ -13,6 +15,7 @@ export interface PremiumState {
 
 const initialState: PremiumState = {
   owned: false,
+  pending: false,
   prompting: false,
   price: undefined,
   busy: null,
@@ -28,9 +31,15 @@ const premiumSlice = createSlice({
       state.owned = false;
       state.setback = 'refunded';
     },
-    promptOpened: (state) => ({ ...state, prompting: true, setback: null, price: state.price ?? undefined }),
+    promptOpened: (state) => ({
+      ...state,
+      prompting: true,
+      setback: state.pending ? 'pending' : null,
+      price: state.price ?? undefined,
+    }),
     promptDismissed: (state) => ({ ...state, prompting: false, setback: null }),
     setbackShown: (state) => ({ ...state, setback: null }),
+    pendingRead: (state, { payload: pending }: PayloadAction<boolean>) => ({ ...state, pending }),
     priceRead: (state, { payload: price }: PayloadAction<string | null>) => ({ ...state, price }),
     storeAsked: (state, { payload: busy }: PayloadAction<'buying' | 'restoring'>) => ({
       ...state,
@@ -40,6 +49,7 @@ const premiumSlice = createSlice({
     storeAnswered: (state, { payload: setback }: PayloadAction<Setback | null>) => ({
       ...state,
       busy: null,
+      pending: state.pending || setback === 'pending',
       setback,
     }),
   },
@@ -53,6 +63,7 @@ export const {
   promptOpened,
   promptDismissed,
   setbackShown,
+  pendingRead,
   priceRead,
   storeAsked,
   storeAnswered,

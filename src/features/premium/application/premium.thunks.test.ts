@@ -76,6 +76,21 @@ test.each([
   expect(stateOf(app)).toMatchObject({ setback, owned: !setback });
 });
 
+test('the prompt mentions a pending purchase after a restart, for as long as the store does', async () => {
+  const app = await startWithStore({ nextPurchase: 'pending' });
+  await app.dispatch(buyPremium());
+  await app.restart();
+  await settle();
+  void app.dispatch(requirePremium());
+  expect(stateOf(app).setback).toBe('pending');
+
+  app.dispatch(promptDismissed());
+  app.billingFake.announce({ pending: false });
+  await settle();
+  void app.dispatch(requirePremium());
+  expect(stateOf(app).setback).toBeNull();
+});
+
 test('a double tap makes one purchase', async () => {
   const app = await startWithStore({});
   const purchase = jest.spyOn(app.billingFake, 'purchase');

@@ -3,6 +3,7 @@ import type { AppThunk } from '@/bootstrap/store.types';
 import { selectReachable } from '@/features/account/application/account.selectors';
 
 import {
+  pendingRead,
   premiumEnded,
   premiumGranted,
   priceRead,
@@ -43,8 +44,10 @@ export function checkOwnership(): AppThunk<Promise<void>> {
     // Taken first, so that an answer from before a purchase cannot undo it.
     const ownedBefore = selectPremium(getState());
     const ownership = await billing.isPremium();
+    if (ownership === 'unknown') return;
+    dispatch(pendingRead(ownership === 'pending'));
     if (ownership === 'yes' && !ownedBefore) dispatch(premiumGranted());
-    if (ownership !== 'no' || !ownedBefore) return;
+    if (ownership === 'yes' || !ownedBefore) return;
 
     // Offline, a store lists purchases from its copy on the device, which can be empty. A price needs the network.
     const storeAnswers = (await billing.price()) !== null;

@@ -1,5 +1,5 @@
-/** Only a definite `no` may take premium away. */
-export type Ownership = 'yes' | 'no' | 'unknown';
+/** `unknown` never takes premium away. `pending` is a purchase that is not paid for yet. */
+export type Ownership = 'yes' | 'no' | 'pending' | 'unknown';
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'failed';
 
@@ -10,7 +10,7 @@ export interface Billing {
   price(): Promise<string | null>;
   purchase(): Promise<PurchaseOutcome>;
   /** May ask the user to sign in to the store, so it is only for the Restore button. */
-  restore(): Promise<Ownership | 'pending' | 'cancelled'>;
+  restore(): Promise<Ownership | 'cancelled'>;
   /** Calls back when ownership may have changed outside the app. Returns the way to stop. */
   watch(listener: () => void): () => void;
 }

@@ -10,7 +10,7 @@ const PRODUCT_ID = 'com.adtiller.premium';
 const OWNERSHIP: Record<NativeOwnership, Ownership> = {
   owned: 'yes',
   none: 'no',
-  pending: 'no',
+  pending: 'pending',
   // A wrong clock is enough to fail the store's signature check.
   unverified: 'unknown',
   unavailable: 'unknown',

@@ -109,6 +109,11 @@ describe('the campaign form', () => {
     expect(editCampaign({ name: 'Winter', totalBudget: '' }).patch).toEqual({ name: 'Winter' });
   });
 
+  test('refuses a vertical bar in the name', async () => {
+    const { editCampaign } = await open();
+    expect(editCampaign({ name: 'US | Brand' }).problems.name).toMatch('vertical bar');
+  });
+
   test('refuses a budget below a default bid', async () => {
     const { editCampaign } = await open();
     expect(editCampaign({ dailyBudget: '1' }).problems).toEqual({});

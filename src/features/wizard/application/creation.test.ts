@@ -1,10 +1,10 @@
 import { orgChosen } from '@/features/account/application/account.actions';
 import { deleteCredentials } from '@/features/account/application/signIn.thunks';
-import { proposeRetry } from '@/features/changes/application/followUp.thunks';
 import { proposePauseAll } from '@/features/changes/application/pauseAll.thunks';
 import { selectProposal } from '@/features/changes/application/proposal.selectors';
 import { creationOf } from '@/features/changes/domain/activity.rules';
 import { creationSteps } from '@/features/changes/domain/creationSteps.rules';
+import { createCampaignKind } from '@/features/changes/domain/kinds/createCampaign.kind';
 import { premiumEnded } from '@/features/premium/application/premium.reducer';
 
 import { PRODUCT_PAGES } from '../../../../dev/stand-in/samples/apps';
@@ -106,6 +106,13 @@ describe('creating', () => {
     expect(unfinished()).toBeUndefined();
   });
 
+  test('the sheet names a later start', async () => {
+    const year = new Date().getFullYear() + 2;
+    const { app, submitting } = await startWizard({ startDay: `${year}-02-01`, startNow: true });
+    const { lines, world } = await changeSteps(app).open(submitting());
+    expect(createCampaignKind.describe(lines[0].change, world).warnings[0]).toMatch(`starts on Feb 1, ${year}`);
+  });
+
   test('the sheet refuses a name that was taken elsewhere', async () => {
     const { app, account, submitting } = await startWizard({ name: 'Spring' });
     const { open, confirm, writes } = changeSteps(app);
@@ -135,13 +142,17 @@ describe('the draft', () => {
     expect(selectDraft(app.getState(), ACCOUNTS.empty)).toBe(BLANK_DRAFT);
   });
 
-  test('is kept when Apple refuses the campaign, and cleared once Try again creates it', async () => {
-    const { app, create, draft } = await startWizard({ startNow: true });
+  test('is the only way on after a refused campaign, and its suggested name still follows it', async () => {
+    const { app, account, create, edit, draft } = await startWizard({ startNow: true });
+    const { news } = changeSteps(app);
     refuse(app, '/campaigns');
-    const { id } = await create();
+    await create();
     expect(draft()).toMatchObject({ ...ANSWERS, startNow: false });
+    expect(news).toMatchObject([{ title: 'Not created', offer: undefined }]);
 
-    await changeSteps(app).make(proposeRetry(id));
+    edit({ countries: ['DE'] });
+    await create();
+    expect(account.campaigns.list()).toMatchObject([{ name: 'Pennywell DE' }]);
     await app.restart();
     expect(draft()).toBe(BLANK_DRAFT);
   });

@@ -1,4 +1,3 @@
-import { batchClosed } from '@/features/changes/application/activity.slice';
 import { proposeRetry } from '@/features/changes/application/followUp.thunks';
 import { startNowTicked } from '@/features/changes/application/proposal.slice';
 import { creationOf } from '@/features/changes/domain/activity.rules';
@@ -9,6 +8,7 @@ import { PRODUCT_PAGES } from '../../../../dev/stand-in/samples/apps';
 import { changeSteps } from '../../../../test/support/changeSteps';
 import { ANSWERS, startWizard } from '../../../../test/support/wizardSteps';
 import { BLANK_DRAFT } from '../domain/draft.rules';
+import { abandonCreation } from './wizard.thunks';
 
 const page = { id: PRODUCT_PAGES[0].id, name: PRODUCT_PAGES[0].name };
 const START = '/campaigns/{id}';
@@ -171,11 +171,11 @@ test('Finish knows its campaign and ad group after both were renamed', async () 
 });
 
 test('finishing a campaign that was left does not clear the next draft', async () => {
-  const { app, account, create, edit, draft } = await startWizard();
+  const { app, account, create, edit, draft, unfinished } = await startWizard();
   lose(app, '/adgroups', true);
   const { id } = await create();
   await waitOut(app);
-  app.dispatch(batchClosed(id));
+  app.dispatch(abandonCreation(unfinished()));
   edit({ dailyBudget: '45' });
 
   await changeSteps(app).make(proposeRetry(id));

@@ -6,10 +6,11 @@ import { storedBytes, type RecordFormat, type Records } from '@/core/storage/rec
 import { selectOrg } from '@/features/account/application/account.selectors';
 import { selectBatch } from '@/features/changes/application/activity.selectors';
 import { batchBegun, itemsAnswered } from '@/features/changes/application/activity.slice';
-import { closeIfComplete } from '@/features/changes/application/creationRun.thunks';
+import { closeIfComplete, creationFinished } from '@/features/changes/application/creationRun.thunks';
 import { selectProposal } from '@/features/changes/application/proposal.selectors';
 import { creationOf } from '@/features/changes/domain/activity.rules';
 
+import { isDraftOf } from '../domain/remainder.rules';
 import { DraftSchema, type Draft } from '../domain/wizard.types';
 import { draftCleared, draftEdited, draftsRestored, saveEnded, type OrgDraft } from './wizard.reducer';
 import { selectDraft, selectDraftUnsaved } from './wizard.selectors';
@@ -49,23 +50,25 @@ function followCreations(startListening: StartListening): void {
   startListening({
     actionCreator: batchBegun,
     effect({ payload: batch }, { dispatch, getState }) {
-      const name = creationOf(batch)?.plan.campaign.name;
-      if (name === undefined || selectProposal(getState(), batch.id)?.finishes) return;
-      // A suggested name would step aside for the draft's own campaign, and so allow a second one.
-      dispatch(draftEdited({ orgId: batch.orgId, edits: { name, sentAs: name, startNow: false } }));
+      const { id, orgId } = batch;
+      const sentAs = creationOf(batch)?.plan.campaign.name;
+      if (sentAs === undefined) return;
+      const earlier = selectBatch(getState(), selectProposal(getState(), id)?.finishes);
+      if (earlier && !isDraftOf(selectDraft(getState(), orgId), earlier)) return;
+      dispatch(draftEdited({ orgId, edits: { sentAs, step: 'review', startNow: false } }));
     },
   });
 
   startListening({
     actionCreator: itemsAnswered,
-    effect({ payload: { id } }, { dispatch, getState }) {
+    effect: ({ payload: { id } }, { dispatch }) => dispatch(closeIfComplete(id)),
+  });
+
+  startListening({
+    actionCreator: creationFinished,
+    effect({ payload: { id, orgId } }, { dispatch, getState }) {
       const batch = selectBatch(getState(), id);
-      const creation = batch && creationOf(batch);
-      if (!batch || !creation?.campaignId) return;
-      const { orgId } = batch;
-      if (selectDraft(getState(), orgId).sentAs === creation.plan.campaign.name)
-        dispatch(draftCleared({ orgId }));
-      dispatch(closeIfComplete(id));
+      if (batch && isDraftOf(selectDraft(getState(), orgId), batch)) dispatch(draftCleared({ orgId }));
     },
   });
 }

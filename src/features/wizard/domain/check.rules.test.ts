@@ -1,3 +1,5 @@
+import { countryAliases, countryName } from '@/features/ads/domain/countries.rules';
+
 import { ANSWERS, keywordRows } from '../../../../test/support/wizardSteps';
 import { checkDraft } from './check.rules';
 import { BLANK_DRAFT } from './draft.rules';
@@ -30,6 +32,7 @@ test.each([
   ['keywords', { keywords: [row('a', { bid: '20' })] }, { keywords: [row('a', { bid: '20.01' })] }],
   ['keywords', { keywords: [row(' ')], searchMatch: true }, { keywords: [row(' ')] }],
   ['keywords', { keywords: [row('10,000 steps')] }, { keywords: [row('walk, run')] }],
+  ['review', { name: 'US / Brand' }, { name: 'US | Brand' }],
   ['review', { name: 'n'.repeat(200) }, { name: 'n'.repeat(201) }],
 ])('limit %#, in the %s step, accepts what is just within it and no more', (step, within, beyond) => {
   expect([check(within).faultyStep, check(beyond).faultyStep]).toEqual([undefined, step]);
@@ -78,4 +81,14 @@ test('the suggested name is free, and has no vertical bar', () => {
 test('names are found whatever their case, accents or script', () => {
   const all = [{ name: 'Полив растений' }, { name: 'Türkiye' }, { name: 'Pennywell' }];
   expect(['полив', ' turk'].map((search) => findByName(all, search))).toEqual([[all[0]], [all[1]]]);
+});
+
+test('the suggested name does not step aside for the campaign that the draft was sent as', () => {
+  const sentAs = 'Pennywell DE AT';
+  expect(check({ sentAs }, { objects: holding(sentAs) }).problems.review.name).toMatch(/already exists/);
+});
+
+test.each([['US', 'US'], ['usa ', 'US'], ['UK', 'GB']])('a search for %j puts %s first', (search, first) => {
+  const all = ['AU', 'UA', 'GB', 'US'].map((code) => ({ code, name: countryName(code), aliases: countryAliases(code) }));
+  expect(findByName(all, search)[0].code).toBe(first);
 });

@@ -1,7 +1,7 @@
+import { countryName } from '@/features/ads/domain/countries.rules';
 import { parseMoney } from '@/features/ads/domain/moneyInput.rules';
 import type { CampaignPlan } from '@/features/changes/domain/plan.types';
 
-import { countryName } from './countries.rules';
 import { readRows, type RowReading } from './keywordRows.rules';
 import {
   checkAdGroup,
@@ -23,6 +23,10 @@ export interface DraftCheck {
   rows: RowReading[];
   /** There even while the name has a problem, so that Review can show the rest. */
   plan?: CampaignPlan;
+}
+
+export function firstFaultyStep(problems: DraftCheck['problems']): WizardStep | undefined {
+  return STEPS.find((step) => Object.keys(problems[step]).length > 0);
 }
 
 export function checkDraft(draft: Draft, setting: Setting): DraftCheck {
@@ -47,8 +51,7 @@ export function checkDraft(draft: Draft, setting: Setting): DraftCheck {
     creative: checkCreative(draft, setting).problems,
     review: naming.problems,
   };
-  const faultyStep = STEPS.find((step) => Object.keys(problems[step]).length > 0);
-  const check = { problems, faultyStep, rows };
+  const check = { problems, faultyStep: firstFaultyStep(problems), rows };
   if (!app.value || !places.value || !budget.value || !adGroup.value || !keywords.value) return check;
 
   const plan: CampaignPlan = {

@@ -61,7 +61,7 @@ export function stepBeside(step: WizardStep, direction: 1 | -1): WizardStep {
 }
 
 /** The name as typed, or else a free one such as "Pennywell US CA". */
-export function campaignName({ name, app, countries }: Draft, objects: ObjectView): string {
+export function campaignName({ name, app, countries, sentAs }: Draft, objects: ObjectView): string {
   if (name !== null) return name;
   const places =
     countries.length > MOST_CODES_IN_A_NAME
@@ -69,7 +69,9 @@ export function campaignName({ name, app, countries }: Draft, objects: ObjectVie
       : countries.join(' ');
   // Many app names hold a vertical bar, which Apple refuses in a campaign's.
   const stem = `${app?.name ?? ''} ${places}`.replace(/[|\s]+/g, ' ').trim();
+  // Stepping aside for the draft's own campaign would allow a second one.
+  const isFree = (other: string): boolean => other === sentAs || !takenNameProblem(other, objects);
   let suggestion = stem;
-  for (let number = 2; takenNameProblem(suggestion, objects); number += 1) suggestion = `${stem} ${number}`;
+  for (let number = 2; !isFree(suggestion); number += 1) suggestion = `${stem} ${number}`;
   return suggestion;
 }

@@ -13,6 +13,8 @@ test.each([
   'run tracker\t10,000 steps\t観葉植物',
   'Keyword\t\nrun tracker\t\n"10,000 steps"\t\n観葉植物\t',
   "“run tracker”, '10,000 steps', 観葉植物",
+  '["run tracker", "10,000 steps", "観葉植物"]',
+  '[\n  "run tracker",\n  "10,000 steps",\n  "観葉植物"\n]',
   '- run tracker\n- 10,000 steps\n- 観葉植物',
   '\t•\trun tracker\n\t•\t10,000 steps\n\t•\t観葉植物',
   '## Ideas\n```text\nrun tracker\n10,000 steps\n観葉植物\n```',
@@ -62,4 +64,14 @@ test('a list can have 20,000 characters', () => {
 
 test('a title above a column is not taken for a keyword', () => {
   expect(readKeywordList('Spring ideas\n\nKeyword\nwalk').problem).toMatch(/^‘Keyword’ looks like a heading/);
+});
+
+test.each([
+  ['sudoku,2048,15 puzzle', ['sudoku', '2048', '15 puzzle']],
+  ['top 10,30 day challenge', ['top 10', '30 day challenge']],
+  ['16,18,20', ['16', '18', '20']],
+  ['2048,100 doors,mp3,320 kbps', ['2048', '100 doors', 'mp3', '320 kbps']],
+  ['win 1,000,000,save 1,00,000', ['win 1,000,000', 'save 1,00,000']],
+])('%s keeps only the commas that group thousands', (list, texts) => {
+  expect(textsOf(list)).toEqual(texts);
 });

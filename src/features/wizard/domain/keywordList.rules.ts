@@ -11,11 +11,12 @@ export interface ListedKeyword {
 const LONGEST_LIST = 20_000;
 
 const LINE_BREAK = /\r\n|[\n\r\v\u0085\u2028\u2029]/;
-/** What stands between commas, semicolons or tabs, in any script. The comma of "10,000 steps" divides nothing. */
-const ENTRY = /(?:\d,(?=\d{2,3}\b)|[^,;\t，、；،؛])+/g;
+/** What stands between commas, semicolons or tabs, in any script. Those of "10,000" and "1,00,000" divide nothing. */
+const ENTRY = /(?:\b[1-9]\d{0,2}(?:,00)*(?:,\d{3})+\b|[^,;\t，、；،؛])+/g;
 const BULLET = /^\s*(?:[•◦▪・]|[-–*+]\s|\d{1,2}[.)]\s)/;
 /** Markdown's fences and headings, around a list copied from a document or a chat. */
 const MARKUP = /^\s*(?:```|#+\s).*/;
+const ONE_PAIR_OF_BRACKETS = /^\s*\[[^[\]]*\][\s,;]*$/;
 const HEADING = /^(?:Keywords?|KEYWORDS?):?$/;
 const MATCH_TYPE_OR_BID = /^(?:exact|broad|[$€£]?\d+[.,]\d\d)$/i;
 
@@ -31,7 +32,14 @@ function isTableRow(line: string, amongOthers: boolean): boolean {
   if (amongOthers && cells.length > 1) return true;
   const entries = entriesOf(line);
   const namesColumns = amongOthers && entries.length > 1 && entries.some((entry) => HEADING.test(entry));
-  return namesColumns || entries.slice(1).some((entry) => MATCH_TYPE_OR_BID.test(entry));
+  // A bid with a decimal comma is whole only between semicolons or tabs.
+  const later = [...entries.slice(1), ...line.trim().split(/[;\t]/).slice(1)];
+  return namesColumns || later.some((entry) => MATCH_TYPE_OR_BID.test(entry.trim()));
+}
+
+/** Brackets around several keywords are an array's, as in JSON, and mean no match type. */
+function unwrapArray(list: string): string {
+  return ONE_PAIR_OF_BRACKETS.test(list) && entriesOf(list).length > 1 ? list.replace(/[[\]]/g, '') : list;
 }
 
 function keywordOf(entry: string): ListedKeyword {
@@ -44,7 +52,7 @@ export function readKeywordList(list: string): Parsed<ListedKeyword[]> {
   if (list.length > LONGEST_LIST) {
     return { problem: `A list can have at most ${formatNumber(LONGEST_LIST)} characters.` };
   }
-  const typed = visibleText(list)
+  const typed = unwrapArray(visibleText(list))
     .split(LINE_BREAK)
     .map((line) => line.replace(MARKUP, ''));
   const several = typed.filter((line) => line.trim() !== '').length > 1;

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { startOfDayInZone } from '@/core/format/zones';
 import { endTimeForTotal, parseWithinBudget } from '@/features/ads/domain/budget.rules';
 import type { ProductPage } from '@/features/ads/domain/catalog.types';
+import { countryName, FRANCE } from '@/features/ads/domain/countries.rules';
 import type { CampaignDraft } from '@/features/ads/domain/draft.types';
 import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
@@ -11,10 +12,10 @@ import type { ObjectView } from '@/features/ads/domain/object.types';
 import type { Org } from '@/features/ads/domain/org.types';
 import { DaySchema } from '@/features/ads/domain/period.types';
 import { parseName } from '@/features/ads/domain/text.rules';
+import { campaignNameProblem } from '@/features/changes/domain/editLimits.rules';
 import { takenNameProblem } from '@/features/changes/domain/kinds/createCampaign.kind';
 import type { CampaignPlan } from '@/features/changes/domain/plan.types';
 
-import { countryName, FRANCE } from './countries.rules';
 import { campaignName } from './draft.rules';
 import type { RowReading } from './keywordRows.rules';
 import type { Checked, Draft } from './wizard.types';
@@ -177,5 +178,6 @@ export function checkCreative({ page }: Draft, { pages }: Setting): Checked<Pick
 
 export function checkName(draft: Draft, { objects }: Setting): Checked<{ name: string }> {
   const name = parseName(campaignName(draft, objects));
-  return gather({ name: name.value ? unless(takenNameProblem(name.value, objects), name.value) : name });
+  const problem = name.value && (campaignNameProblem(name.value) ?? takenNameProblem(name.value, objects));
+  return gather<{ name: string }>({ name: problem ? { problem } : name });
 }

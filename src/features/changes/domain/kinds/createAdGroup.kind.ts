@@ -28,7 +28,7 @@ export function plannedGroups(plan: CampaignPlan): Omit<CreateAdGroup, 'kind' | 
 
 /** Apple may make the automated group by itself, under a name of its own. */
 export function sameAdGroup(
-  { campaignId, automated, name }: CreateAdGroup,
+  { campaignId, automated, name }: Pick<CreateAdGroup, 'campaignId' | 'automated' | 'name'>,
   objects: ObjectView,
 ): AdGroup | undefined {
   return objects

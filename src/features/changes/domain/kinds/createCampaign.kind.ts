@@ -1,14 +1,16 @@
 import * as v from 'valibot';
 
+import { formatDay } from '@/core/format/dates';
 import { dayInZone } from '@/core/format/zones';
 import type { CampaignDraft } from '@/features/ads/domain/draft.types';
 import { sameMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import { adGroupRef, campaignRef } from '@/features/ads/domain/object.rules';
+import { campaignRef } from '@/features/ads/domain/object.rules';
 import type { Campaign, ObjectView } from '@/features/ads/domain/object.types';
 
 import { totalBudgetConsequences } from '../editConsequences.rules';
-import type { ProposableKind } from '../kind.types';
+import { hasEnded, reviewRest } from '../finish.rules';
+import type { ProposableKind, World } from '../kind.types';
 import { CampaignPlanSchema, type CampaignPlan } from '../plan.types';
 import { planFacts } from '../planFacts.rules';
 import { phrase } from '../target.rules';
@@ -26,6 +28,8 @@ export const CreateCampaignSchema = v.object({
 
 /** The first step of a new campaign. It carries the plan from which the other steps follow. */
 export type CreateCampaign = v.InferOutput<typeof CreateCampaignSchema>;
+
+const END_PASSED = 'The end date of its total budget has passed. Edit the draft to count from today.';
 
 export function takenNameProblem(name: string, objects: ObjectView): string | undefined {
   const taken = objects
@@ -45,27 +49,9 @@ function isAsDrafted(campaign: Campaign, { bidding, ...draft }: CampaignDraft): 
   );
 }
 
-/** What exists may have been edited since, and the sheet that finishes it must show it as it is. */
-function planAsItStands(
-  { plan, adGroupId }: CreateCampaign,
-  created: Campaign,
-  objects: ObjectView,
-): CampaignPlan {
-  const { id, name, dailyBudget, endTime, targetCpa } = created;
-  const planned = plan.campaign.bidding;
-  const bidding = targetCpa && 'targetCpa' in planned ? { ...planned, targetCpa } : planned;
-  const made = adGroupId === undefined ? undefined : objects.find(adGroupRef(id, adGroupId));
-  const group = made && !made.deleted ? made : plan.adGroup;
-  return {
-    ...plan,
-    campaign: { ...plan.campaign, name, dailyBudget, endTime, bidding },
-    adGroup: {
-      ...plan.adGroup,
-      name: group.name,
-      defaultBid: group.defaultBid,
-      searchMatch: group.searchMatch,
-    },
-  };
+function startText({ campaign: { startTime } }: CampaignPlan, { now, timeZone }: World): string {
+  if (startTime === null || startTime <= now) return 'as soon as every step has succeeded';
+  return `on ${formatDay(dayInZone(startTime, timeZone), 'withYear')} if every step succeeds`;
 }
 
 /** The campaign that this change made, if it did. */
@@ -81,19 +67,19 @@ function createdCampaign(change: CreateCampaign, objects: ObjectView): Campaign 
 export const createCampaignKind: ProposableKind<CreateCampaign> = {
   subject: ({ plan }) => `campaign-named:${plan.campaign.name}`,
   lookup: () => ({ list: { level: 'campaign' } }),
-  context: ({ campaignId }) => (campaignId === null ? [] : [{ list: { level: 'adGroup', campaignId } }]),
+  context: ({ campaignId }) =>
+    campaignId === null
+      ? []
+      : [{ list: { level: 'adGroup', campaignId } }, { list: { level: 'keyword', campaignId } }],
   locate: createdCampaign,
 
-  review(change, { objects }) {
+  review(change, world) {
+    const { objects } = world;
     const created = createdCampaign(change, objects);
     if (created && !created.deleted) {
       const warning =
         created.status === 'ENABLED' ? 'It is enabled, so what is added can spend at once.' : undefined;
-      const switched = created.bidStrategy !== change.plan.campaign.bidding.bidStrategy;
-      const obstacle = switched
-        ? 'Its bid strategy has been changed, so the rest no longer fits.'
-        : undefined;
-      const plan = planAsItStands(change, created, objects);
+      const { plan, obstacle } = reviewRest(change, created, world);
       return { change: { ...change, plan, campaignId: created.id }, warning, obstacle };
     }
     if (change.campaignId !== null) return { change, obstacle: 'This campaign has been deleted.' };
@@ -101,7 +87,9 @@ export const createCampaignKind: ProposableKind<CreateCampaign> = {
     const priorIds = change.priorIds ?? objects.list({ level: 'campaign' }).map(({ id }) => id);
     return {
       change: { ...change, priorIds },
-      obstacle: takenNameProblem(change.plan.campaign.name, objects),
+      obstacle: hasEnded(change.plan, world)
+        ? END_PASSED
+        : takenNameProblem(change.plan.campaign.name, objects),
     };
   },
 
@@ -119,7 +107,7 @@ export const createCampaignKind: ProposableKind<CreateCampaign> = {
       sentence: `${subject} will be ${finishing ? 'finished' : 'created'} at ${budget}, ${plan.startNow ? 'and started' : 'not started'}`,
       shifts: [],
       facts: planFacts(plan, dayInZone(world.now, world.timeZone), world.timeZone),
-      warnings: plan.startNow ? [`It starts as soon as every step has succeeded, at ${budget}.`] : [],
+      warnings: plan.startNow ? [`It starts ${startText(plan, world)}, at ${budget}.`] : [],
       notes: [...(total.notes ?? []), ...(plan.startNow ? [] : [quiet])],
     };
   },
