@@ -16,7 +16,7 @@ const PHONES = [
 export const README_WALKS = PHONES.map(({ walk }) => walk);
 
 const STYLE = `
-  body { margin: 0; width: max-content; display: flex; gap: 24px; padding: 2px }
+  body { margin: 0; width: max-content; display: flex; gap: 24px; padding: 28px; background: ${lightPalette.well} }
   div { position: relative; border: 7px solid #111; border-radius: 54px; outline: 2px solid #777; overflow: hidden }
   /* A picture's top row is stretched into the status bar. */
   div { padding-top: 47px; background: top / 200% 100000% }
@@ -37,7 +37,5 @@ export async function drawReadmePicture(
   });
   const page = await browser.newPage();
   await page.setContent(`<!doctype html><style>${STYLE}</style>${phones.join('')}`);
-  await page
-    .locator('body')
-    .screenshot({ path: path.join(projectDir, 'docs', 'screenshot.png'), omitBackground: true });
+  await page.locator('body').screenshot({ path: path.join(projectDir, 'docs', 'screenshot.png') });
 }

@@ -41,11 +41,7 @@ async function photograph(
   schemes: readonly Scheme[],
 ): Promise<void> {
   const standIn = await startStandIn({ site: previewDir });
-  const page = await browser.newPage({
-    locale: 'en-US',
-    timezoneId: 'America/Los_Angeles',
-    deviceScaleFactor: options.readme ? 2 : 1,
-  });
+  const page = await browser.newPage({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
   try {
     await takeWalk(walk, {
       page,

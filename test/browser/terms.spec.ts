@@ -99,7 +99,7 @@ test('an open sheet stays with its term while the list’s rows are handed to ot
   await button(card(page, TERM), 'Exclude').click();
   await expect(field(page, 'Negative keyword')).toHaveValue(TERM);
   await list.evaluate((element) => (element.scrollTop = 8000));
-  await expect(page.getByText(TERM, { exact: true })).toHaveCount(0);
+  await expect(row(page, TERM)).toHaveCount(0);
   // Turning the phone lays the list out again, in two columns.
   await page.setViewportSize({ width: 844, height: 390 });
 

@@ -1,5 +1,5 @@
 import { openOrg } from '../../../test/browser/support/actions';
-import { button, radio, said, shown, toast } from '../../../test/browser/support/controls';
+import { button, radio, readyToConfirm, said, shown, toast } from '../../../test/browser/support/controls';
 import { PUT } from '../../../test/browser/support/requests';
 import { CAMPAIGN } from '../../../test/browser/support/samples';
 import type { Walker } from '../walker';
@@ -10,7 +10,7 @@ export async function pausing({ page, standIn, tap, stop }: Walker): Promise<voi
   await openOrg(page, standIn);
   await button(page, '4 need attention').waitFor();
   await tap(`Pause ${CAMPAIGN}`);
-  await stop('confirm-pause', button(page, 'Confirm'));
+  await stop('confirm-pause', readyToConfirm(page));
   const held = standIn.inject({ match: PUT, fault: { type: 'hold-reply' } });
   await tap('Confirm');
   await stop('pausing', shown(page, 'Pausing…'));
@@ -19,7 +19,7 @@ export async function pausing({ page, standIn, tap, stop }: Walker): Promise<voi
 
   standIn.inject({ match: PUT, fault: { type: 'error', status: 400, message: REASON } });
   await tap(`Resume ${CAMPAIGN}`);
-  await stop('confirm-resume', page.getByRole('button', { name: 'Confirm', disabled: false }));
+  await stop('confirm-resume', readyToConfirm(page));
   await tap('Confirm');
   await stop('refused', toast(page, REASON));
 
@@ -38,7 +38,7 @@ export async function pausingMany({ page, standIn, tap, stop }: Walker): Promise
   await tap('All keywords', radio(page, 'Needs attention 3'), 'Select', 'Select all');
   await stop('selecting', shown(page, '3 of 3 selected'));
   await tap('Pause selected');
-  await stop('confirm-many', button(page, 'Confirm'));
+  await stop('confirm-many', readyToConfirm(page));
   standIn.inject({
     match: { path: '/keywords/bulk-update' },
     fault: { type: 'partial', failed: [1], message: 'The keyword is under review.' },
@@ -50,12 +50,12 @@ export async function pausingMany({ page, standIn, tap, stop }: Walker): Promise
   await tap('Select', 'Select all');
   await stop('selecting-campaigns', button(page, 'Resume selected'));
   await tap('Done', 'Pause all');
-  await stop('pause-all', button(page, 'Confirm'));
+  await stop('pause-all', readyToConfirm(page));
   const held = standIn.inject({ match: PUT, skip: 7, times: 4, fault: { type: 'hold-reply' } });
   await tap('Confirm');
   await stop('batch-progress', said(page, '7 paused, 4 to go'));
   held.release();
   await stop('all-paused', toast(page, 'All paused'));
   await tap('Resume these');
-  await stop('resume-these', page.getByRole('button', { name: 'Confirm', disabled: false }));
+  await stop('resume-these', readyToConfirm(page));
 }

@@ -1,5 +1,12 @@
 import { openPath, openTab } from '../../../test/browser/support/actions';
-import { button, checkbox, field, heading, radio, said } from '../../../test/browser/support/controls';
+import {
+  checkbox,
+  field,
+  heading,
+  radio,
+  readyToConfirm,
+  said,
+} from '../../../test/browser/support/controls';
 import type { Walker } from '../walker';
 
 export async function creating({ page, standIn, tap, stop }: Walker): Promise<void> {
@@ -26,7 +33,7 @@ export async function creating({ page, standIn, tap, stop }: Walker): Promise<vo
   await tap('Next');
   await stop('create-review', field(page, 'Campaign name'));
   await tap('Create campaign');
-  await stop('confirm-create', button(page, 'Confirm'));
+  await stop('confirm-create', readyToConfirm(page));
   standIn.inject({
     match: { path: '/keywords/bulk-create' },
     fault: { type: 'partial', failed: [1], message: 'This keyword is not allowed.' },

@@ -1,5 +1,14 @@
 import { openOrg, openTab } from '../../../test/browser/support/actions';
-import { button, field, group, heading, row, shown, toast } from '../../../test/browser/support/controls';
+import {
+  button,
+  field,
+  group,
+  heading,
+  readyToConfirm,
+  row,
+  shown,
+  toast,
+} from '../../../test/browser/support/controls';
 import type { Walker } from '../walker';
 
 /** A campaign with a 200-character name, which spends about 98,765,432 IDR a week. */
@@ -16,9 +25,9 @@ export async function longNames({ page, standIn, tap, scrollTo, stop }: Walker):
   await tap('Close', 'Back', 'Edit');
   await field(page, 'Daily budget').fill('98765432');
   await tap('Save');
-  await stop('long-confirm-budget', button(page, 'Confirm'));
+  await stop('long-confirm-budget', readyToConfirm(page));
   await tap('Cancel', 'Back', 'Discard', button(page, /^Pause Pennywell Indonesia/));
-  await stop('long-confirm-pause', button(page, 'Confirm'));
+  await stop('long-confirm-pause', readyToConfirm(page));
   await tap('Confirm');
   await stop('long-paused', toast(page, 'Paused'));
   await page.reload();
@@ -30,7 +39,7 @@ export async function mixedCurrencies({ page, standIn, tap, stop }: Walker): Pro
   await openOrg(page, standIn, 'Wayfarer Labs');
   await stop('mixed-currencies', group(page, /^Spend, \d/));
   await tap('Pause all');
-  await stop('mixed-pause-all', button(page, 'Confirm'));
+  await stop('mixed-pause-all', readyToConfirm(page));
 }
 
 export async function readOnly({ page, standIn, tap, stop }: Walker): Promise<void> {

@@ -1,5 +1,13 @@
 import { openPath } from '../../../test/browser/support/actions';
-import { button, field, heading, row, said, shown } from '../../../test/browser/support/controls';
+import {
+  button,
+  field,
+  heading,
+  readyToConfirm,
+  row,
+  said,
+  shown,
+} from '../../../test/browser/support/controls';
 import { AD_GROUP, CAMPAIGN, KEYWORD } from '../../../test/browser/support/samples';
 import type { Walker } from '../walker';
 
@@ -9,7 +17,7 @@ export async function bidding({ page, standIn, tap, stop }: Walker): Promise<voi
   await tap('All keywords', row(page, KEYWORD), '+20%');
   await stop('bid', button(page, 'Apply'));
   await tap('Apply');
-  await stop('confirm-bid', page.getByRole('button', { name: 'Confirm', disabled: false }));
+  await stop('confirm-bid', readyToConfirm(page));
   await tap('Cancel');
   await field(page, 'New bid').fill('1,500');
   await tap('Apply');
@@ -27,7 +35,7 @@ export async function editing({ page, standIn, tap, stop }: Walker): Promise<voi
   await stop('edit-campaign-problem', shown(page, 'Check the daily budget.'));
   await field(page, 'Daily budget').fill('130');
   await tap('Save');
-  await stop('confirm-budget', said(page, 'more than doubles'));
+  await stop('confirm-budget', readyToConfirm(page));
   standIn.inject({
     match: { method: 'PUT' },
     fault: { type: 'error', status: 400, message: 'The daily budget is over this account’s limit.' },
@@ -45,11 +53,11 @@ export async function excluding({ page, standIn, tap, stop }: Walker): Promise<v
   await tap(row(page, CAMPAIGN), 'Negatives');
   await stop('negatives', button(page, 'Remove jobs'));
   await tap('Remove jobs');
-  await stop('confirm-remove-negative', button(page, 'Confirm'));
+  await stop('confirm-remove-negative', readyToConfirm(page));
   await tap('Cancel', 'Back', row(page, AD_GROUP), 'Search terms', 'Add as keyword');
   await stop('add-keyword', heading(page, 'Add as keyword'));
   await tap('Close', 'Exclude');
   await stop('exclude-term', heading(page, 'Exclude search term'));
   await tap('Apply');
-  await stop('confirm-exclude', button(page, 'Confirm'));
+  await stop('confirm-exclude', readyToConfirm(page));
 }

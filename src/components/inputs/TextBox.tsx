@@ -70,7 +70,11 @@ export function TextBox({
         }}
         placeholderTextColor={palette.inkHint}
         cursorColor={palette.accent}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          rest.multiline && (rest.submitBehavior ? styles.growing : styles.multiline),
+          style,
+        ]}
       />
       {right}
     </FieldBox>
@@ -90,6 +94,12 @@ const boxLook = ({ palette, size, space, type }: Look) =>
       color: palette.ink,
       outlineStyle: 'solid',
       outlineWidth: 0,
+    },
+    // Where Return submits, the box starts one line high. A browser's grows with its text only when told to.
+    growing: {
+      maxHeight: 200,
+      paddingVertical: space.card,
+      ...Platform.select({ web: { fieldSizing: 'content' } }),
     },
     multiline: { minHeight: 112, maxHeight: 200, paddingVertical: space.md, textAlignVertical: 'top' },
   });

@@ -16,6 +16,7 @@ import { promptDismissed, setbackShown } from '@/features/premium/application/pr
 import { selectPurchaseState } from '@/features/premium/application/premium.selectors';
 import { buyPremium } from '@/features/premium/application/premium.thunks';
 import { useLook, usePalette, type Look } from '@/theme/look';
+import { FIXED_TEXT_SCALE } from '@/theme/scales';
 
 import { RestoreButton } from './RestoreButton';
 import { SETBACK_MESSAGES } from './setbackMessages';
@@ -78,7 +79,9 @@ export function PremiumSheet(): ReactElement | null {
           <View accessible style={[styles.row, styles.plan]}>
             <RowLabel strong label="One payment" detail="No subscription" />
             {price ? (
-              <AppText variant="hero">{price}</AppText>
+              <AppText variant="hero" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+                {price}
+              </AppText>
             ) : (
               <Pulse>
                 <SkeletonBar width={90} height={28} />

@@ -25,6 +25,9 @@ export function row(within: Within, name: string) {
 
 export const sheet = (page: Page) => page.getByRole('dialog');
 
+export const readyToConfirm = (page: Page) =>
+  page.getByRole('button', { name: /^Confirm$/, disabled: false });
+
 export const toast = (page: Page, text: Name) => page.getByRole('alert').filter({ hasText: text });
 
 /** What a screen reader hears of the change on the confirm sheet. */

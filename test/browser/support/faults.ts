@@ -13,7 +13,7 @@ export async function accessFaults(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
 }
 
-/** Controls under 44 points, and controls or text that reach past the side of the window. */
+/** Controls under 44 points, whatever reaches past the window's side, and text that a phone cannot draw. */
 export function layoutFaults(page: Page) {
   return page.evaluate(() => {
     const roles = ['button', 'tab', 'radio', 'checkbox', 'slider'].map((role) => `[role=${role}]`);
@@ -29,6 +29,10 @@ export function layoutFaults(page: Page) {
         faults.push(`"${name}" measures ${width} by ${height}`);
       }
       if (Math.round(left) < 0 || Math.round(right) > innerWidth) faults.push(`"${name}" leaves the window`);
+    }
+    for (const view of document.querySelectorAll(':is(div, button):not([dir], [dir] *)')) {
+      const bare = [...view.childNodes].find((node) => node instanceof Text);
+      if (bare) faults.push(`"${bare.data}" is outside a Text, in "${view.textContent}"`);
     }
     return faults;
   });
