@@ -6,7 +6,7 @@ import { MatchTypeSchema, type Negative, type ObjectView } from '@/features/ads/
 import { blocks } from '@/features/ads/domain/text.rules';
 
 import type { Description } from './kind.types';
-import { parentFacts, phrase } from './target.rules';
+import { parentFacts, phrase, typeset } from './target.rules';
 
 export const negativeEntries = {
   campaignId: v.number(),
@@ -47,7 +47,7 @@ export function describeNegative(
   const subject = phrase('negative', negative.text, negative.matchType);
   return {
     title,
-    subject,
+    subject: typeset(subject),
     sentence: `${subject} will be ${done} at ${levelOf(negative).toLowerCase()}`,
     shifts: [],
     facts: [{ label: 'Applies at', value: levelOf(negative) }, ...parentFacts(negative, objects)],

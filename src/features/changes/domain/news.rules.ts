@@ -15,6 +15,14 @@ export interface News {
 
 export const ALL_PAUSED = 'All paused';
 
+const LONGEST_LEAD = 60;
+
+/** A long name must leave room in a toast for the reason that follows it. */
+function shortened(title: string): string {
+  const characters = Array.from(title);
+  return characters.length > LONGEST_LEAD ? `${characters.slice(0, LONGEST_LEAD).join('')}…` : title;
+}
+
 function appliedTitle(batch: Batch): string {
   const { done, title, detail } = batchSummary(batch);
   const capitalised = done.charAt(0).toUpperCase() + done.slice(1);
@@ -51,7 +59,7 @@ export function batchNews(batch: Batch, stillRunning: number): News {
   }
 
   const title = setbackTitle(batch, stillRunning);
-  const detail = `${summary.title}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
+  const detail = `${shortened(summary.title)}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
   if (standing === 'not-applied' || standing === 'partly-applied') {
     // With no campaign made, the way on is the wizard's draft, which may have been corrected by then.
     const backToDraft = creationOf(batch)?.campaignId === null;

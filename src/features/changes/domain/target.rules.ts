@@ -40,6 +40,11 @@ export function phrase(level: Level, name: string, matchType?: MatchType): strin
   return `${LEVEL_LABELS[level]} '${name}'${matchType ? ` (${MATCH_LABELS[matchType]})` : ''}`;
 }
 
+/** A phrase as it is shown, with curly quotes around the name. Those within the name are the user's. */
+export function typeset(spoken: string): string {
+  return spoken.replace(/'(.*)'/, '‘$1’');
+}
+
 export function targetPhrase(target: Target, objects: ObjectView): string {
   const object = objects.find(target);
   return phrase(target.level, target.name, object?.level === 'keyword' ? object.matchType : undefined);

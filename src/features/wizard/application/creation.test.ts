@@ -106,11 +106,24 @@ describe('creating', () => {
     expect(unfinished()).toBeUndefined();
   });
 
+  test('a long name is quoted in full on the sheet, and leaves room for the reason in a toast', async () => {
+    const name = "Kid's ".padEnd(200, 'n');
+    const { app, submitting } = await startWizard({ name });
+    const { open, confirm, news } = changeSteps(app);
+    refuse(app, '/campaigns');
+    const { lines, world } = await open(submitting());
+    expect(createCampaignKind.describe(lines[0].change, world).subject).toBe(`Campaign ‘${name}’`);
+    await confirm();
+    expect(news[0].detail).toMatch(/^.{60}…: Not allowed/);
+  });
+
   test('the sheet names a later start', async () => {
     const year = new Date().getFullYear() + 2;
     const { app, submitting } = await startWizard({ startDay: `${year}-02-01`, startNow: true });
     const { lines, world } = await changeSteps(app).open(submitting());
-    expect(createCampaignKind.describe(lines[0].change, world).warnings[0]).toMatch(`starts on Feb 1, ${year}`);
+    expect(createCampaignKind.describe(lines[0].change, world).warnings[0]).toMatch(
+      `starts on Feb 1, ${year}`,
+    );
   });
 
   test('the sheet refuses a name that was taken elsewhere', async () => {

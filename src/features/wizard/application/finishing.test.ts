@@ -32,7 +32,9 @@ async function stopAt(path, fault, answers = {}) {
 }
 
 test('a refused ad group is corrected after a restart, and all 40 keywords follow', async () => {
-  const { app, account, draft, edit, editRest, submitting, create } = await stopAt('/adgroups', REFUSAL, { keywords: keywordRows(40) });
+  const { app, account, draft, edit, editRest, submitting, create } = await stopAt('/adgroups', REFUSAL, {
+    keywords: keywordRows(40),
+  });
   await app.restart();
   editRest();
   edit({ defaultBid: '21' });
@@ -79,7 +81,9 @@ test('dismissing its notice abandons nothing, and an abandoned campaign is only 
 
 test('a missing bid is held against the daily budget as it is now', async () => {
   const keywords = keywordRows(2).map((row) => ({ ...row, bid: '8' }));
-  const { app, id, editCampaign, editRest, open } = await stopAt('/keywords/bulk-create', SECOND_REFUSED, { keywords });
+  const { app, id, editCampaign, editRest, open } = await stopAt('/keywords/bulk-create', SECOND_REFUSED, {
+    keywords,
+  });
   editCampaign({ dailyBudget: '5.00' });
   expect((await open(proposeRetry(id))).lines[0].obstacle).toMatch(/bid for ‘word 2’.*5\.00 EUR/);
   editRest();
@@ -95,7 +99,11 @@ test('a campaign whose end has passed can be finished, but not started', async (
 });
 
 test('an end date that has passed is not sent', async () => {
-  const { app, id, open, settled } = await stopAt('/campaigns', { type: 'lost', applied: false }, { totalBudget: '20' });
+  const { app, id, open, settled } = await stopAt(
+    '/campaigns',
+    { type: 'lost', applied: false },
+    { totalBudget: '20' },
+  );
   await app.restart(() => app.clock.jump(TWO_DAYS));
   await settled();
   expect((await open(proposeRetry(id))).lines[0].obstacle).toMatch(/total budget has passed/);
@@ -104,7 +112,11 @@ test('an end date that has passed is not sent', async () => {
 test('a custom page that the rate limit turned away can be finished', async () => {
   const page = { id: PRODUCT_PAGES[0].id, name: PRODUCT_PAGES[0].name };
   const { app, account, create, unfinished } = await startWizard({ page });
-  app.standIn.inject({ match: { path: '/ads' }, times: 4, fault: { type: 'error', status: 429, retryAfter: 1 } });
+  app.standIn.inject({
+    match: { path: '/ads' },
+    times: 4,
+    fault: { type: 'error', status: 429, retryAfter: 1 },
+  });
   const nudge = setInterval(() => selectHoldUntil(app.getState()) && app.clock.jump(5_000), 20);
   await create();
   clearInterval(nudge);
@@ -114,7 +126,9 @@ test('a custom page that the rate limit turned away can be finished', async () =
 });
 
 test('a failed read between steps keeps the sheet open, with its reason', async () => {
-  const { app, id, unfinished, writes } = await stopAt('/adgroups/query', REFUSAL, { bidStrategy: 'MAX_CONVERSIONS' });
+  const { app, id, unfinished, writes } = await stopAt('/adgroups/query', REFUSAL, {
+    bidStrategy: 'MAX_CONVERSIONS',
+  });
   expect(selectProposal(app.getState()).id).toBe(id);
   expect(unfinished().items[1].reason).toMatch(/could not be read.*Not allowed/);
   expect(writes()).toHaveLength(1);

@@ -2,7 +2,7 @@ import { countryAliases, countryName } from '@/features/ads/domain/countries.rul
 
 import { ANSWERS, keywordRows } from '../../../../test/support/wizardSteps';
 import { checkDraft } from './check.rules';
-import { BLANK_DRAFT } from './draft.rules';
+import { BLANK_DRAFT, problemSummary } from './draft.rules';
 import { findByName } from './search.rules';
 
 const org = { currency: 'EUR', timeZone: 'Europe/Berlin', invoiced: false };
@@ -70,6 +70,9 @@ test('a country or a page that Apple does not offer is named', () => {
 test('an invoiced account needs three of its five details', () => {
   const { problems } = check({ buyerEmail: 'ana@example' }, { org: { ...org, invoiced: true } });
   expect(Object.keys(problems.budget)).toEqual(['buyerName', 'buyerEmail', 'billingEmail']);
+  expect(problemSummary(problems.budget)).toBe(
+    'Check the buyer name, the buyer email and the billing email.',
+  );
 });
 
 test('the suggested name is free, and has no vertical bar', () => {
@@ -88,7 +91,15 @@ test('the suggested name does not step aside for the campaign that the draft was
   expect(check({ sentAs }, { objects: holding(sentAs) }).problems.review.name).toMatch(/already exists/);
 });
 
-test.each([['US', 'US'], ['usa ', 'US'], ['UK', 'GB']])('a search for %j puts %s first', (search, first) => {
-  const all = ['AU', 'UA', 'GB', 'US'].map((code) => ({ code, name: countryName(code), aliases: countryAliases(code) }));
+test.each([
+  ['US', 'US'],
+  ['usa ', 'US'],
+  ['UK', 'GB'],
+])('a search for %j puts %s first', (search, first) => {
+  const all = ['AU', 'UA', 'GB', 'US'].map((code) => ({
+    code,
+    name: countryName(code),
+    aliases: countryAliases(code),
+  }));
   expect(findByName(all, search)[0].code).toBe(first);
 });

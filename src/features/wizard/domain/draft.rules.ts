@@ -52,8 +52,10 @@ export const DRAFT_LABELS = {
 export function problemSummary(problems: Problems): string | undefined {
   const unlabelled = Object.entries(problems).find(([field]) => !(field in DRAFT_LABELS));
   if (unlabelled) return unlabelled[1];
-  const labels = Object.entries(DRAFT_LABELS).flatMap(([field, label]) => (field in problems ? label : []));
-  return labels.length > 0 ? `Check ${labels.join(', ')}.` : undefined;
+  const labels = Object.entries(DRAFT_LABELS).flatMap(([field, label]) =>
+    field in problems ? `the ${label.charAt(0).toLowerCase()}${label.slice(1)}` : [],
+  );
+  return labels.length > 0 ? `Check ${labels.join(', ').replace(/,([^,]*)$/, ' and$1')}.` : undefined;
 }
 
 export function stepBeside(step: WizardStep, direction: 1 | -1): WizardStep {

@@ -11,7 +11,7 @@ import { bidProblem } from '../editLimits.rules';
 import type { ProposableKind } from '../kind.types';
 import { blockerOf } from '../negative.rules';
 import { bulkReplies } from '../patch.rules';
-import { deletedParentObstacle, parentFacts, parentLookups, phrase } from '../target.rules';
+import { deletedParentObstacle, parentFacts, parentLookups, phrase, typeset } from '../target.rules';
 
 export const AddKeywordSchema = v.object({
   kind: v.literal('addKeyword'),
@@ -78,7 +78,7 @@ export const addKeywordKind: ProposableKind<AddKeyword> = {
     const bid = bidText(change, objects);
     return {
       title: 'Add keyword',
-      subject,
+      subject: typeset(subject),
       sentence: `${subject} will be added. Bid ${bid}`,
       shifts: [],
       facts: [{ label: 'Bid', value: bid }, ...parentFacts(change, objects)],

@@ -13,7 +13,7 @@ import { hasEnded, reviewRest } from '../finish.rules';
 import type { ProposableKind, World } from '../kind.types';
 import { CampaignPlanSchema, type CampaignPlan } from '../plan.types';
 import { planFacts } from '../planFacts.rules';
-import { phrase } from '../target.rules';
+import { phrase, typeset } from '../target.rules';
 
 export const CreateCampaignSchema = v.object({
   kind: v.literal('createCampaign'),
@@ -103,7 +103,7 @@ export const createCampaignKind: ProposableKind<CreateCampaign> = {
       : 'It is created paused, and spends nothing until you resume it.';
     return {
       title: finishing ? 'Finish campaign' : 'Create campaign',
-      subject,
+      subject: typeset(subject),
       sentence: `${subject} will be ${finishing ? 'finished' : 'created'} at ${budget}, ${plan.startNow ? 'and started' : 'not started'}`,
       shifts: [],
       facts: planFacts(plan, dayInZone(world.now, world.timeZone), world.timeZone),

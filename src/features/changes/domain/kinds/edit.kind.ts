@@ -19,6 +19,7 @@ import {
   targetOf,
   targetPhrase,
   TargetSchema,
+  typeset,
 } from '../target.rules';
 
 export const EditChangeSchema = v.object({
@@ -136,7 +137,7 @@ export const editKind: ProposableKind<EditChange> = {
     const consequences = object ? editConsequences(object, to, world) : [];
     return {
       title: soleLabel(change) ? `Confirm ${soleLabel(change)} change` : 'Confirm changes',
-      subject,
+      subject: typeset(subject),
       sentence: shiftSentence(subject, shifts),
       shifts,
       facts: [...parentFacts(target, world.objects), ...consequences.flatMap(({ facts = [] }) => facts)],

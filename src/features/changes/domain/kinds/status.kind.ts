@@ -16,6 +16,7 @@ import {
   targetOf,
   targetPhrase,
   TargetSchema,
+  typeset,
 } from '../target.rules';
 
 export const StatusChangeSchema = v.object({
@@ -68,7 +69,7 @@ export const statusKind: ProposableKind<StatusChange> = {
     const sentence = shiftSentence(subject, shifts);
     return {
       title: `${STATUS_VERBS[to.status]} ${LEVEL_LABELS[target.level].toLowerCase()}`,
-      subject,
+      subject: typeset(subject),
       sentence: stake ? `${sentence}. ${stake.label} ${stake.value}` : sentence,
       shifts,
       facts: [...parentFacts(target, objects), ...(stake ? [stake] : [])],
