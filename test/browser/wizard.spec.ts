@@ -149,6 +149,8 @@ test('only eligible countries are offered, and France needs its answer', async (
   await next(page);
   await checkbox(page, 'France').click();
   await expect(checkbox(page, 'South Korea')).toHaveCount(0);
+  await field(page, 'Search countries').fill('UK');
+  await checkbox(page, 'United Kingdom').click();
   await next(page);
   await expect(page.getByRole('alert')).toContainText('Answer the question for France.');
   await radio(page, 'No').click();
@@ -228,6 +230,44 @@ test('a refused keyword keeps the campaign paused, and it can be finished after 
   expect(standIn.account(ACCOUNTS.typical).campaigns.list({ name: NAME })).toMatchObject([
     { status: 'PAUSED' },
   ]);
+});
+
+test('a refused ad group is corrected, even after its notice was dismissed', async ({ page, standIn }) => {
+  standIn.inject({
+    match: { path: '/adgroups' },
+    fault: { type: 'error', status: 400, message: 'The bid is below the minimum.' },
+  });
+  await openWizard(page, standIn);
+  await reachReview(page);
+  await create(page);
+  await button(page.getByRole('dialog'), 'Close').click();
+  await openTab(page, 'Campaigns');
+  await button(page, 'Dismiss notice').click();
+  await expect(shown(page, `${NAME} is not finished`)).toHaveCount(0);
+
+  await openTab(page, 'Create');
+  await button(page, 'Leave as is').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Edit what is missing').click();
+  await field(page, 'Default bid').fill('2');
+  await button(page, 'Back').click();
+  await button(page, 'Edit what is missing').click();
+  await next(page);
+  await next(page);
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('dialog')).toContainText(/Default bid\s*2\.00 USD/);
+  await confirm(page);
+  await expectDetail(page);
+});
+
+test('a keyword that stops the step is brought into view', async ({ page, standIn }) => {
+  const words = Array.from({ length: 30 }, (_, index) => (index === 14 ? 'x'.repeat(81) : `word ${index}`));
+  await openWizard(page, standIn);
+  await reachKeywords(page);
+  await pasteList(page, words.join('\n'));
+  await expect(field(page, 'Keyword 15')).not.toBeInViewport();
+  await next(page);
+  await expect(field(page, 'Keyword 15')).toBeInViewport();
 });
 
 test('a creation that ends while the user is elsewhere leaves them there', async ({ page, standIn }) => {
