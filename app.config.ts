@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     // HTTPS and signing in are the only uses of cryptography.
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // On its side, an iPhone's keyboard leaves a sheet no room for its field. iPads turn freely.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: variant === 'development',

@@ -29,6 +29,7 @@ describe('iOS', () => {
     const info = readPlist('Info.plist');
     expect(read('ios/Adtiller.xcodeproj/project.pbxproj')).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
     expect(info['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+    expect(info.UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait']);
     expect(info.UIRequiresFullScreen).toBe(false);
   });
 

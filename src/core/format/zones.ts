@@ -19,8 +19,11 @@ export function isKnownZone(timeZone: string): boolean {
   return dayFormatterFor(timeZone) !== null;
 }
 
+// Building a formatter is slow, so the phone is asked again only when its offset from UTC has changed.
+const zoneAtOffset = lazyByKey((_minutes: number) => new Intl.DateTimeFormat().resolvedOptions().timeZone);
+
 export function phoneZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return zoneAtOffset(new Date().getTimezoneOffset());
 }
 
 /** The calendar day (YYYY-MM-DD) in a zone at an instant. */

@@ -68,8 +68,6 @@ export function AddNegativeSheet({ title, term, level, onClose }: AddNegativeShe
         autoCorrect={false}
         // A one-line field would join the lines of a pasted list before they could be refused.
         multiline
-        numberOfLines={1}
-        style={{ minHeight: 0 }}
         submitBehavior="blurAndSubmit"
         {...form.text('text', problem)}
       />
