@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { FilterChips } from '@/components/inputs/FilterChips';
 import { IconButton } from '@/components/inputs/IconButton';
@@ -7,9 +7,11 @@ import { TextBox } from '@/components/inputs/TextBox';
 import { AppText } from '@/components/layout/AppText';
 import type { KeywordRow } from '@/features/wizard/domain/wizard.types';
 import { MATCH_OPTIONS } from '@/screens/tuning/pickers';
-import { size, space } from '@/theme/scales';
+import { space } from '@/theme/scales';
 
 import type { RowActions } from './useKeywordRows';
+
+const BID_WIDTH = 140;
 
 interface KeywordRowFieldsProps {
   ref?: Ref<View>;
@@ -35,6 +37,7 @@ export const KeywordRowFields = memo(function KeywordRowFields({
   current,
   actions,
 }: KeywordRowFieldsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
   useEffect(() => {
     if (current) input.current?.focus();
@@ -65,7 +68,6 @@ export const KeywordRowFields = memo(function KeywordRowFields({
           onSubmitEditing={() => actions.submit(id)}
           onFocus={() => actions.enter(id)}
           onBlur={() => actions.leave(id)}
-          style={styles.text}
           left={
             <AppText muted variant="control">
               {number}
@@ -90,7 +92,7 @@ export const KeywordRowFields = memo(function KeywordRowFields({
           onChange={(chosen) => actions.edit(id, { matchType: chosen })}
         />
         {currency && (
-          <View style={styles.bid}>
+          <View style={[styles.bid, { width: BID_WIDTH * fontScale }]}>
             <TextBox
               inputMode="decimal"
               aria-label={`Bid for keyword ${number}`}
@@ -120,12 +122,6 @@ export const KeywordRowFields = memo(function KeywordRowFields({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, columnGap: space.sm, marginBottom: space.xs },
   keyword: { flexGrow: 100, flexBasis: 260 },
-  // A browser's box grows with its text only when told to.
-  text: {
-    minHeight: size.control - 2,
-    paddingVertical: space.card,
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
-  },
   problem: { width: '100%' },
   remove: { marginRight: -10 },
   terms: {
@@ -136,5 +132,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  bid: { flexGrow: 1, width: 140 },
+  bid: { flexGrow: 1, maxWidth: '100%' },
 });
