@@ -71,7 +71,9 @@ test.each(seeds)(
     expect(referee.breaches.slice(0, 3)).toEqual([]);
 
     mischief.stop();
-    while (!isAtRest(app.getState())) {
+    // For two minutes, a read that leaves out a new object may only be lagging.
+    const calmFrom = app.clock.now() + 120_000;
+    while (!isAtRest(app.getState()) || app.clock.now() < calmFrom) {
       await sleep(20);
       mischief.passTime(4_000);
     }
