@@ -13,7 +13,7 @@ import { addWizardEffects, restoreWizard } from '@/features/wizard/application/w
 
 import { rootReducer } from './rootReducer';
 import type { Services } from './services.types';
-import { drawOncePerFrame } from './store.batching';
+import { BURST, drawOncePerBurst } from './store.batching';
 import type { AppDispatch, AppThunk, RootState } from './store.types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -33,11 +33,12 @@ export function createAppStore(services: Services): AppStore {
   return configureStore({
     reducer: rootReducer,
     devTools: false,
+    enhancers: (defaults) => defaults({ autoBatch: BURST }),
     middleware: (defaults) =>
       // The two checks walk the whole state at every action, which holds tens of thousands of rows.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
-        .concat(readsApi.middleware, drawOncePerFrame),
+        .concat(readsApi.middleware, drawOncePerBurst),
   });
 }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
@@ -58,7 +58,9 @@ export function useSelecting(): Selecting {
       toggleAll: () =>
         setKeys(new Set(chosen.length < selectable.length ? selectable.map(({ key }) => key) : [])),
       async propose(to, partialList) {
-        if (await dispatch(proposeStatus(chosen, to, { partialList }))) setKeys(null);
+        const confirmed = await dispatch(proposeStatus(chosen, to, { partialList }));
+        // Not urgent, so the change leaves for Apple before the rows are redrawn.
+        if (confirmed) startTransition(() => setKeys(null));
       },
     };
   }
