@@ -33,12 +33,12 @@ export function createAppStore(services: Services): AppStore {
   return configureStore({
     reducer: rootReducer,
     devTools: false,
-    enhancers: (defaults) => defaults({ autoBatch: BURST }),
     middleware: (defaults) =>
       // The two checks walk the whole state at every action, which holds tens of thousands of rows.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(readsApi.middleware, drawOncePerBurst),
+    enhancers: (defaults) => defaults({ autoBatch: BURST }),
   });
 }
 
