@@ -15,6 +15,7 @@ import {
   selectReachable,
 } from '@/features/account/application/account.selectors';
 import { chooseOrg, listOrgs } from '@/features/account/application/orgs.thunks';
+import { headStart } from '@/features/monitoring/application/scope.thunks';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 import type { ScreenProps } from '@/navigation/routes.types';
 
@@ -38,6 +39,11 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
   useEffect(() => {
     if (listOnOpen) refresh();
   }, [listOnOpen, refresh]);
+
+  async function choose(orgId: number): Promise<void> {
+    if (first || premium) await dispatch(headStart({ of: 'account' }, orgId));
+    await dispatch(chooseOrg(orgId));
+  }
 
   const header = (
     <InnerHeader
@@ -76,9 +82,7 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
             key={org.orgId}
             org={org}
             active={org.orgId === activeOrgId}
-            onChoose={
-              org.orgId === activeOrgId ? navigation.goBack : () => void dispatch(chooseOrg(org.orgId))
-            }
+            onChoose={org.orgId === activeOrgId ? navigation.goBack : () => void choose(org.orgId)}
           />
         ))}
       </Columns>
