@@ -198,3 +198,21 @@ test('a search typed while the list is still measuring its rows throws nothing',
 
   await expect(page.getByRole('heading', { name: 'Birch' })).toBeVisible();
 });
+
+test('a swipe that is taken back uncovers Pause, and proposes nothing', async ({ page, standIn }) => {
+  addGarden(standIn, { Ash: '40' });
+  await openOrg(page, standIn, 'Garden');
+  const tile = page.getByText('Pause', { exact: true });
+  await row(page, 'Ash').hover();
+  const { y } = await row(page, 'Ash').boundingBox();
+
+  await page.mouse.move(200, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(60, y + 20, { steps: 12 });
+  await expect(tile).toBeVisible();
+  await page.mouse.move(180, y + 20, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(tile).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
