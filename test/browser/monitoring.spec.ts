@@ -1,7 +1,8 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { openOrg, setClocks } from './support/actions';
+import { drill, openOrg, setClocks } from './support/actions';
 import { button, row, tab } from './support/controls';
 import { metricNames, METRICS } from './support/figures';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
 
 const CAMPAIGN_REPORT = '/v1/reports/apps/campaigns/query';
@@ -40,8 +41,7 @@ test('Acceptance check 2: Period switch', async ({ page, standIn }) => {
 
 test('Acceptance check 3: Zero taps', async ({ page, standIn }) => {
   await openOrg(page, standIn);
-  await row(page, 'Pennywell US Generic').click();
-  await row(page, 'Budgeting Core').click();
+  await drill(page, [CAMPAIGN, AD_GROUP]);
 
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search by name' }).fill('envelope budgeting');

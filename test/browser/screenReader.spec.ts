@@ -1,7 +1,7 @@
-import { button, group, row, sheet, tab, toast } from './support/controls';
+import { button, field, group, row, sheet, tab, toast } from './support/controls';
 import { countTaps } from './support/gestures';
 import { writes } from './support/requests';
-import { AD_GROUP, CAMPAIGN, KEYWORD } from './support/samples';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { test } from './support/signedIn';
 import { expect } from './support/test';
 
@@ -62,6 +62,7 @@ test('the period is switched, and each level paused and resumed, with no pointer
   page,
   standIn,
 }) => {
+  const keyword = 'envelope budgeting';
   const taps = await countTaps(page);
   await activate(page, tab(page, '30d'));
   await expect(tab(page, '30d')).toHaveAttribute('aria-selected', 'true');
@@ -69,8 +70,11 @@ test('the period is switched, and each level paused and resumed, with no pointer
   for (const [name, running] of [
     [CAMPAIGN, 'Enabled'],
     [AD_GROUP, 'Enabled'],
-    [KEYWORD, 'Active'],
+    [keyword, 'Active'],
   ]) {
+    await activate(page, button(page, 'Search'));
+    await expect(field(page, 'Search by name')).toBeFocused();
+    await page.keyboard.insertText(name);
     for (const [verb, shift, opposite] of [
       ['Pause', `${running} → Paused`, 'Resume'],
       ['Resume', `Paused → ${running}`, 'Pause'],
@@ -81,11 +85,12 @@ test('the period is switched, and each level paused and resumed, with no pointer
       await expect(toast(page, new RegExp(`${verb}d .?${name}`))).toBeVisible();
       await expect(button(page, `${opposite} ${name}`)).toBeFocused();
     }
-    if (name !== KEYWORD) await activate(page, row(page, name));
+    if (name === keyword) break;
+    await activate(page, row(page, name));
+    await expect(
+      page.getByRole('img', { name: /^Daily spend chart, 30 days.* Highest \S+ USD/ }),
+    ).toBeVisible();
   }
-  await expect(
-    page.getByRole('img', { name: /^Daily spend chart, 30 days.* Highest \S+ USD/ }),
-  ).toBeVisible();
   expect([writes(standIn).filter(({ applied }) => applied).length, await taps()]).toEqual([6, 0]);
 });
 

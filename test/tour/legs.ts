@@ -1,4 +1,5 @@
 // One walk through the whole app, with failures on the way. Each leg starts where the one before it ended.
+import { TAB_ROLE } from '@/components/inputs/tabRole';
 import { fireEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -129,7 +130,7 @@ async function enterKeywords() {
 }
 
 async function createCampaign(standIn) {
-  await press('Create', 'tab');
+  await press('Create', TAB_ROLE);
   await press(/^Pennywell/, 'radio');
   await press('Next');
   await press('Germany', 'checkbox');
@@ -159,8 +160,8 @@ async function pauseAll(standIn) {
 async function leave(standIn) {
   await press(/switch organization$/);
   await press('Back');
-  await press('Settings', 'tab');
-  await press('Dark', 'tab');
+  await press('Settings', TAB_ROLE);
+  await press('Dark', TAB_ROLE);
   await press(/Privacy statement/);
   await press('Back');
   await press(/Replace credentials/);

@@ -45,6 +45,8 @@ export async function pausingMany({ page, standIn, tap, stop }: Walker): Promise
   });
   await tap('Confirm');
   await stop('batch-result', said(page, 'Not applied'));
+  await tap('Retry 1', 'Confirm');
+  await toast(page, /Paused/).waitFor();
 
   await page.reload();
   await tap('Select', 'Select all');

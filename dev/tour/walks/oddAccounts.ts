@@ -9,6 +9,7 @@ import {
   shown,
   toast,
 } from '../../../test/browser/support/controls';
+import { setStore } from '../../../test/browser/support/storage';
 import type { Walker } from '../walker';
 
 /** A campaign with a 200-character name, which spends about 98,765,432 IDR a week. */
@@ -58,6 +59,10 @@ export async function emptyAccount({ page, standIn, tap, stop }: Walker): Promis
   await stop('all-keywords-empty', heading(page, /^No keywords/));
   await tap('Back', 'Activity');
   await stop('activity-empty', heading(page, 'No changes yet'));
-  await tap('Back', 'Create');
+  await tap('Back', 'Create', button(page, /^Unlock/));
+  await button(page, 'Next').waitFor();
+  // A refund, which the app learns of when it returns to the front.
+  await setStore(page, { owned: false });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await stop('create-locked', button(page, 'Get Premium'));
 }

@@ -51,7 +51,9 @@ export function BidSlider({
         <View style={[styles.track, { flex: 100 - percentAt(value) }]} />
       </View>
       <Slider
-        aria-label="Bid"
+        accessibilityLabel="Bid"
+        // A phone's slider ignores the aria props, and a browser's this one.
+        accessibilityValue={{ text: valueLabel }}
         aria-valuetext={valueLabel}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -7,6 +7,7 @@ import { FIXED_TEXT_SCALE } from '@/theme/scales';
 import { font } from '@/theme/typography';
 
 import type { ChoiceProps } from './choice.types';
+import { TAB_ROLE } from './tabRole';
 
 /** Tabs in one bordered track, the chosen one solid orange: the period switch and its like. */
 export function Segments<Value extends string>({
@@ -30,7 +31,7 @@ export function Segments<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             onPress={() => choose(option.value)}
             style={styles.target}

@@ -28,7 +28,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRo
     >
       <RowLabel label={label} detail={detail} />
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         thumbColor={white}

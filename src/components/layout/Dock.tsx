@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lockedName, Padlock } from '@/components/inputs/Padlock';
+import { TAB_ROLE } from '@/components/inputs/tabRole';
 import { Tappable } from '@/components/inputs/Tappable';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLook, usePalette, type Look } from '@/theme/look';
@@ -40,7 +41,7 @@ export function Dock({ active, onSelect, createLocked }: DockProps): ReactElemen
           return (
             <Tappable
               key={tab}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={lockedName(tab, tab === 'Create' && createLocked)}
               aria-selected={selected}
               onPress={() => onSelect(tab)}

@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFooterInset } from '@/hooks/useFooterInset';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
@@ -34,7 +33,8 @@ export function FormScreen({
   scrollRef,
   children,
 }: FormScreenProps): ReactElement {
-  const frame = useSafeAreaFrame();
+  const edge = useRef<View>(null);
+  const [top, setTop] = useState(0);
   const dockClearance = useDockClearance();
   const footerInset = useFooterInset();
   const keyboardVisible = useKeyboardVisible();
@@ -42,26 +42,32 @@ export function FormScreen({
 
   return (
     <Screen header={header}>
-      {/* Android needs the padding too: an edge-to-edge window does not shrink for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.fill}>
-        <Rise style={styles.fill}>
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.column,
-              styles.content,
-              centered && styles.centered,
-              wide && styles.wide,
-              !footer && foot,
-            ]}
-          >
-            {children}
-          </ScrollView>
-        </Rise>
-        {footer ? <View style={[styles.column, foot]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      <View
+        ref={edge}
+        onLayout={() => edge.current?.measureInWindow((_x, y) => setTop(y))}
+        style={styles.fill}
+      >
+        {/* Android needs the padding too: an edge-to-edge window does not shrink for the keyboard. */}
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+          <Rise style={styles.fill}>
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.column,
+                styles.content,
+                centered && styles.centered,
+                wide && styles.wide,
+                !footer && foot,
+              ]}
+            >
+              {children}
+            </ScrollView>
+          </Rise>
+          {footer ? <View style={[styles.column, foot]}>{footer}</View> : null}
+        </KeyboardAvoidingView>
+      </View>
     </Screen>
   );
 }

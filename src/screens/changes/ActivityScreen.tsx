@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '@/bootstrap/store.hooks';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { InnerHeader } from '@/components/layout/InnerHeader';
+import { ListCell } from '@/components/layout/ListCell';
 import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
 import { Sheet } from '@/components/layout/Sheet';
@@ -35,6 +36,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactEl
     >
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/layout/ListCell';
 import { SheetBody } from '@/components/layout/SheetBody';
 import { space } from '@/theme/scales';
 
@@ -21,6 +22,7 @@ export function SheetList<Row>({ rows, renderRow, children, ...body }: SheetList
         <FlashList
           tabIndex={0}
           data={rows}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={<View style={styles.lead}>{children}</View>}
         />

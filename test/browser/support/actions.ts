@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { BILLING_KEY } from '../../../dev/app/billingFake';
 import type { Credentials, StandIn } from '../../../dev/stand-in/standIn';
-import { button, field, row, sheet, tab } from './controls';
+import { button, field, heading, row, sheet, tab } from './controls';
 
 /** Fills in the Connect screen and submits it. */
 export async function connect(page: Page, { clientId, teamId, keyId, privateKeyPem }: Credentials) {
@@ -33,9 +33,16 @@ export async function openOrg(
   await tab(page, 'Campaigns').waitFor();
 }
 
-/** Taps these rows in turn. */
+/** Taps these rows in turn, and waits for the screen, sheet or organization that each opens. */
 export async function drill(page: Page, path: readonly string[]) {
-  for (const name of path) await row(page, name).click();
+  for (const name of path) {
+    await row(page, name).click();
+    await heading(page, name)
+      .or(sheet(page))
+      .or(button(page, `${name}, switch organization`))
+      .first()
+      .waitFor();
+  }
 }
 
 /** Opens the typical account with Premium, and taps these rows in turn. */
