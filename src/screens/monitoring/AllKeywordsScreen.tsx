@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { FilterChips } from '@/components/inputs/FilterChips';
 import { formatNumber } from '@/core/format/numbers';
-import { shareOfCampaigns } from '@/features/monitoring/domain/captions.rules';
+import { coverageCaption } from '@/features/monitoring/domain/captions.rules';
 import { findingLines } from '@/features/monitoring/domain/findings.rules';
 import { countListed, objectOf } from '@/features/monitoring/domain/lines.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
@@ -23,7 +23,7 @@ const EMPTY: Record<Filter, ListProps['empty']> = {
     detail: 'Idle ones are in their ad groups.',
   },
   'Needs attention': {
-    icon: 'checkmark-circle-outline',
+    icon: 'search-outline',
     title: 'No keywords are flagged in the campaigns checked',
   },
   Paused: { icon: 'pause-circle-outline', title: 'No paused keywords had activity in this period' },
@@ -33,7 +33,8 @@ const EMPTY: Record<Filter, ListProps['empty']> = {
 export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): ReactElement {
   const view = useScope({ of: 'allKeywords' });
   const { reading, standing } = view;
-  const { findings, checked, total } = view.attention;
+  const { findings } = view.attention;
+  const coverage = coverageCaption(view.attention);
   const [filter, setFilter] = useState<Filter>('All');
 
   const all = useSweptLines(view);
@@ -70,12 +71,8 @@ export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): R
         onChange={setFilter}
       />
       <SweepProgress standing={standing} />
-      {filter === 'Needs attention' && checked < total && !standing.loading && (
-        <Notice
-          tone="neutral"
-          text={`${shareOfCampaigns(checked, total)} checked`}
-          onPress={() => navigation.navigate('Attention')}
-        />
+      {filter === 'Needs attention' && coverage && !standing.loading && (
+        <Notice tone="neutral" text={coverage} onPress={() => navigation.navigate('Attention')} />
       )}
     </ReportScreen>
   );

@@ -42,7 +42,7 @@ export function LoadNotice({ view }: { view: ScopeView }): ReactElement | null {
         tone="error"
         text={coverage.failed.length > 0 ? failedCaption(coverage.failed) : what}
         detail={failure.message}
-        action={{ label: 'Retry', onPress: view.refresh }}
+        action={{ label: 'Retry', onPress: view.retry }}
       />
     );
   }

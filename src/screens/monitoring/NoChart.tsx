@@ -21,8 +21,9 @@ function reasonOf({ view, summary }: NoChartProps): string {
   if (!summary.source) return 'Apple gives no hours for search terms. Choose 7d or 30d for a chart.';
   if (!view.reachable) return 'The chart will load once Apple can be reached.';
   if (summary.missed) return 'This chart is elsewhere in a long report.';
-  const hoursFailed = view.reading.period === 'TODAY' && summary.metrics;
-  return hoursFailed ? 'Apple gave no hours for today.' : 'The chart could not be loaded.';
+  const failure = view.standing.chartFailure;
+  if (view.reading.period === 'TODAY' && failure?.status === 400) return 'Apple gave no hours for today.';
+  return `The chart could not be loaded. ${failure?.message ?? ''}`.trim();
 }
 
 /** Stands in for a chart, with the reason. One row's chart can be looked for through its whole report. */
@@ -49,12 +50,12 @@ export function NoChart({ view, summary }: NoChartProps): ReactElement {
         {text}
       </AppText>
       {progress && <ProgressBar label={text} {...progress} />}
-      {searchable && !progress && (
+      {(searchable || view.standing.chartFailure) && !progress && (
         <Button
           compact
           variant="secondary"
           label="Load chart"
-          onPress={() => void lookFor(source)}
+          onPress={searchable ? () => void lookFor(source) : view.retry}
           style={styles.button}
         />
       )}

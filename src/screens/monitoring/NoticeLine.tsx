@@ -7,7 +7,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/inputs/Button';
 import { countOf } from '@/core/format/numbers';
 import { UNASKED_CHECK } from '@/features/monitoring/domain/attention.rules';
-import { attentionCaption, dotted } from '@/features/monitoring/domain/captions.rules';
+import { attentionCaption, coverageCaption, dotted } from '@/features/monitoring/domain/captions.rules';
 import { CAMPAIGNS } from '@/features/monitoring/domain/parts.rules';
 import { accountProblem } from '@/features/monitoring/domain/serving.rules';
 import { useChangeNotices } from '@/screens/changes/useChangeNotices';
@@ -23,18 +23,18 @@ function useOwnNotices({ org, reading, attention }: ScopeView): Entry[] {
   const notices: Entry[] = [];
 
   const problem = accountProblem(org, reading.holdings.objects.list(CAMPAIGNS));
-  if (problem) notices.push({ key: 'account', tone: 'error', text: `Ads are not running. ${problem}.` });
+  if (problem) notices.push({ key: 'account', tone: 'error', text: problem });
 
-  const { findings, checked, total } = attention;
+  const { findings, checked, total, thorough } = attention;
   // A check that is still under way is not worth a line by itself.
-  const stoppedShort = checked < total && (settled || checked >= UNASKED_CHECK.campaigns);
+  const stoppedShort = settled ? !thorough : checked < total && checked >= UNASKED_CHECK.campaigns;
   if (findings.length > 0 || stoppedShort) {
     notices.push({
       key: 'attention',
       tone: findings.length > 0 ? 'warning' : 'neutral',
       text: dotted(
         findings.length > 0 ? attentionCaption(attention) : 'Look for wasted spend',
-        checked < total && `${checked} of ${total} checked`,
+        coverageCaption(attention),
       ),
       onPress: () => navigate('Attention'),
     });

@@ -46,7 +46,7 @@ interface ReportScreenProps {
   /** A tab has none of its own. */
   header?: Omit<ComponentProps<typeof InnerHeader>, 'onBack'>;
   list?: ListProps;
-  /** What scrolls above the list. It steps aside for a search, so that the keyboard hides no results. */
+  /** What scrolls above the list. Unless it holds a filter it steps aside for a search, to leave room for results. */
   children?: ReactNode;
 }
 
@@ -106,7 +106,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
 
   const top = (
     <View style={styles.top}>
-      {arrangement.search === null && children}
+      {(arrangement.search === null || list?.filter !== undefined) && children}
       {!explained && <LoadNotice view={view} />}
       {list?.noun !== undefined && !explained && (
         <ListHeading

@@ -22,7 +22,8 @@ export function useArrangedLines(
 ): readonly Line[] {
   const sorted = useMemo(() => sortLines(lines, sortBy, descending), [lines, sortBy, descending]);
 
-  const order = `${choice}:${sortBy}:${descending}`;
+  // An order made before the figures came is not worth holding.
+  const order = `${choice}:${sortBy}:${descending}:${lines.some(({ kind, metrics }) => metrics && kind !== 'searchMatch')}`;
   const [held, setHeld] = useState<{ order: string; lines: readonly Line[] } | null>(null);
   const steady = useMemo(
     () => (still && held?.order === order ? keepOrder(sorted, held.lines) : sorted),

@@ -13,7 +13,12 @@ import {
   selectStanding,
 } from '@/features/monitoring/application/reading.selectors';
 import { selectPeriod } from '@/features/monitoring/application/spend.selectors';
-import { refreshAsked, scopeLeft, scopeShown } from '@/features/monitoring/application/view.slice';
+import {
+  catchUpAsked,
+  refreshAsked,
+  scopeLeft,
+  scopeShown,
+} from '@/features/monitoring/application/view.slice';
 import type { Attention } from '@/features/monitoring/domain/findings.rules';
 import type { Reading } from '@/features/monitoring/domain/reading.rules';
 import type { Scope } from '@/features/monitoring/domain/scope.types';
@@ -31,6 +36,8 @@ interface Snapshot {
 
 export interface ScopeView extends Snapshot {
   refresh: () => void;
+  /** Reads only what failed or is missing. */
+  retry: () => void;
 }
 
 function selectSnapshot(state: RootState, org: Org, scope: Scope): Snapshot {
@@ -75,5 +82,9 @@ export function useScope(wanted: Scope): ScopeView {
     // A covered screen would slow the one on top, so it catches up when it has the focus again.
     (a, b) => a.org === b.org && (showSame(a, b) || (!navigation.isFocused() && a.revision === b.revision)),
   );
-  return { ...snapshot, refresh: () => void dispatch(refreshAsked()) };
+  return {
+    ...snapshot,
+    refresh: () => void dispatch(refreshAsked()),
+    retry: () => void dispatch(catchUpAsked()),
+  };
 }

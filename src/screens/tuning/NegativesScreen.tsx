@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/inputs/IconButton';
 import { InnerHeader } from '@/components/layout/InnerHeader';
+import { ListCell } from '@/components/layout/ListCell';
 import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
 import { parentsCaption } from '@/features/monitoring/domain/captions.rules';
@@ -47,6 +48,7 @@ export function NegativesScreen({ navigation, route }: ScreenProps<'Negatives'>)
     <Screen header={header}>
       <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => (typeof row === 'string' ? row : String(row.id))}
         getItemType={(row) => typeof row}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,9 +1,10 @@
-import type { AppThunk } from '@/bootstrap/store.types';
+import type { AppThunk, RootState } from '@/bootstrap/store.types';
 import { selectOrg } from '@/features/account/application/account.selectors';
 
 import { cardFor, ENTRY_FORMAT, entryFor, entryIds, evictions, INDEX_FORMAT } from '../domain/cache.rules';
 import type { Part } from '../domain/holdings.types';
 import type { ScreenPart } from '../domain/plan.rules';
+import { isInTail, isSwept } from '../domain/sweep.rules';
 import { cardFiled, cardsDropped, cardsFound, entryOpened } from './cache.slice';
 import { selectHoldings } from './holdings.selectors';
 import { objectsRestored } from './objects.slice';
@@ -68,6 +69,12 @@ export function openStored(orgId: number, parts: readonly Part[]): AppThunk<Prom
   };
 }
 
+function isSpare(state: RootState, orgId: number, { scope }: ScreenPart): boolean {
+  const shown = state.monitoring.view.shown?.scope;
+  if (!shown || !isSwept(shown) || scope.level === 'campaign') return false;
+  return isInTail(selectHoldings(state, orgId), scope.campaignId, selectPeriod(state));
+}
+
 export function storePart(orgId: number, part: ScreenPart): AppThunk<Promise<void>> {
   return async (dispatch, getState, { records }) => {
     // The stored entry may hold objects that this launch has not needed yet.
@@ -77,7 +84,7 @@ export function storePart(orgId: number, part: ScreenPart): AppThunk<Promise<voi
       selectOrg(state, orgId) && entryFor(selectHoldings(state, orgId), part, selectPeriod(state));
     if (!entry) return;
 
-    const card = cardFor(orgId, part, entry);
+    const card = { ...cardFor(orgId, part, entry), spare: isSpare(state, orgId, part) };
     dispatch(cardFiled(card));
     const evicted = evictions(getState().monitoring.cache.cards);
     // All three leave in the same tick as the state was read, so no wipe can come between.

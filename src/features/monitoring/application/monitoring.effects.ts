@@ -16,7 +16,7 @@ import { selectHoldings } from './holdings.selectors';
 import { selectObjects } from './objects.selectors';
 import { guessAhead, loadScope } from './scope.thunks';
 import { selectPeriod } from './spend.selectors';
-import { clockRead, periodChosen, refreshAsked, stageReached } from './view.slice';
+import { catchUpAsked, clockRead, periodChosen, refreshAsked, stageReached } from './view.slice';
 
 const MINUTE_MS = 60_000;
 /** What Pause all needs of the quota, beyond one request for each campaign. */
@@ -42,33 +42,39 @@ function keepScreenLoaded(startListening: StartListening): void {
   startListening({
     predicate: (action, state, before) =>
       refreshAsked.match(action) ||
+      catchUpAsked.match(action) ||
       anyChanged([selectWatched, selectPeriod, selectOrgAndDate, selectReachable], state, before),
     async effect(action, { dispatch, getState, cancelActiveListeners, pause, signal }) {
       cancelActiveListeners();
       const force = refreshAsked.match(action);
-      if (!force) dispatch(stageReached('loading'));
+      const catchUp = catchUpAsked.match(action);
+      if (!force && !catchUp) dispatch(stageReached('loading'));
       const scope = selectWatched(getState());
       if (!scope) return;
-      await pause(dispatch(loadScope(scope, { force, signal })));
-      dispatch(stageReached('guessing'));
-      await pause(dispatch(guessAhead(scope, signal)));
+      await pause(dispatch(loadScope(scope, { force, catchUp, signal })));
+      if (!catchUp) dispatch(stageReached('guessing'));
+      await pause(dispatch(guessAhead(scope, { force, signal })));
       dispatch(stageReached('settled'));
     },
   });
 }
 
 /** Midnight falls on a whole minute in every zone, and a short wait survives a change of the phone's clock. */
-function watchForMidnight(startListening: StartListening): void {
+function followTheClock(startListening: StartListening): void {
   let stop: (() => void) | undefined;
   startListening({
     predicate: (_action, state, before) => anyChanged([selectWatched, selectForeground], state, before),
     effect(_action, { dispatch, getState, extra: { clock } }) {
-      const tick = (): void => {
-        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
+      function readClock(): void {
+        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), onMinute);
         dispatch(clockRead(clock.now()));
-      };
+      }
+      function onMinute(): void {
+        readClock();
+        if (getState().monitoring.view.stage === 'settled') dispatch(catchUpAsked());
+      }
       stop?.();
-      tick();
+      readClock();
     },
   });
 }
@@ -89,7 +95,7 @@ function keepQuotaForPausing(startListening: StartListening): void {
 }
 
 export function addMonitoringEffects(startListening: StartListening): void {
-  watchForMidnight(startListening);
+  followTheClock(startListening);
   keepScreenLoaded(startListening);
   keepQuotaForPausing(startListening);
   addCacheEffects(startListening);

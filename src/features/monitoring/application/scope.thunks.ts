@@ -24,6 +24,8 @@ interface LoadOptions {
   orgId?: number;
   /** Reads everything again, however fresh. */
   force?: boolean;
+  /** An account-wide load carries on from where it stopped. On a tight quota it would never end otherwise. */
+  catchUp?: boolean;
   /** Aborting starts no further reads. */
   signal?: AbortSignal;
 }
@@ -48,7 +50,7 @@ function runSweep(sweep: OwnersPart, demand: Demand, signal?: AbortSignal): AppT
 export function loadScope(scope: Scope, options: LoadOptions = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     dispatch(clockRead(clock.now()));
-    const { orgId = selectActiveOrg(getState())?.orgId, force, signal } = options;
+    const { orgId = selectActiveOrg(getState())?.orgId, force, catchUp, signal } = options;
     if (orgId === undefined) return;
     const period = selectPeriod(getState());
     const maxAge = force ? 0 : FRESH_MS;
@@ -71,9 +73,8 @@ export function loadScope(scope: Scope, options: LoadOptions = {}): AppThunk<Pro
     }
 
     if (!isSwept(scope) || reading().day !== reading().holdings.today) return;
-    await dispatch(
-      runSweep(sweepOf(reading().holdings, scope, period), { orgId, lane: 'sweep', maxAge }, signal),
-    );
+    const demand: Demand = { orgId, lane: 'sweep', maxAge: catchUp ? UNASKED_CHECK.everyMs : maxAge };
+    await dispatch(runSweep(sweepOf(reading().holdings, scope, period), demand, signal));
   };
 }
 
@@ -86,7 +87,7 @@ export function headStart(scope: Scope, orgId?: number): AppThunk<Promise<void>>
 }
 
 /** Reads what the user may want after a scope that has loaded, and checks the account for waste. */
-export function guessAhead(scope: Scope, signal?: AbortSignal): AppThunk<Promise<void>> {
+export function guessAhead(scope: Scope, { force, signal }: LoadOptions): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const orgId = selectActiveOrg(getState())?.orgId;
     const period = selectPeriod(getState());
@@ -100,6 +101,9 @@ export function guessAhead(scope: Scope, signal?: AbortSignal): AppThunk<Promise
     }
     if ('campaignId' in scope) return;
     const check = sweepOf(selectHoldings(getState(), orgId), { of: 'account' }, period);
-    await dispatch(runSweep(check, { orgId, lane: 'guess', maxAge: UNASKED_CHECK.everyMs }, signal));
+    // A flagged keyword may have been paused elsewhere a moment ago.
+    if (force && !isSwept(scope)) await dispatch(loadParts([check], { orgId, lane: 'guess', maxAge: 0 }));
+    const maxAge = force ? FRESH_MS : UNASKED_CHECK.everyMs;
+    await dispatch(runSweep(check, { orgId, lane: 'guess', maxAge }, signal));
   };
 }

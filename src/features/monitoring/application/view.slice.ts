@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { accountWiped } from '@/features/account/application/account.actions';
 import type { Period } from '@/features/ads/domain/period.types';
@@ -55,3 +55,6 @@ export const viewSlice = createSlice({
 
 export const { periodChosen, scopeShown, scopeLeft, clockRead, refreshAsked, stageReached } =
   viewSlice.actions;
+
+/** Reads what the focused screen lacks, or has held too long, without starting an account-wide load over. */
+export const catchUpAsked = createAction('view/catchUpAsked');

@@ -30,6 +30,8 @@ const CardSchema = v.object({
   bytes: v.number(),
   /** It belongs to the Campaigns tab, and is evicted last. */
   vital: v.boolean(),
+  /** It is from the tail of an account-wide load, and is evicted first. */
+  spare: v.optional(v.boolean()),
 });
 
 /** A report, or one campaign's objects at one level with the lists that they came from. */
@@ -127,11 +129,16 @@ export function cardFor(orgId: number, part: ScreenPart, entry: CacheEntry): Car
   return { id: entryId(orgId, part), orgId, bytes: storedBytes(entry) + OVERHEAD, vital };
 }
 
-/** The ids to drop so that the rest fit: the oldest first, and the Campaigns tab's last. */
+/** The ids to drop so that the rest fit: a sweep's smallest spenders, then the oldest, and the Campaigns tab's last. */
 export function evictions(cards: readonly Card[]): string[] {
   let excess = cards.reduce((sum, card) => sum + card.bytes, 0) - CACHE_LIMIT;
   const dropped: string[] = [];
-  for (const card of [...cards.filter(({ vital }) => !vital), ...cards.filter(({ vital }) => vital)]) {
+  const inTurn = [
+    ...cards.filter(({ spare }) => spare).reverse(),
+    ...cards.filter(({ spare, vital }) => !spare && !vital),
+    ...cards.filter(({ vital }) => vital),
+  ];
+  for (const card of inTurn) {
     if (excess <= 0) break;
     excess -= card.bytes;
     dropped.push(card.id);

@@ -105,6 +105,12 @@ export function attentionCaption({ findings }: Attention): string {
   return `${count} ${findings.length === 1 ? 'needs' : 'need'} attention`;
 }
 
+/** "10 of 120 checked". Null when the check left nothing out. */
+export function coverageCaption({ checked, total, thorough }: Attention): string | null {
+  if (thorough) return null;
+  return checked < total ? `${formatNumber(checked)} of ${formatNumber(total)} checked` : 'Not fully checked';
+}
+
 const MOST_NAMED = 5;
 
 export function failedCaption(names: readonly string[]): string {

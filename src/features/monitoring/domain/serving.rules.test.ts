@@ -67,8 +67,10 @@ test('a child follows its parents at once, both when they stop and when they res
 test('a problem with the account is said once, however many campaigns report it', () => {
   const declined = campaign(heldFor('ORG_PAYMENT_TYPE_DECLINED', 'APP_NOT_ELIGIBLE'));
   expect(accountProblem({ active: false, problems: ['PAYMENT_DECLINED'] }, [declined, declined])).toBe(
-    'The account’s card was declined',
+    'Ads are not running. The account’s card was declined.',
   );
-  expect(accountProblem({ active: true, problems: [] }, [declined])).toBe('The account’s card was declined');
+  expect(accountProblem({ active: true, problems: [] }, [declined])).toBe(
+    'Ads are not running. The account’s card was declined.',
+  );
   expect(accountProblem({ active: true, problems: [] }, [campaign(heldFor('APP_NOT_ELIGIBLE'))])).toBeNull();
 });

@@ -77,7 +77,8 @@ export function accountProblem(org: Org, campaigns: readonly Campaign[]): string
     .flatMap((campaign) => campaign.servingReasons.map(reasonFor))
     .filter((reason) => reason.cause === 'account');
   const text = reasonsText(org.problems.map(reasonFor)) || reasonsText(fromCampaigns);
-  return text || (org.active ? null : 'Apple has made the account inactive');
+  if (!text && org.active) return null;
+  return `Ads are not running. ${text || 'Apple has made the account inactive'}.`;
 }
 
 /** Why an enabled object is not serving, or not in full. */

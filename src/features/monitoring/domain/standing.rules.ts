@@ -37,6 +37,7 @@ export interface Standing {
   partial: boolean;
   /** A chart that has a read of its own is on its way. */
   charting: boolean;
+  chartFailure: Failure | undefined;
   coverage: Coverage;
 }
 
@@ -80,6 +81,7 @@ export function standingOf(
       owners.some((each) => each.underWay || each.failure),
     shortfall: short ? (short.cut ? 'cut' : 'incomplete') : null,
     charting: !failure && chart?.underWay === true,
+    chartFailure: chart?.failure,
     coverage: {
       loaded: swept.filter(({ stamp }) => stamp).length,
       total: swept.length,

@@ -79,3 +79,10 @@ export function ownerRefs(
 export function ownersAreHeld(holdings: Holdings, part: OwnersPart): boolean {
   return ownerRefs(holdings, part).every((ref) => holdings.objects.find(ref));
 }
+
+/** Whether an account-wide load reaches this campaign only after its top spenders. */
+export function isInTail(holdings: Holdings, campaignId: number, period: Period): boolean {
+  return (
+    activeCampaigns(holdings, period).findIndex(({ id }) => id === campaignId) >= UNASKED_CHECK.campaigns
+  );
+}
