@@ -10,8 +10,8 @@ export async function keychainItems(page: Page) {
 }
 
 export function setStore(page: Page, state: FakeStoreState) {
-  return page.evaluate(
-    ([key, value]) => localStorage.setItem(key, value),
-    [BILLING_KEY, JSON.stringify(state)],
-  );
+  return page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    BILLING_KEY,
+    JSON.stringify(state),
+  ] as const);
 }
