@@ -37,15 +37,17 @@ function selectOrgAndDate(state: RootState): string | undefined {
   return org && `${org.orgId}:${selectHoldings(state, org.orgId).today}`;
 }
 
-/** Whatever the user is looking at is loaded again when its dates change, or when it can be. */
+/** Whatever the user is looking at is loaded when its dates change or it can be, and caught up each minute. */
 function keepScreenLoaded(startListening: StartListening): void {
+  let callOffCatchUp: (() => void) | undefined;
   startListening({
     predicate: (action, state, before) =>
       refreshAsked.match(action) ||
       catchUpAsked.match(action) ||
       anyChanged([selectWatched, selectPeriod, selectOrgAndDate, selectReachable], state, before),
-    async effect(action, { dispatch, getState, cancelActiveListeners, pause, signal }) {
+    async effect(action, { dispatch, getState, cancelActiveListeners, pause, signal, extra: { clock } }) {
       cancelActiveListeners();
+      callOffCatchUp?.();
       const force = refreshAsked.match(action);
       const catchUp = catchUpAsked.match(action);
       if (!force && !catchUp) dispatch(stageReached('loading'));
@@ -55,26 +57,23 @@ function keepScreenLoaded(startListening: StartListening): void {
       if (!catchUp) dispatch(stageReached('guessing'));
       await pause(dispatch(guessAhead(scope, { force, signal })));
       dispatch(stageReached('settled'));
+      callOffCatchUp = clock.after(MINUTE_MS, () => dispatch(catchUpAsked()));
     },
   });
 }
 
 /** Midnight falls on a whole minute in every zone, and a short wait survives a change of the phone's clock. */
-function followTheClock(startListening: StartListening): void {
+function watchForMidnight(startListening: StartListening): void {
   let stop: (() => void) | undefined;
   startListening({
     predicate: (_action, state, before) => anyChanged([selectWatched, selectForeground], state, before),
     effect(_action, { dispatch, getState, extra: { clock } }) {
-      function readClock(): void {
-        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), onMinute);
+      const tick = (): void => {
+        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
         dispatch(clockRead(clock.now()));
-      }
-      function onMinute(): void {
-        readClock();
-        if (getState().monitoring.view.stage === 'settled') dispatch(catchUpAsked());
-      }
+      };
       stop?.();
-      readClock();
+      tick();
     },
   });
 }
@@ -95,7 +94,7 @@ function keepQuotaForPausing(startListening: StartListening): void {
 }
 
 export function addMonitoringEffects(startListening: StartListening): void {
-  followTheClock(startListening);
+  watchForMidnight(startListening);
   keepScreenLoaded(startListening);
   keepQuotaForPausing(startListening);
   addCacheEffects(startListening);
