@@ -2,14 +2,14 @@ import { once } from 'node:events';
 import { request, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-export interface RelayedRequest {
+interface RelayedRequest {
   method: string;
   url: string;
   headers: Record<string, string>;
   body: string | null;
 }
 
-export interface RelayedReply {
+interface RelayedReply {
   status: number | undefined;
   headers: IncomingHttpHeaders;
   text: string;

@@ -13,10 +13,9 @@ import { addSampleAccounts } from './samples/accounts';
 import type { Account } from './state/account';
 import type { Profile } from './state/model';
 
-export type { Fault } from './http/faults';
 export { ACCOUNTS } from './samples/accounts';
 export { countRounds };
-export type { Account, Credentials, FaultRule, Injection, LoggedRequest };
+export type { Account, Credentials };
 
 export interface StandInOptions {
   port?: number;

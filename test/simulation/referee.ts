@@ -3,7 +3,7 @@ import { selectObjects } from '@/features/monitoring/application/objects.selecto
 
 export const TABLES = { campaign: 'campaigns', adGroup: 'adGroups', keyword: 'keywords' };
 
-export const refTo = (level, row) => ({ level, id: row.id, campaignId: row.campaignId ?? row.id });
+const refTo = (level, row) => ({ level, id: row.id, campaignId: row.campaignId ?? row.id });
 
 const amount = (money) => money && Number(money.amount ?? money);
 

@@ -8,8 +8,8 @@ export const PLACEMENTS = [
   'APPSTORE_PRODUCT_PAGES',
 ] as const;
 
-export type Status = (typeof STATUSES)[number];
-export type MatchType = (typeof MATCH_TYPES)[number];
+type Status = (typeof STATUSES)[number];
+type MatchType = (typeof MATCH_TYPES)[number];
 
 export interface Profile {
   id: number;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { RowLabel } from '@/components/layout/RowLabel';
@@ -13,9 +13,6 @@ interface CheckRowProps {
   checked: boolean;
   /** A radio only ever reports true. */
   onChange: (checked: boolean) => void;
-  disabled?: boolean;
-  /** Text or a badge at the end. Nothing tappable. */
-  right?: ReactNode;
 }
 
 /** A checkbox or a radio as a whole row, named by its label. */
@@ -25,8 +22,6 @@ export function CheckRow({
   detail,
   checked,
   onChange,
-  disabled,
-  right,
 }: CheckRowProps): ReactElement {
   return (
     <Pressable
@@ -34,13 +29,11 @@ export function CheckRow({
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={detail}
-      disabled={disabled}
       onPress={() => onChange(role === 'radio' || !checked)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <CheckMark shape={role} checked={checked} />
       <RowLabel label={label} detail={detail} />
-      {right}
     </Pressable>
   );
 }
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   pressed: { opacity: opacity.pressed },
-  disabled: { opacity: opacity.disabled },
 });

@@ -53,20 +53,13 @@ export function Field({
 interface FieldBoxProps {
   focused?: boolean;
   invalid?: boolean;
-  readOnly?: boolean;
   children: ReactNode;
 }
 
 /** The outlined box that every field's control sits in. */
-export function FieldBox({ focused, invalid, readOnly, children }: FieldBoxProps): ReactElement {
+export function FieldBox({ focused, invalid, children }: FieldBoxProps): ReactElement {
   const styles = useLook(fieldLook);
-  return (
-    <View
-      style={[styles.box, readOnly && styles.readOnly, focused && styles.focused, invalid && styles.invalid]}
-    >
-      {children}
-    </View>
-  );
+  return <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>{children}</View>;
 }
 
 const fieldLook = ({ palette, radius, size, space }: Look) =>
@@ -90,7 +83,6 @@ const fieldLook = ({ palette, radius, size, space }: Look) =>
       borderColor: palette.outline,
       backgroundColor: palette.field,
     },
-    readOnly: { borderColor: palette.hairline, backgroundColor: palette.well },
     focused: {
       borderColor: palette.accent,
       outlineColor: palette.accent,

@@ -7,31 +7,21 @@ import { useLook, usePalette, type Look } from '@/theme/look';
 import type { ChoiceProps } from './choice.types';
 import { Field, FieldBox, type FieldProps } from './Field';
 
-type PickerFieldProps<Value extends string> = FieldProps &
-  ChoiceProps<Value> & {
-    /** The spoken name, where several pickers share one label. */
-    spokenLabel?: string;
-    disabled?: boolean;
-  };
-
 /** A labelled choice in the platform's own picker: a wheel on iOS, a menu elsewhere. */
 export function PickerField<Value extends string>({
   options,
   value,
   onChange,
-  spokenLabel,
-  disabled,
   ...field
-}: PickerFieldProps<Value>): ReactElement {
+}: FieldProps & ChoiceProps<Value>): ReactElement {
   const styles = useLook(pickerLook);
   const palette = usePalette();
   return (
     <Field {...field}>
-      <FieldBox invalid={Boolean(field.error)} readOnly={disabled}>
+      <FieldBox invalid={Boolean(field.error)}>
         <Picker
-          accessibilityLabel={spokenLabel ?? field.label}
+          accessibilityLabel={field.label}
           mode="dropdown"
-          enabled={!disabled}
           selectedValue={value}
           onValueChange={(next) => onChange(next)}
           dropdownIconColor={palette.inkMuted}

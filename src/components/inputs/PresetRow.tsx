@@ -13,7 +13,6 @@ interface Preset {
   onPress: () => void;
   /** Set while the amount equals this preset's. */
   selected?: boolean;
-  disabled?: boolean;
 }
 
 /** Pill buttons that fill in an amount, such as "−20%" to "+20%". */
@@ -22,11 +21,10 @@ export function PresetRow({ presets }: { presets: readonly Preset[] }): ReactEle
   const largeText = useLargeText();
   return (
     <View style={styles.row}>
-      {presets.map(({ label, onPress, selected, disabled }) => (
+      {presets.map(({ label, onPress, selected }) => (
         <Tappable
           key={label}
           accessibilityState={{ selected }}
-          disabled={disabled}
           onPress={() => {
             onPress();
             haptics.selection();

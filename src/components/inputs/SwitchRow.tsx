@@ -10,27 +10,19 @@ interface SwitchRowProps {
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** A label and a switch. A tap anywhere on the row flips it. */
-export function SwitchRow({ label, detail, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): ReactElement {
   const { accent, outline, white } = usePalette();
   // In a browser the switch's click also reaches the row, and its thumb has a second colour when on.
   const wiring = Platform.OS === 'web' ? { activeThumbColor: white } : { onValueChange: onChange };
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
       <RowLabel label={label} detail={detail} />
       <Switch
         accessibilityLabel={label}
         value={value}
-        disabled={disabled}
         thumbColor={white}
         trackColor={{ false: outline, true: accent }}
         ios_backgroundColor={outline}

@@ -49,7 +49,7 @@ export function TextBox({
   useLayoutEffect(() => setEcho(null), [echo]);
 
   return (
-    <FieldBox focused={focused} invalid={invalid} readOnly={rest.readOnly ?? rest.editable === false}>
+    <FieldBox focused={focused} invalid={invalid}>
       {left}
       <TextInput
         {...(verbatim && VERBATIM)}

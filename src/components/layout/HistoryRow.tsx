@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/inputs/Tappable';
 import { useLook, type Look } from '@/theme/look';
-import type { Tone } from '@/theme/palette';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -15,7 +14,6 @@ const TILE = 38;
 
 interface HistoryRowProps {
   icon: IconName;
-  tone?: Tone;
   title: string;
   detail?: string;
   /** A smaller third line, such as the time. */
@@ -29,7 +27,6 @@ interface HistoryRowProps {
 /** A row of Activity or Negatives: a tile, up to three lines, a badge and an action, over a hairline. */
 export function HistoryRow({
   icon,
-  tone,
   title,
   detail,
   note,
@@ -42,7 +39,7 @@ export function HistoryRow({
   const stacked = Boolean(badge) && width / fontScale < BADGE_BESIDE_FROM;
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} size={TILE} />
+      <IconTile icon={icon} size={TILE} />
       <View style={styles.lines}>
         <AppText variant="bodyStrong" numberOfLines={4}>
           {title}

@@ -1,21 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/theme/palette';
 import { space } from '@/theme/scales';
 
 import { AppText } from './AppText';
 
 /** A heading in capitals above a group of rows. */
-export function SectionLabel({
-  children,
-  tone = 'neutral',
-}: {
-  children: string;
-  tone?: Tone;
-}): ReactElement {
+export function SectionLabel({ children }: { children: string }): ReactElement {
   return (
-    <AppText role="heading" variant="control" tone={tone} style={styles.label}>
+    <AppText role="heading" variant="control" tone="neutral" style={styles.label}>
       {children}
     </AppText>
   );

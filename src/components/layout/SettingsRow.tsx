@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/inputs/Tappable';
@@ -14,8 +14,6 @@ interface SettingsRowProps {
   label: string;
   detail?: string;
   value?: string;
-  /** Takes the place of the chevron. */
-  right?: ReactNode;
   danger?: boolean;
   disabled?: boolean;
   /** Makes the row a button, whose name starts with its label. */
@@ -28,7 +26,6 @@ export function SettingsRow({
   label,
   detail,
   value,
-  right,
   danger,
   disabled,
   onPress,
@@ -44,7 +41,7 @@ export function SettingsRow({
           {value}
         </AppText>
       ) : null}
-      {right ?? (onPress && <Icon name="chevron-forward" size={16} color={palette.inkMuted} />)}
+      {onPress && <Icon name="chevron-forward" size={16} color={palette.inkMuted} />}
     </>
   );
   const style = [styles.row, danger && styles.danger];

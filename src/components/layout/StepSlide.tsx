@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -10,12 +10,11 @@ const DISTANCE = 24;
 
 interface StepSlideProps {
   step: number;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Slides a wizard's content in from the direction of travel when `step` changes. Children sit 12 apart. */
-export function StepSlide({ step, style, children }: StepSlideProps): ReactElement {
+export function StepSlide({ step, children }: StepSlideProps): ReactElement {
   const side = useAnimatedNumber(0);
   const shownStep = useRef(step);
   const distance = useReducedMotion() ? 0 : DISTANCE;
@@ -29,7 +28,7 @@ export function StepSlide({ step, style, children }: StepSlideProps): ReactEleme
 
   const opacity = side.interpolate({ inputRange: [-1, 0, 1], outputRange: [0, 1, 0] });
   const transform = [{ translateX: Animated.multiply(side, distance) }];
-  return <Animated.View style={[styles.step, style, { opacity, transform }]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.step, { opacity, transform }]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({ step: { gap: space.md } });

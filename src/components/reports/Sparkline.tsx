@@ -13,11 +13,11 @@ interface SparklineProps {
   series: readonly ChartPoint[];
   /** The account's date. A last point that falls on it is hollow. */
   today: string;
-  width?: number;
+  width: number;
 }
 
 /** The shape of spend, as decoration beside a total. Under two points it draws nothing. */
-export function Sparkline({ series, today, width = 124 }: SparklineProps): ReactElement | null {
+export function Sparkline({ series, today, width }: SparklineProps): ReactElement | null {
   const values = series.map((point) => plotValue(point, 'spend') ?? 0);
   const highest = Math.max(...values) || 1;
   const spots = values.map((value, index) => ({

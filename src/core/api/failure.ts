@@ -1,4 +1,4 @@
-export type FailureKind =
+type FailureKind =
   | 'offline'
   | 'timed-out'
   /** There are no credentials, Apple refused them, or they changed while the call was under way. */

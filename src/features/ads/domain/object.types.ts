@@ -4,7 +4,6 @@ import { MoneySchema } from './money.types';
 
 export const StatusSchema = v.picklist(['ENABLED', 'PAUSED']);
 export const MatchTypeSchema = v.picklist(['EXACT', 'BROAD']);
-export const LevelSchema = v.picklist(['campaign', 'adGroup', 'keyword', 'negative']);
 
 /** Milliseconds since the epoch, as all instants in the app are. */
 const instant = v.number();
@@ -30,7 +29,7 @@ const delivery = {
   endTime: v.nullable(instant),
 };
 
-export const CampaignSchema = v.object({
+const CampaignSchema = v.object({
   level: v.literal('campaign'),
   ...common,
   ...delivery,
@@ -44,7 +43,7 @@ export const CampaignSchema = v.object({
   dailyBudget: MoneySchema,
 });
 
-export const AdGroupSchema = v.object({
+const AdGroupSchema = v.object({
   level: v.literal('adGroup'),
   ...common,
   ...delivery,
@@ -56,7 +55,7 @@ export const AdGroupSchema = v.object({
   automated: v.boolean(),
 });
 
-export const KeywordSchema = v.object({
+const KeywordSchema = v.object({
   level: v.literal('keyword'),
   ...common,
   adGroupId: v.number(),
@@ -67,7 +66,7 @@ export const KeywordSchema = v.object({
   servingStatus: v.string(),
 });
 
-export const NegativeSchema = v.object({
+const NegativeSchema = v.object({
   level: v.literal('negative'),
   ...common,
   /** Null at campaign level. */
@@ -100,7 +99,7 @@ export const PatchSchema = v.partial(
 
 export type Status = v.InferOutput<typeof StatusSchema>;
 export type MatchType = v.InferOutput<typeof MatchTypeSchema>;
-export type Level = v.InferOutput<typeof LevelSchema>;
+export type Level = 'campaign' | 'adGroup' | 'keyword' | 'negative';
 export type Campaign = v.InferOutput<typeof CampaignSchema>;
 export type AdGroup = v.InferOutput<typeof AdGroupSchema>;
 export type Keyword = v.InferOutput<typeof KeywordSchema>;

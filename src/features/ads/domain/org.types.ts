@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 const identity = { orgId: v.number(), name: v.string(), roles: v.array(v.string()) };
 
-export const OrgSchema = v.object({
+const OrgSchema = v.object({
   ...identity,
   access: v.literal('open'),
   currency: v.string(),

@@ -6,7 +6,7 @@ import type { DateRange } from './period.types';
 
 export const METRIC_NAMES = ['spend', 'impressions', 'taps', 'installs', 'avgCpt', 'avgCpa'] as const;
 
-export const MetricsSchema = v.object({
+const MetricsSchema = v.object({
   spend: MoneySchema,
   impressions: v.number(),
   taps: v.number(),

@@ -1,8 +1,8 @@
 import type { Parsed } from './input.types';
 import type { Keyword } from './object.types';
 
-export const LONGEST_KEYWORD = 80;
-export const LONGEST_NAME = 200;
+const LONGEST_KEYWORD = 80;
+const LONGEST_NAME = 200;
 
 /** Drops the invisible marks that come with copied text. Persian spelling and emoji need the two joiners. */
 export function visibleText(text: string): string {

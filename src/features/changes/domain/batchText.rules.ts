@@ -45,7 +45,7 @@ export function standingOf(batch: Batch): Standing {
 }
 
 /** "18 paused, 2 refused". */
-export function tallyText(items: readonly Item[], done: string): string {
+function tallyText(items: readonly Item[], done: string): string {
   const words: Record<Outcome, string> = {
     applied: done,
     'not-applied': 'refused',

@@ -21,7 +21,7 @@ const RESTORE_SETBACKS = {
   cancelled: 'restore-cancelled',
 } as const;
 
-export function readPrice(): AppThunk<Promise<void>> {
+function readPrice(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { billing }) => {
     dispatch(priceRead(await billing.price()));
   };

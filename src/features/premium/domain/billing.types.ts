@@ -1,7 +1,7 @@
 /** `unknown` never takes premium away. `pending` is a purchase that is not paid for yet. */
 export type Ownership = 'yes' | 'no' | 'pending' | 'unknown';
 
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'failed';
+type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'failed';
 
 /** The one-time premium unlock, sold by the device's app store. No call rejects. */
 export interface Billing {

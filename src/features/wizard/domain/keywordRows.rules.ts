@@ -28,7 +28,7 @@ export interface Spread {
   duplicates: string[];
 }
 
-export function isFilled({ text }: KeywordRow): boolean {
+function isFilled({ text }: KeywordRow): boolean {
   return readKeywordList(text).value?.length !== 0;
 }
 
