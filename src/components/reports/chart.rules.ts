@@ -2,6 +2,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 
 import { formatDay } from '@/core/format/dates';
 import { countOf, formatNumber } from '@/core/format/numbers';
+import { lowerFirst } from '@/core/text/words';
 import { METRIC_LABELS, metricFigure } from '@/features/ads/domain/metrics.rules';
 import { figureText } from '@/features/ads/domain/moneyDisplay.rules';
 import type { MetricName, Metrics } from '@/features/ads/domain/report.types';
@@ -69,7 +70,7 @@ export function axisLabel(at: string, today: string, count: number): string {
 export function chartTitle(series: readonly ChartPoint[], metric: MetricName): string {
   const label = METRIC_LABELS[metric];
   if (!series[0]) return label;
-  return `${hourLabel(series[0].at) ? 'Hourly' : 'Daily'} ${label.charAt(0).toLowerCase()}${label.slice(1)}`;
+  return `${hourLabel(series[0].at) ? 'Hourly' : 'Daily'} ${lowerFirst(label)}`;
 }
 
 /** What a screen reader says in place of the drawing. */

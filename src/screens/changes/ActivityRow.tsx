@@ -4,6 +4,7 @@ import { useAppSelector } from '@/bootstrap/store.hooks';
 import { Button } from '@/components/inputs/Button';
 import { HistoryRow } from '@/components/layout/HistoryRow';
 import { formatTime } from '@/core/format/dates';
+import { dotted } from '@/core/text/words';
 import { selectOrg } from '@/features/account/application/account.selectors';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { selectRunning } from '@/features/changes/application/activity.selectors';
@@ -31,7 +32,7 @@ export function ActivityRow({ batch, onOpen }: { batch: Batch; onOpen: (id: stri
       icon={icon}
       title={title}
       detail={detail}
-      note={[formatTime(batch.at), otherOrg, reasonText(batch)].filter(Boolean).join(' · ')}
+      note={dotted(formatTime(batch.at), otherOrg, reasonText(batch))}
       badge={<StandingBadge standing={running ? 'sending' : standingOf(batch)} />}
       action={
         action && <Button {...action} compact variant="text" spokenLabel={`${action.label}: ${title}`} />

@@ -5,8 +5,8 @@ import { FilterChips } from '@/components/inputs/FilterChips';
 import { IconButton } from '@/components/inputs/IconButton';
 import { TextBox } from '@/components/inputs/TextBox';
 import { AppText } from '@/components/layout/AppText';
+import { MATCH_OPTIONS } from '@/features/ads/domain/object.rules';
 import type { KeywordRow } from '@/features/wizard/domain/wizard.types';
-import { MATCH_OPTIONS } from '@/screens/tuning/pickers';
 import { space } from '@/theme/scales';
 
 import type { RowActions } from './useKeywordRows';

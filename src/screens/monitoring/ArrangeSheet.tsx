@@ -6,8 +6,8 @@ import { FilterChips } from '@/components/inputs/FilterChips';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetBody } from '@/components/layout/SheetBody';
 import { METRIC_LABELS } from '@/features/ads/domain/metrics.rules';
-import { statusLabel } from '@/features/ads/domain/object.rules';
-import { StatusSchema, type Level } from '@/features/ads/domain/object.types';
+import { statusOptions } from '@/features/ads/domain/object.rules';
+import type { Level } from '@/features/ads/domain/object.types';
 import { METRIC_NAMES } from '@/features/ads/domain/report.types';
 import type { Arrangement } from '@/features/monitoring/domain/arrange.rules';
 
@@ -55,10 +55,7 @@ export function ArrangeSheet({ arrangement, level, onChange, onClose }: ArrangeS
           <Field label="Status">
             <FilterChips<Arrangement['status']>
               label="Status"
-              options={[
-                { value: 'ALL', label: 'All' },
-                ...StatusSchema.options.map((value) => ({ value, label: statusLabel(level, value) })),
-              ]}
+              options={[{ value: 'ALL', label: 'All' }, ...statusOptions(level)]}
               value={arrangement.status}
               onChange={(status) => onChange({ status })}
             />

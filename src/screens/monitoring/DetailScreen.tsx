@@ -3,11 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionRow, ActionTile } from '@/components/inputs/ActionTile';
 import { budgetText } from '@/components/reports/BudgetBar';
+import { dotted } from '@/core/text/words';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
-import { dotted, parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
 import { evidenceFor } from '@/features/monitoring/domain/findings.rules';
 import { exists, servingOf, servingRemark } from '@/features/monitoring/domain/serving.rules';
 

@@ -5,16 +5,13 @@ import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { Segments } from '@/components/inputs/Segments';
 import { AppText } from '@/components/layout/AppText';
 import { formatMoment } from '@/core/format/dates';
-import { PERIOD_LABELS } from '@/features/ads/domain/period.rules';
-import { PERIODS } from '@/features/ads/domain/period.types';
+import { PERIOD_OPTIONS } from '@/features/ads/domain/period.rules';
 import { periodChosen } from '@/features/monitoring/application/view.slice';
 import { datesCaption } from '@/features/monitoring/domain/captions.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
 import type { ScopeView } from './useScope';
-
-const OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 /** The period switch, over the real dates and the age of what is shown. */
 export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
@@ -32,7 +29,7 @@ export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeVie
         <View style={tablet && styles.half}>
           <Segments
             label="Period"
-            options={OPTIONS}
+            options={PERIOD_OPTIONS}
             value={reading.period}
             onChange={(period) => dispatch(periodChosen(period))}
           />

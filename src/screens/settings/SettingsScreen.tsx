@@ -13,13 +13,10 @@ import { config } from '@/core/config/config';
 import { selectAppearance, selectDefaultPeriod } from '@/features/account/application/account.selectors';
 import { changeSettings } from '@/features/account/application/settings.thunks';
 import type { Settings } from '@/features/account/domain/settings.types';
-import { PERIOD_LABELS } from '@/features/ads/domain/period.rules';
-import { PERIODS } from '@/features/ads/domain/period.types';
+import { PERIOD_OPTIONS } from '@/features/ads/domain/period.rules';
 
 import { CredentialsSection } from './CredentialsSection';
 import { PlanCard } from './PlanCard';
-
-const PERIOD_CHOICES = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 const APPEARANCES: Choice<Settings['appearance']>[] = [
   { value: 'system', label: 'Automatic' },
@@ -53,7 +50,7 @@ export function SettingsScreen(): ReactElement {
           <SectionLabel>Default period</SectionLabel>
           <Segments
             label="Default period"
-            options={PERIOD_CHOICES}
+            options={PERIOD_OPTIONS}
             value={defaultPeriod}
             onChange={(value) => save({ defaultPeriod: value })}
           />

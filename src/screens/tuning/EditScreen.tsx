@@ -7,7 +7,7 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { InnerHeader } from '@/components/layout/InnerHeader';
 import { Screen } from '@/components/layout/Screen';
 import { NoteLine } from '@/components/reports/NoteLine';
-import { LEVEL_LABELS } from '@/features/ads/domain/object.rules';
+import { levelNoun } from '@/features/ads/domain/object.rules';
 import type { AdGroup, Campaign, Level } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
 import { fieldsOf, FORM_LABELS, type Field } from '@/features/changes/domain/patch.rules';
@@ -21,10 +21,6 @@ interface EditScreenProps {
   form: FormStatus;
   edit: Edit;
   children: ReactNode;
-}
-
-function nounOf(level: Level): string {
-  return LEVEL_LABELS[level].toLowerCase();
 }
 
 /** The frame of an edit form. Save leads to the confirm sheet, and leaving with changes asks first. */
@@ -47,7 +43,7 @@ export function EditScreen({ object, form, edit, children }: EditScreenProps): R
     <FormScreen
       header={
         <InnerHeader
-          title={`Edit ${nounOf(object.level)}`}
+          title={`Edit ${levelNoun(object.level)}`}
           subtitle={object.name}
           onBack={navigation.goBack}
         />
@@ -63,10 +59,10 @@ export function EditScreen({ object, form, edit, children }: EditScreenProps): R
 export function NothingToEdit({ level }: { level: Level }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen header={<InnerHeader title={`Edit ${nounOf(level)}`} onBack={navigation.goBack} />}>
+    <Screen header={<InnerHeader title={`Edit ${levelNoun(level)}`} onBack={navigation.goBack} />}>
       <EmptyState
         icon="hourglass-outline"
-        title={`This ${nounOf(level)} has not loaded`}
+        title={`This ${levelNoun(level)} has not loaded`}
         detail="Go back and refresh it, then try again."
       />
     </Screen>

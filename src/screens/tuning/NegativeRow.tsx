@@ -4,6 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { Badge } from '@/components/feedback/Badge';
 import { IconButton } from '@/components/inputs/IconButton';
 import { HistoryRow } from '@/components/layout/HistoryRow';
+import { dotted } from '@/core/text/words';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { adGroupRef, MATCH_LABELS, objectKey } from '@/features/ads/domain/object.rules';
 import type { Negative } from '@/features/ads/domain/object.types';
@@ -11,6 +12,7 @@ import { selectUnsettled } from '@/features/changes/application/activity.selecto
 import { submitChange } from '@/features/changes/application/proposal.thunks';
 import { removeNegative } from '@/features/changes/domain/kinds/removeNegative.kind';
 import { markOf } from '@/features/changes/domain/mark.rules';
+import { negativeLevel } from '@/features/changes/domain/negative.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 import { useGate } from '@/features/tuning/application/useGate';
 
@@ -31,7 +33,7 @@ export function NegativeRow({ negative }: { negative: Negative }): ReactElement 
     <HistoryRow
       icon="ban-outline"
       title={text}
-      detail={`${MATCH_LABELS[matchType]} · ${adGroupId === null ? 'Campaign level' : 'Ad group level'}`}
+      detail={dotted(MATCH_LABELS[matchType], negativeLevel(negative))}
       note={adGroupName}
       badge={mark && <Badge tone="warning" {...mark} />}
       action={<IconButton icon="trash-outline" label={`Remove ${text}`} {...remove} />}

@@ -3,22 +3,13 @@ import type { ReactElement } from 'react';
 import { Field } from '@/components/inputs/Field';
 import { FilterChips } from '@/components/inputs/FilterChips';
 import { PickerField } from '@/components/inputs/PickerField';
-import { MATCH_LABELS, statusLabel } from '@/features/ads/domain/object.rules';
-import {
-  MatchTypeSchema,
-  StatusSchema,
-  type AdGroup,
-  type Level,
-  type MatchType,
-  type Status,
-} from '@/features/ads/domain/object.types';
+import { MATCH_OPTIONS, statusOptions } from '@/features/ads/domain/object.rules';
+import type { AdGroup, Level, MatchType, Status } from '@/features/ads/domain/object.types';
 
 interface PickerProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
-
-export const MATCH_OPTIONS = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
 
 export function MatchTypePicker({
   hints,
@@ -43,10 +34,9 @@ export function AdGroupPicker({
 }
 
 export function StatusPicker({ level, ...choice }: PickerProps<Status> & { level: Level }): ReactElement {
-  const options = StatusSchema.options.map((value) => ({ value, label: statusLabel(level, value) }));
   return (
     <Field label="Status">
-      <FilterChips label="Status" options={options} {...choice} />
+      <FilterChips label="Status" options={statusOptions(level)} {...choice} />
     </Field>
   );
 }

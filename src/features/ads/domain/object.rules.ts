@@ -1,13 +1,17 @@
+import { upperFirst } from '@/core/text/words';
+
 import type { Money } from './money.types';
-import type {
-  AdGroup,
-  AdObject,
-  Campaign,
-  Keyword,
-  Level,
-  MatchType,
-  ObjectRef,
-  Status,
+import {
+  MatchTypeSchema,
+  StatusSchema,
+  type AdGroup,
+  type AdObject,
+  type Campaign,
+  type Keyword,
+  type Level,
+  type MatchType,
+  type ObjectRef,
+  type Status,
 } from './object.types';
 
 export const SEARCH_RESULTS = 'APPSTORE_SEARCH_RESULTS';
@@ -28,16 +32,22 @@ export const LEVEL_LABELS: Record<Level, string> = {
 
 export const MATCH_LABELS: Record<MatchType, string> = { EXACT: 'Exact', BROAD: 'Broad' };
 
+export const MATCH_OPTIONS = MatchTypeSchema.options.map((value) => ({ value, label: MATCH_LABELS[value] }));
+
 export const STRATEGY_LABELS: Record<Campaign['bidStrategy'], string> = {
   MANUAL: 'Manage Bids',
   MAX_CONVERSIONS: 'Maximize Conversions',
   OTHER: 'Automated bidding',
 };
 
+/** A level as it reads within a sentence. */
+export function levelNoun(level: Level): string {
+  return LEVEL_LABELS[level].toLowerCase();
+}
+
 /** A code that Apple added after this release, as plain words. */
 export function codeAsWords(code: string): string {
-  const words = code.replace(/_/g, ' ').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return upperFirst(code.replace(/_/g, ' ').toLowerCase());
 }
 
 export function placementsLabel(placements: readonly string[]): string {
@@ -48,6 +58,10 @@ export function placementsLabel(placements: readonly string[]): string {
 export function statusLabel(level: Level, status: Status): string {
   if (status === 'PAUSED') return 'Paused';
   return level === 'keyword' ? 'Active' : 'Enabled';
+}
+
+export function statusOptions(level: Level): { value: Status; label: string }[] {
+  return StatusSchema.options.map((value) => ({ value, label: statusLabel(level, value) }));
 }
 
 export function nameOf(object: AdObject): string {

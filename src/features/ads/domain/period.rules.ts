@@ -3,9 +3,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { DateRange, Period } from './period.types';
+import { PERIODS, type DateRange, type Period } from './period.types';
 
 export const PERIOD_LABELS: Record<Period, string> = { TODAY: 'Today', '7D': '7d', '30D': '30d' };
+
+export const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 const PERIOD_DAYS: Record<Period, number> = { TODAY: 1, '7D': 7, '30D': 30 };
 

@@ -1,5 +1,5 @@
 import { countOf, formatNumber } from '@/core/format/numbers';
-import { LEVEL_LABELS } from '@/features/ads/domain/object.rules';
+import { levelNoun } from '@/features/ads/domain/object.rules';
 
 import { creationOf } from './activity.rules';
 import type { Batch, Item, Outcome } from './activity.types';
@@ -25,7 +25,7 @@ export const PAUSE_ALL_TITLE = 'Pause all campaigns';
 /** "Pause 20 keywords". Only pauses and resumes come in batches of several. */
 export function manyTitle(first: Change, count: number): string {
   if (first.kind !== 'status') return countOf(count, 'change');
-  return `${STATUS_VERBS[first.to.status]} ${countOf(count, LEVEL_LABELS[first.target.level].toLowerCase())}`;
+  return `${STATUS_VERBS[first.to.status]} ${countOf(count, levelNoun(first.target.level))}`;
 }
 
 export function standingOfItems(items: readonly Item[]): Standing {

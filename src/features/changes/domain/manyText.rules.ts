@@ -1,5 +1,5 @@
 import { countOf, formatNumber } from '@/core/format/numbers';
-import { LEVEL_LABELS, MATCH_LABELS, nameOf } from '@/features/ads/domain/object.rules';
+import { levelNoun, MATCH_LABELS, nameOf } from '@/features/ads/domain/object.rules';
 import type { ObjectView } from '@/features/ads/domain/object.types';
 
 import { manyTitle, PAUSE_ALL_TITLE } from './batchText.rules';
@@ -57,7 +57,7 @@ export function describeMany(many: Many, { timeZone }: World): ManyDescription {
     icon: pausing ? 'pause' : 'play',
     title: first && !many.pauseAll ? manyTitle(first, many.going.length) : PAUSE_ALL_TITLE,
     subject: subjectText(many),
-    sentence: shiftSentence(countOf(many.going.length, LEVEL_LABELS[level].toLowerCase()), [shift]),
+    sentence: shiftSentence(countOf(many.going.length, levelNoun(level)), [shift]),
     shift,
     warnings: warningsOf(many),
     note: noteText(many, pausing),

@@ -31,12 +31,12 @@ export function blockerOf(
   );
 }
 
-function levelOf({ adGroupId }: NegativeDraft): string {
+export function negativeLevel({ adGroupId }: NegativeDraft): string {
   return adGroupId === null ? 'Campaign level' : 'Ad group level';
 }
 
 export function negativeDetail(negative: NegativeDraft): string {
-  return `Negative keyword · ${MATCH_LABELS[negative.matchType]} · ${levelOf(negative)}`;
+  return `Negative keyword · ${MATCH_LABELS[negative.matchType]} · ${negativeLevel(negative)}`;
 }
 
 export function describeNegative(
@@ -48,9 +48,9 @@ export function describeNegative(
   return {
     title,
     subject: typeset(subject),
-    sentence: `${subject} will be ${done} at ${levelOf(negative).toLowerCase()}`,
+    sentence: `${subject} will be ${done} at ${negativeLevel(negative).toLowerCase()}`,
     shifts: [],
-    facts: [{ label: 'Applies at', value: levelOf(negative) }, ...parentFacts(negative, objects)],
+    facts: [{ label: 'Applies at', value: negativeLevel(negative) }, ...parentFacts(negative, objects)],
     warnings: [],
     notes: [note],
   };

@@ -1,4 +1,5 @@
 import { countOf } from '@/core/format/numbers';
+import { upperFirst } from '@/core/text/words';
 
 import { creationOf, reversalsOf } from './activity.rules';
 import type { Batch } from './activity.types';
@@ -25,7 +26,7 @@ function shortened(title: string): string {
 
 function appliedTitle(batch: Batch): string {
   const { done, title, detail } = batchSummary(batch);
-  const capitalised = done.charAt(0).toUpperCase() + done.slice(1);
+  const capitalised = upperFirst(done);
   const first = batch.items[0]?.change;
   if (first?.kind === 'createCampaign') return `${capitalised} ${first.plan.campaign.name}`;
   if (!first || batch.items.length > 1) return detail;

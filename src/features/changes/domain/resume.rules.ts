@@ -1,12 +1,6 @@
 import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import {
-  adGroupRef,
-  campaignRef,
-  effectiveBid,
-  LEVEL_LABELS,
-  nameOf,
-} from '@/features/ads/domain/object.rules';
+import { adGroupRef, campaignRef, effectiveBid, levelNoun, nameOf } from '@/features/ads/domain/object.rules';
 import type { ObjectView, Pausable } from '@/features/ads/domain/object.types';
 
 import type { Fact, World } from './kind.types';
@@ -37,7 +31,7 @@ export function stakeOf(object: Pausable, objects: ObjectView): Fact | undefined
 /** Why an object would not serve even once it is resumed. */
 export function idleWarning(object: Pausable, { objects, now }: World): string | undefined {
   const parents = parentsOf(object, objects);
-  const its = (owner: Pausable): string => `its ${LEVEL_LABELS[owner.level].toLowerCase()}`;
+  const its = (owner: Pausable): string => `its ${levelNoun(owner.level)}`;
 
   const paused = parents.find((parent) => parent.status === 'PAUSED');
   if (paused) return `Nothing will serve yet: ${its(paused)}, ${nameOf(paused)}, is paused.`;

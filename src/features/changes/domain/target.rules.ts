@@ -4,6 +4,7 @@ import {
   adGroupRef,
   campaignRef,
   LEVEL_LABELS,
+  levelNoun,
   MATCH_LABELS,
   nameOf,
 } from '@/features/ads/domain/object.rules';
@@ -78,7 +79,7 @@ export function parentFacts(place: Place, objects: ObjectView): Fact[] {
 
 export function deletedObstacle(target: Target, { objects, checked }: World): string | undefined {
   const gone = checked && (objects.find(target)?.deleted ?? true);
-  return gone ? `This ${LEVEL_LABELS[target.level].toLowerCase()} has been deleted.` : undefined;
+  return gone ? `This ${levelNoun(target.level)} has been deleted.` : undefined;
 }
 
 export function deletedParentObstacle(place: Place, objects: ObjectView): string | undefined {

@@ -1,6 +1,7 @@
 import { formatDay } from '@/core/format/dates';
 import { countOf, formatNumber } from '@/core/format/numbers';
 import { isKnownZone, phoneZone } from '@/core/format/zones';
+import { dotted } from '@/core/text/words';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import {
@@ -19,10 +20,6 @@ import type { ReportRow } from '@/features/ads/domain/report.types';
 import type { Attention } from './findings.rules';
 import { countListed, type Line } from './lines.rules';
 import type { Reading } from './reading.rules';
-
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 function zoneCaption(timeZone: string): string | null {
   if (!isKnownZone(timeZone)) return 'Dates are in UTC';

@@ -1,5 +1,5 @@
 import { idleMetrics, sumMetrics } from '@/features/ads/domain/metrics.rules';
-import { campaignRef, currencyOf, LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
+import { campaignRef, currencyOf, levelNoun, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import type { Metrics, ReportRow } from '@/features/ads/domain/report.types';
 
@@ -81,7 +81,7 @@ export function reportedLines(
 
 /** Deleted objects' spend counts in the totals, so it gets a line: one for each currency. */
 export function deletedLines(level: Pausable['level'], rows: readonly ReportRow[]): Line[] {
-  const name = `Deleted ${LEVEL_LABELS[level].toLowerCase()}s`;
+  const name = `Deleted ${levelNoun(level)}s`;
   return sumBy(rows, (row) => row.metrics.spend.currency).map(([currency, metrics]) => ({
     kind: 'deleted',
     key: `deleted:${currency}`,

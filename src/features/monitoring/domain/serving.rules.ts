@@ -1,4 +1,4 @@
-import { adGroupRef, campaignRef, statusLabel } from '@/features/ads/domain/object.rules';
+import { adGroupRef, campaignRef, levelNoun, statusLabel } from '@/features/ads/domain/object.rules';
 import type { AdGroup, Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import type { Org } from '@/features/ads/domain/org.types';
 
@@ -54,8 +54,7 @@ export function servingOf(object: Pausable, objects: ObjectView): Serving {
   for (const parent of parentsOf(object, objects)) {
     const { state } = ownServing(parent);
     if (state !== 'paused' && state !== 'held') continue;
-    const noun = parent.level === 'campaign' ? 'campaign' : 'ad group';
-    const text = `Its ${noun} is ${state === 'paused' ? 'paused' : 'not running'}`;
+    const text = `Its ${levelNoun(parent.level)} is ${state === 'paused' ? 'paused' : 'not running'}`;
     return { state: 'held', label: 'On hold', reasons: [{ cause: 'chosen', text }] };
   }
   return own;

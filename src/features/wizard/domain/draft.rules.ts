@@ -1,4 +1,5 @@
 import { countOf } from '@/core/format/numbers';
+import { lowerFirst } from '@/core/text/words';
 import type { ObjectView } from '@/features/ads/domain/object.types';
 import { takenNameProblem } from '@/features/changes/domain/kinds/createCampaign.kind';
 
@@ -53,7 +54,7 @@ export function problemSummary(problems: Problems): string | undefined {
   const unlabelled = Object.entries(problems).find(([field]) => !(field in DRAFT_LABELS));
   if (unlabelled) return unlabelled[1];
   const labels = Object.entries(DRAFT_LABELS).flatMap(([field, label]) =>
-    field in problems ? `the ${label.charAt(0).toLowerCase()}${label.slice(1)}` : [],
+    field in problems ? `the ${lowerFirst(label)}` : [],
   );
   return labels.length > 0 ? `Check ${labels.join(', ').replace(/,([^,]*)$/, ' and$1')}.` : undefined;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { dotted } from '@/core/text/words';
 import { sameMoney } from '@/features/ads/domain/money.rules';
 import { MoneySchema } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
@@ -102,7 +103,7 @@ export const addKeywordKind: ProposableKind<AddKeyword> = {
   summarize: ({ text, matchType, bid }) => ({
     icon: 'add',
     title: `Add ‘${text}’`,
-    detail: ['Keyword', MATCH_LABELS[matchType], ...(bid ? [moneyText(bid, 'setting')] : [])].join(' · '),
+    detail: dotted('Keyword', MATCH_LABELS[matchType], bid && moneyText(bid, 'setting')),
     done: 'added',
   }),
 };

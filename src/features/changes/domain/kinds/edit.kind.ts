@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { upperFirst } from '@/core/text/words';
 import { sameMoney } from '@/features/ads/domain/money.rules';
 import { MoneySchema } from '@/features/ads/domain/money.types';
 import { figureText, moneyText } from '@/features/ads/domain/moneyDisplay.rules';
@@ -167,7 +168,7 @@ export const editKind: ProposableKind<EditChange> = {
     const name = shortName(change.target);
     return {
       icon: shifts.every(({ to }) => to.currency) ? 'options-outline' : 'create-outline',
-      title: only ? `${only.charAt(0).toUpperCase()}${only.slice(1)} of ${name}` : `Edit ${name}`,
+      title: only ? `${upperFirst(only)} of ${name}` : `Edit ${name}`,
       detail: `${LEVEL_LABELS[change.target.level]} · ${values.join(', ')}`,
       done: 'saved',
     };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { LEVEL_LABELS, statusLabel } from '@/features/ads/domain/object.rules';
+import { LEVEL_LABELS, levelNoun, statusLabel } from '@/features/ads/domain/object.rules';
 import { StatusSchema, type Pausable, type Status } from '@/features/ads/domain/object.types';
 
 import { fieldProblem } from '../editLimits.rules';
@@ -68,7 +68,7 @@ export const statusKind: ProposableKind<StatusChange> = {
     const shifts = [shiftOf(from, to, 'status', { level: target.level, timeZone })];
     const sentence = shiftSentence(subject, shifts);
     return {
-      title: `${STATUS_VERBS[to.status]} ${LEVEL_LABELS[target.level].toLowerCase()}`,
+      title: `${STATUS_VERBS[to.status]} ${levelNoun(target.level)}`,
       subject: typeset(subject),
       sentence: stake ? `${sentence}. ${stake.label} ${stake.value}` : sentence,
       shifts,
