@@ -1,8 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-type InCampaign = { campaignId: number };
-type InAdGroup = InCampaign & { adGroupId: number };
+import type { InAdGroup, InCampaign } from '@/features/ads/domain/object.types';
 
 export type TabParams = { Campaigns: undefined; Create: undefined; Settings: undefined };
 

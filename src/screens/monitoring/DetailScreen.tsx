@@ -7,8 +7,9 @@ import { dotted } from '@/core/text/words';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { LEVEL_LABELS, nameOf, objectKey } from '@/features/ads/domain/object.rules';
 import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
-import { parentsCaption, settingsCaption } from '@/features/monitoring/domain/captions.rules';
+import { settingsCaption } from '@/features/monitoring/domain/captions.rules';
 import { evidenceFor } from '@/features/monitoring/domain/findings.rules';
 import { exists, servingOf, servingRemark } from '@/features/monitoring/domain/serving.rules';
 

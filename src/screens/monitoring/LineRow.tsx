@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import { ReportRow } from '@/components/reports/ReportRow';
-import { parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
+import { sourceCaption } from '@/features/monitoring/domain/captions.rules';
 import type { Line } from '@/features/monitoring/domain/lines.rules';
 import { isSwept } from '@/features/monitoring/domain/sweep.rules';
 import { TermActions } from '@/screens/tuning/TermActions';

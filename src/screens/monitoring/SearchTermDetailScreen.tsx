@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { parentsCaption, sourceCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
+import { sourceCaption } from '@/features/monitoring/domain/captions.rules';
 import { termName } from '@/features/monitoring/domain/lines.rules';
 import { knownTerm } from '@/features/monitoring/domain/reading.rules';
 import type { ScreenProps } from '@/navigation/routes.types';

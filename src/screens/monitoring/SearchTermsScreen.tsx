@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { parentsCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { ReportScreen } from './ReportScreen';

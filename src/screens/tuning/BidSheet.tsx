@@ -3,13 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { MoneyField } from '@/components/inputs/MoneyField';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import {
-  adGroupRef,
-  campaignRef,
-  currencyOf,
-  effectiveBid,
-  MATCH_LABELS,
-} from '@/features/ads/domain/object.rules';
+import { campaignRef, currencyOf, effectiveBid, MATCH_LABELS } from '@/features/ads/domain/object.rules';
 import type { Keyword } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
 import { useForm } from '@/features/tuning/application/useForm';
@@ -34,7 +28,7 @@ export function BidSheet({
   const { id: keywordId, campaignId, adGroupId } = opened;
   const campaign = objects.find(campaignRef(campaignId));
   const latest = objects.find(opened) ?? opened;
-  const current = effectiveBid(latest, objects.find(adGroupRef(campaignId, adGroupId)));
+  const current = effectiveBid(latest, objects);
   const form = useForm({ bid: amountText(current) });
   if (!campaign) return null;
 

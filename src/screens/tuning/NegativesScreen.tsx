@@ -9,7 +9,7 @@ import { InnerHeader } from '@/components/layout/InnerHeader';
 import { ListCell } from '@/components/layout/ListCell';
 import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
-import { parentsCaption } from '@/features/monitoring/domain/captions.rules';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import { useGate } from '@/features/tuning/application/useGate';
 import { negativeSections } from '@/features/tuning/domain/negatives.rules';
 import type { ScreenProps } from '@/navigation/routes.types';

@@ -4,13 +4,13 @@ import type { Money } from './money.types';
 import {
   MatchTypeSchema,
   StatusSchema,
-  type AdGroup,
   type AdObject,
   type Campaign,
   type Keyword,
   type Level,
   type MatchType,
   type ObjectRef,
+  type ObjectView,
   type Status,
 } from './object.types';
 
@@ -91,6 +91,7 @@ export function hasKeywords(campaign: Campaign): boolean {
   return campaign.placements.includes(SEARCH_RESULTS);
 }
 
-export function effectiveBid(keyword: Keyword, adGroup: AdGroup | undefined): Money | null {
-  return keyword.bid ?? adGroup?.defaultBid ?? null;
+/** A keyword with no bid of its own bids its ad group's. */
+export function effectiveBid({ bid, campaignId, adGroupId }: Keyword, objects: ObjectView): Money | null {
+  return bid ?? objects.find(adGroupRef(campaignId, adGroupId))?.defaultBid ?? null;
 }

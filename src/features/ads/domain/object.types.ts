@@ -120,6 +120,9 @@ export interface ObjectRef<L extends Level = Level> {
   campaignId: number;
 }
 
+export type InCampaign = { campaignId: number };
+export type InAdGroup = InCampaign & { adGroupId: number };
+
 /** One list: the campaigns, or a campaign's children at one level. Keywords can narrow to an ad group. */
 export type ListScope =
   | { level: 'campaign' }

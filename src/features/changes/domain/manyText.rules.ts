@@ -1,6 +1,7 @@
 import { countOf, formatNumber } from '@/core/format/numbers';
-import { levelNoun, MATCH_LABELS, nameOf } from '@/features/ads/domain/object.rules';
+import { levelNoun, MATCH_LABELS } from '@/features/ads/domain/object.rules';
 import type { ObjectView } from '@/features/ads/domain/object.types';
+import { parentsCaption } from '@/features/ads/domain/parents.rules';
 
 import { manyTitle, PAUSE_ALL_TITLE } from './batchText.rules';
 import { isPause, kindOf } from './change.rules';
@@ -9,7 +10,6 @@ import type { Description, Shift, Summary, World } from './kind.types';
 import { SERVING_LAG, stakeOf } from './resume.rules';
 import type { Line } from './review.rules';
 import { shiftOf, shiftSentence } from './shift.rules';
-import { parentsOf } from './target.rules';
 
 interface Many {
   lines: readonly Line[];
@@ -74,7 +74,7 @@ export function describeLine(
     return { name: title, place: detail };
   }
   const object = objects.find(change.target);
-  const parents = parentsOf(change.target, objects).map(nameOf).join(' › ');
+  const parents = parentsCaption(change.target, objects);
   const stake = object && !isPause(change) ? stakeOf(object, objects) : undefined;
   return {
     name: change.target.name,

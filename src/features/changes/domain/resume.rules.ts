@@ -1,10 +1,10 @@
 import { isZeroMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import { adGroupRef, campaignRef, effectiveBid, levelNoun, nameOf } from '@/features/ads/domain/object.rules';
+import { campaignRef, effectiveBid, levelNoun, nameOf } from '@/features/ads/domain/object.rules';
 import type { ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import { parentsOf } from '@/features/ads/domain/parents.rules';
 
 import type { Fact, World } from './kind.types';
-import { parentsOf } from './target.rules';
 
 export const SERVING_LAG = 'Apple can take some hours to stop serving.';
 
@@ -22,9 +22,7 @@ export function stakeOf(object: Pausable, objects: ObjectView): Fact | undefined
   if (targetCpa) return { label: 'Target CPA', value: moneyText(targetCpa, 'setting') };
 
   const [label, bid] =
-    object.level === 'adGroup'
-      ? ['Default bid', object.defaultBid]
-      : ['Bid', effectiveBid(object, objects.find(adGroupRef(object.campaignId, object.adGroupId)))];
+    object.level === 'adGroup' ? ['Default bid', object.defaultBid] : ['Bid', effectiveBid(object, objects)];
   return bid ? { label, value: moneyText(bid, 'setting') } : undefined;
 }
 

@@ -1,14 +1,8 @@
 import * as v from 'valibot';
 
-import {
-  adGroupRef,
-  campaignRef,
-  LEVEL_LABELS,
-  levelNoun,
-  MATCH_LABELS,
-  nameOf,
-} from '@/features/ads/domain/object.rules';
+import { LEVEL_LABELS, levelNoun, MATCH_LABELS, nameOf } from '@/features/ads/domain/object.rules';
 import type { Level, MatchType, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import { parentRefs, parentsOf, type Place } from '@/features/ads/domain/parents.rules';
 
 import type { Fact, Lookup, World } from './kind.types';
 
@@ -22,13 +16,6 @@ export const TargetSchema = v.object({
 
 /** The object that a change is for, with the name that it had at the time. */
 export type Target = v.InferOutput<typeof TargetSchema>;
-
-/** Where something is, or will be. */
-interface Place {
-  level?: Level;
-  campaignId: number;
-  adGroupId?: number | null;
-}
 
 export function targetOf(object: Pausable): Target {
   const { level, id, campaignId } = object;
@@ -54,16 +41,6 @@ export function targetPhrase(target: Target, objects: ObjectView): string {
 /** A keyword's text is quoted, since it reads as part of the sentence otherwise. */
 export function shortName({ level, name }: Pick<Target, 'level' | 'name'>): string {
   return level === 'keyword' ? `‘${name}’` : name;
-}
-
-function parentRefs({ level, campaignId, adGroupId }: Place): Pick<Target, 'level' | 'id' | 'campaignId'>[] {
-  if (level === 'campaign') return [];
-  return adGroupId ? [campaignRef(campaignId), adGroupRef(campaignId, adGroupId)] : [campaignRef(campaignId)];
-}
-
-/** The campaign, then the ad group, as far as they are known. */
-export function parentsOf(place: Place, objects: ObjectView): Pausable[] {
-  return parentRefs(place).flatMap((ref) => objects.find(ref) ?? []);
 }
 
 export function parentLookups(place: Place): Lookup[] {

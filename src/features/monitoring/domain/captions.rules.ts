@@ -5,7 +5,6 @@ import { dotted } from '@/core/text/words';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import {
-  adGroupRef,
   campaignRef,
   effectiveBid,
   hasKeywords,
@@ -54,22 +53,13 @@ export function settingsCaption(object: Pausable, objects: ObjectView): string {
     case 'adGroup':
       return dotted(bidCaption(campaign, 'Default bid', object.defaultBid));
     case 'keyword': {
-      const bid = effectiveBid(object, objects.find(adGroupRef(object.campaignId, object.adGroupId)));
+      const bid = effectiveBid(object, objects);
       return dotted(
         MATCH_LABELS[object.matchType],
         bidCaption(campaign, object.bid ? 'Bid' : 'Default bid', bid),
       );
     }
   }
-}
-
-/** "Campaign › Ad group", of as much as is held. */
-export function parentsCaption(
-  { campaignId, adGroupId }: { campaignId: number; adGroupId?: number },
-  objects: ObjectView,
-): string {
-  const adGroup = adGroupId === undefined ? undefined : objects.find(adGroupRef(campaignId, adGroupId));
-  return [objects.find(campaignRef(campaignId)), adGroup].flatMap((parent) => parent?.name ?? []).join(' › ');
 }
 
 export function sourceCaption({ keyword }: ReportRow): string {

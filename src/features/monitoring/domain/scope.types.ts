@@ -1,5 +1,4 @@
-type InCampaign = { campaignId: number };
-type InAdGroup = InCampaign & { adGroupId: number };
+import type { InAdGroup, InCampaign } from '@/features/ads/domain/object.types';
 
 /** What one screen is about, within the active organization. */
 export type Scope =

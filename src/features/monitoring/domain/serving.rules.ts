@@ -1,6 +1,7 @@
-import { adGroupRef, campaignRef, levelNoun, statusLabel } from '@/features/ads/domain/object.rules';
-import type { AdGroup, Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import { levelNoun, statusLabel } from '@/features/ads/domain/object.rules';
+import type { Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import type { Org } from '@/features/ads/domain/org.types';
+import { parentsOf } from '@/features/ads/domain/parents.rules';
 
 import { reasonFor, reasonsText, type Reason } from './reasons.rules';
 
@@ -16,14 +17,6 @@ export interface Serving {
 const ABOUT_PARENTS = ['CAMPAIGN_NOT_RUNNING', 'CAMPAIGN_ON_HOLD', 'AD_GROUP_ON_HOLD'];
 // Apple's display status can trail the user's switch just after a resume.
 const NOT_A_HOLD = ['RUNNING', 'LIMITED', 'PAUSED', 'PAUSED_BY_USER', ...ABOUT_PARENTS];
-
-function parentsOf(object: Pausable, objects: ObjectView): (Campaign | AdGroup)[] {
-  if (object.level === 'campaign') return [];
-  const { campaignId } = object;
-  const adGroup =
-    object.level === 'keyword' ? objects.find(adGroupRef(campaignId, object.adGroupId)) : undefined;
-  return [objects.find(campaignRef(campaignId)), adGroup].filter((parent) => parent !== undefined);
-}
 
 function heldLabel(codes: readonly string[]): string {
   if (codes.includes('SCHEDULE_EXPIRED')) return 'Ended';

@@ -4,7 +4,7 @@ import { upperFirst } from '@/core/text/words';
 import { sameMoney } from '@/features/ads/domain/money.rules';
 import { MoneySchema } from '@/features/ads/domain/money.types';
 import { figureText, moneyText } from '@/features/ads/domain/moneyDisplay.rules';
-import { adGroupRef, effectiveBid, LEVEL_LABELS } from '@/features/ads/domain/object.rules';
+import { effectiveBid, LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import { PatchSchema, type ObjectView, type Patch, type Pausable } from '@/features/ads/domain/object.types';
 
 import { editConsequences, movesSchedule, totalOf } from '../editConsequences.rules';
@@ -41,13 +41,8 @@ export type EditChange = v.InferOutput<typeof EditChangeSchema>;
 const NEVER_EMPTY: readonly Field[] = ['bid', 'defaultBid', 'targetCpa'];
 const DOUBLED = 100;
 
-/** A keyword with no bid of its own bids its ad group's. */
 function valuesOf(object: Pausable, objects: ObjectView): Patch {
-  if (object.level !== 'keyword') return object;
-  return {
-    ...object,
-    bid: effectiveBid(object, objects.find(adGroupRef(object.campaignId, object.adGroupId))),
-  };
+  return object.level === 'keyword' ? { ...object, bid: effectiveBid(object, objects) } : object;
 }
 
 export function editChange(object: Pausable, to: Patch, world: Omit<World, 'checked'>): EditChange {
