@@ -1,3 +1,5 @@
+import type { CredentialIds } from '@/core/auth/credentials.types';
+
 /**
  * Who is waiting for a read, most urgent first.
  * - `check`: the change path, before or after a write.
@@ -29,3 +31,20 @@ export type LinkEvent =
   | { type: 'hold'; until: number | null }
   /** Apple refused the stored credentials. Nothing has been deleted. */
   | { type: 'credentials-refused'; message: string };
+
+/** The controls of the sign-in and the request queue, whatever the calls are about. */
+export interface LinkControls {
+  /** The ids of the stored credentials, with no request. Rejects when the keychain cannot be read. */
+  storedIds(): Promise<CredentialIds | null>;
+  /** Empties the keychain. As after `connect`, queued calls are cancelled and late replies discarded. */
+  disconnect(): Promise<void>;
+
+  /** Returns the way to stop listening. */
+  watch(listener: (event: LinkEvent) => void): () => void;
+  /** Sends one small request, whose result arrives as a `reachability` event. */
+  probe(): Promise<void>;
+  /** Sets how much of the rate limit sweeps and guesses must leave for pausing. */
+  reserveQuota(requests: number): void;
+  /** Moves the waiting and future requests of the read with this ticket to the `screen` lane. */
+  hurry(ticket: string): void;
+}

@@ -1,11 +1,11 @@
-import type { CredentialIds, Credentials } from '@/core/auth/credentials.types';
+import type { Credentials } from '@/core/auth/credentials.types';
 import { createSignIns } from '@/core/auth/signIns';
 import { createTokenCall } from '@/core/auth/tokenCall';
 import { createVault } from '@/core/auth/vault';
 import type { Keychain } from '@/core/storage/keychain.types';
 import type { Clock } from '@/core/time/clock';
 
-import type { LinkEvent } from './call.types';
+import type { LinkControls, LinkEvent } from './call.types';
 import { createErrands, type Run } from './errands';
 import { createHttp } from './http';
 import type { HttpRequest } from './http.types';
@@ -22,17 +22,11 @@ export interface ClientSettings {
 }
 
 /** The app's one way out to the network. */
-export interface Client {
+export interface Client extends LinkControls {
   /** Runs calls with the credentials that are stored now, and fails them once those have changed. */
   signedIn(): Run;
   /** Runs `test` with new credentials, and stores them if it passes. */
   connect<Result>(credentials: Credentials, test: (run: Run) => Promise<Result>): Promise<Result>;
-  storedIds(): Promise<CredentialIds | null>;
-  disconnect(): Promise<void>;
-  watch(listener: (event: LinkEvent) => void): () => void;
-  probe(): Promise<void>;
-  reserveQuota(requests: number): void;
-  hurry(ticket: string): void;
 }
 
 /** The probe asks for `probePath` with no token: a refusal is a reply too, and it uses no quota. */

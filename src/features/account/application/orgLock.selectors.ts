@@ -1,11 +1,10 @@
 import type { RootState } from '@/bootstrap/store.types';
 import { selectListState, selectObjects } from '@/features/monitoring/application/objects.selectors';
+import { CAMPAIGNS } from '@/features/monitoring/domain/parts.rules';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 
 import { isPickFree } from '../domain/orgs.rules';
 import { selectActiveOrg, selectOrg } from './account.selectors';
-
-const CAMPAIGNS = { level: 'campaign' } as const;
 
 function selectKnownEmpty(state: RootState, orgId: number): boolean {
   const listed = selectListState(state, orgId, CAMPAIGNS)?.complete ?? false;

@@ -1,6 +1,6 @@
 import type { Failure } from '@/core/api/failure';
-import type { LinkEvent, ReadCall, WriteCall } from '@/core/api/call.types';
-import type { CredentialIds, Credentials } from '@/core/auth/credentials.types';
+import type { LinkControls, ReadCall, WriteCall } from '@/core/api/call.types';
+import type { Credentials } from '@/core/auth/credentials.types';
 
 import type { Ad, Creative, ProductPage, PromotedApp } from './catalog.types';
 import type { AdGroupDraft, CampaignDraft, KeywordDraft, NegativeDraft } from './draft.types';
@@ -40,22 +40,9 @@ export interface AdsWrites {
 }
 
 /** The ad platform, in the app's own terms. Calls reject with an `ApiError`. */
-export interface AdsApi {
+export interface AdsApi extends LinkControls {
   /** Tests credentials with a fresh token and the list of organizations, and only then stores them. */
   connect(credentials: Credentials): Promise<ListedOrg[]>;
-  /** The ids of the stored credentials, with no request. Rejects when the keychain cannot be read. */
-  storedIds(): Promise<CredentialIds | null>;
-  /** Empties the keychain. As after `connect`, queued calls are cancelled and late replies discarded. */
-  disconnect(): Promise<void>;
-
-  /** Returns the way to stop listening. */
-  watch(listener: (event: LinkEvent) => void): () => void;
-  /** Sends one small request, whose result arrives as a `reachability` event. */
-  probe(): Promise<void>;
-  /** Sets how much of the rate limit sweeps and guesses must leave for pausing. */
-  reserveQuota(requests: number): void;
-  /** Moves the waiting and future requests of the read with this ticket to the `screen` lane. */
-  hurry(ticket: string): void;
 
   listOrgs(): Promise<ListedOrg[]>;
   /** Reads one organization's details again, in one request. */

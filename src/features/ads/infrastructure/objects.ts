@@ -1,6 +1,7 @@
 import type { Send } from '@/core/api/errands';
 import { ApiError } from '@/core/api/failure';
 import { UNREADABLE } from '@/core/api/replies';
+import { chunk } from '@/core/collections/chunk';
 
 import type { Listing } from '../domain/ads.api';
 import type { Level, ListScope, ObjectAt } from '../domain/object.types';
@@ -60,11 +61,9 @@ export async function findObjects<L extends Level>(
   level: L,
   ids: readonly number[],
 ): Promise<ObjectAt<L>[]> {
-  const unasked = [...new Set(ids)];
-  const queries: Filter[][] = [];
-  while (unasked.length > 0) {
-    queries.push([{ field: 'id', operator: 'IN', value: unasked.splice(0, QUERY_PAGE_SIZE) }]);
-  }
+  const queries = chunk([...new Set(ids)], QUERY_PAGE_SIZE).map((value): Filter[] => [
+    { field: 'id', operator: 'IN', value },
+  ]);
   const { rows, complete } = await runQueries(send, orgId, level, queries, readAllPages);
   // The caller takes a missing id for a deleted object, so part of the answer is no answer.
   if (!complete) throw new ApiError(UNREADABLE);

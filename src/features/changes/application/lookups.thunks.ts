@@ -10,18 +10,9 @@ export function runLookups(orgId: number, lookups: readonly Lookup[]): AppThunk<
   return async (dispatch) => {
     const call: ReadCall = { orgId, lane: 'check' };
     const refs = lookups.flatMap(({ object }) => object ?? []);
-    const levels = new Set(refs.map(({ level }) => level));
     const lists = new Map(lookups.flatMap(({ list }) => (list ? [[listKey(list), list] as const] : [])));
     await Promise.all([
-      ...[...levels].map((level) =>
-        dispatch(
-          readObjects(
-            call,
-            level,
-            refs.filter((ref) => ref.level === level),
-          ),
-        ),
-      ),
+      dispatch(readObjects(call, refs)),
       ...[...lists.values()].map((scope) => dispatch(readList(call, scope))),
     ]);
   };

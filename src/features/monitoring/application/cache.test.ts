@@ -95,7 +95,7 @@ test('reading one object again does not lose the rest of its stored list', async
   await aSecondLater(app);
   await app.restart(() => app.standIn.account(app.orgId).keywords.edit(object.id, { status: 'PAUSED' }));
 
-  await app.dispatch(readObjects({ orgId: app.orgId, lane: 'check' }, 'keyword', [object]));
+  await app.dispatch(readObjects({ orgId: app.orgId, lane: 'check' }, [object]));
   await restartOffline(app);
 
   const after = await load(app, adGroup);

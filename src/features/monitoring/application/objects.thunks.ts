@@ -26,12 +26,7 @@ export function readList<S extends ListScope>(
   };
 }
 
-/** Reads some objects of one level from Apple into the store. Rejects with an `ApiError`. */
-export function readObjects(
-  call: ReadCall,
-  level: Level,
-  refs: readonly ObjectRef[],
-): AppThunk<Promise<void>> {
+function readLevel(call: ReadCall, level: Level, refs: readonly ObjectRef[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { ads, clock }) => {
     const [order, readAt] = [++lastOrder, clock.now()];
     const objects = await ads.findObjects(call, level, [...new Set(refs.map((ref) => ref.id))]);
@@ -40,6 +35,13 @@ export function readObjects(
     const gone = refs.filter((ref) => !found.has(ref.id) && !isTooNewToMiss(held.find(ref), readAt));
     dispatch(objectsSeen({ orgId: call.orgId, objects, gone, order }));
   };
+}
+
+/** Reads some objects from Apple into the store, with one query for each level. Rejects with an `ApiError`. */
+export function readObjects(call: ReadCall, refs: readonly ObjectRef[]): AppThunk<Promise<unknown>> {
+  const levels = [...new Set(refs.map((ref) => ref.level))];
+  const refsAt = (level: Level): ObjectRef[] => refs.filter((ref) => ref.level === level);
+  return (dispatch) => Promise.all(levels.map((level) => dispatch(readLevel(call, level, refsAt(level)))));
 }
 
 /** Stores what Apple has just returned for a write, or that it has just deleted. */

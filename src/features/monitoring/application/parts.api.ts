@@ -52,18 +52,7 @@ function readFigures(call: ReadCall, part: FiguresPart, read: PartRead): AppThun
 function readOwners(call: ReadCall, part: OwnersPart): AppThunk<Promise<unknown>> {
   return (dispatch, getState) => {
     const refs = ownerRefs(selectHoldings(getState(), call.orgId), part);
-    const levels = [...new Set(refs.map((ref) => ref.level))];
-    return Promise.all(
-      levels.map((level) =>
-        dispatch(
-          readObjects(
-            call,
-            level,
-            refs.filter((ref) => ref.level === level),
-          ),
-        ),
-      ),
-    );
+    return dispatch(readObjects(call, refs));
   };
 }
 
