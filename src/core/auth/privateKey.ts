@@ -7,6 +7,8 @@ import { AsnConvert, OctetString } from '@peculiar/asn1-schema';
 import type { JWK } from 'jose';
 import { encode } from 'jose/base64url';
 
+import type { Parsed } from '@/core/text/parsed.types';
+
 import { publicPoint } from './curve';
 import { bytesOf, findPemBlocks, writePem, type PemBlock } from './pem';
 
@@ -33,8 +35,6 @@ const PROBLEMS = {
   several: 'This holds more than one private key. Paste only the one whose public half you gave to Apple.',
 };
 
-type Reading<Value> = { value: Value; problem?: undefined } | { value?: undefined; problem: string };
-
 interface KeyPair {
   secret: Uint8Array;
   x: Uint8Array;
@@ -48,7 +48,7 @@ export interface PrivateKey {
   fingerprint: string;
 }
 
-function readCurveKey(key: ECPrivateKey, curve: ECParameters | undefined): Reading<KeyPair> {
+function readCurveKey(key: ECPrivateKey, curve: ECParameters | undefined): Parsed<KeyPair> {
   if (curve?.namedCurve !== id_secp256r1) return { problem: PROBLEMS.wrongCurve };
   // Some tools drop a secret's leading zeros, and some add one.
   const secret = concatBytes(new Uint8Array(32), new Uint8Array(key.privateKey.buffer)).slice(-32);
@@ -58,12 +58,12 @@ function readCurveKey(key: ECPrivateKey, curve: ECParameters | undefined): Readi
   return { value: { secret, ...point } };
 }
 
-function readSec1(bytes: Uint8Array): Reading<KeyPair> {
+function readSec1(bytes: Uint8Array): Parsed<KeyPair> {
   const key = AsnConvert.parse(bytes, ECPrivateKey);
   return readCurveKey(key, key.parameters);
 }
 
-function readPkcs8(bytes: Uint8Array): Reading<KeyPair> {
+function readPkcs8(bytes: Uint8Array): Parsed<KeyPair> {
   const { privateKey, privateKeyAlgorithm } = AsnConvert.parse(bytes, PrivateKeyInfo);
   const { algorithm, parameters } = privateKeyAlgorithm;
   if (algorithm.startsWith(RSA_ALGORITHMS)) return { problem: PROBLEMS.rsa };
@@ -75,7 +75,7 @@ function readPkcs8(bytes: Uint8Array): Reading<KeyPair> {
 }
 
 /** Goes by the content, since people retype the BEGIN line to please other tools. */
-function readEitherForm(block: PemBlock): Reading<KeyPair> | null {
+function readEitherForm(block: PemBlock): Parsed<KeyPair> | null {
   for (const read of [readPkcs8, readSec1]) {
     try {
       return read(bytesOf(block));
@@ -86,7 +86,7 @@ function readEitherForm(block: PemBlock): Reading<KeyPair> | null {
   return null;
 }
 
-function readBlock(block: PemBlock): Reading<KeyPair> {
+function readBlock(block: PemBlock): Parsed<KeyPair> {
   const { label, base64 } = block;
   if (label.includes('ENCRYPTED') || base64.startsWith('ProcType')) return { problem: PROBLEMS.encrypted };
   if (label.includes('RSA')) return { problem: PROBLEMS.rsa };
@@ -96,7 +96,7 @@ function readBlock(block: PemBlock): Reading<KeyPair> {
   return readEitherForm(block) ?? { problem: startsLikeAKey ? PROBLEMS.cutOff : PROBLEMS.notAKey };
 }
 
-function readKeyPair(text: string): Reading<KeyPair> {
+function readKeyPair(text: string): Parsed<KeyPair> {
   if (text.length > LONGEST_PASTE) return { problem: PROBLEMS.tooLong };
   if (text.trim() === '') return { problem: PROBLEMS.empty };
 
@@ -113,7 +113,7 @@ function readKeyPair(text: string): Reading<KeyPair> {
 }
 
 /** Reads a P-256 key, SEC1 or PKCS#8, as people paste it. A problem never quotes the text. */
-export function parsePrivateKey(text: string): Reading<PrivateKey> {
+export function parsePrivateKey(text: string): Parsed<PrivateKey> {
   const pair = readKeyPair(text);
   if (!pair.value) return pair;
   const { secret, x, y } = pair.value;
@@ -131,7 +131,7 @@ export function parsePrivateKey(text: string): Reading<PrivateKey> {
 }
 
 /** The key in the one form that jose can import on a phone. */
-export function privateJwk(text: string): Reading<JWK> {
+export function privateJwk(text: string): Parsed<JWK> {
   const pair = readKeyPair(text);
   if (!pair.value) return pair;
   const { secret, x, y } = pair.value;

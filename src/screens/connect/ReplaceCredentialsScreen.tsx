@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { InnerHeader } from '@/components/layout/InnerHeader';
@@ -8,7 +9,6 @@ import { EMPTY_DRAFT } from '@/features/account/domain/credentialsForm.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { CredentialsForm } from './CredentialsForm';
-import { DiscardGuard } from './DiscardGuard';
 import { UnsettledWarning } from './UnsettledWarning';
 
 export function ReplaceCredentialsScreen({ navigation }: ScreenProps<'ReplaceCredentials'>): ReactElement {

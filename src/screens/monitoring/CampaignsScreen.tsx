@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { ActionRow, ActionTile } from '@/components/inputs/ActionTile';
 import { proposePauseAll } from '@/features/changes/application/pauseAll.thunks';
-import { useGate } from '@/features/tuning/application/useGate';
+import { useGate } from '@/features/changes/application/useGate';
 
 import { NoticeLine } from './NoticeLine';
 import { ReportScreen, type ListProps } from './ReportScreen';

@@ -7,8 +7,8 @@ import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { MatchType } from '@/features/ads/domain/object.types';
 import { submitChange } from '@/features/changes/application/proposal.thunks';
+import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useObjects } from '@/features/tuning/application/useObjects';
 import { keywordAddition, keywordHomes } from '@/features/tuning/domain/keywordForm.rules';
 import type { Term } from '@/features/tuning/domain/term.types';
 

@@ -7,8 +7,8 @@ import { campaignRef, LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import type { MatchType } from '@/features/ads/domain/object.types';
 import { submitChange } from '@/features/changes/application/proposal.thunks';
 import { blockedKeywordWarning } from '@/features/changes/domain/kinds/addNegative.kind';
+import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useObjects } from '@/features/tuning/application/useObjects';
 import { parseNegative } from '@/features/tuning/domain/negatives.rules';
 import type { Term } from '@/features/tuning/domain/term.types';
 

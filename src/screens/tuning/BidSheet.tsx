@@ -6,8 +6,8 @@ import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { campaignRef, currencyOf, effectiveBid, MATCH_LABELS } from '@/features/ads/domain/object.rules';
 import type { Keyword } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
+import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useObjects } from '@/features/tuning/application/useObjects';
 import { parseNewBid } from '@/features/tuning/domain/bid.rules';
 import { amountText } from '@/features/tuning/domain/edit.rules';
 

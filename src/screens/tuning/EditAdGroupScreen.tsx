@@ -8,8 +8,8 @@ import { Card } from '@/components/layout/Card';
 import { adGroupRef, campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { AdGroup, Campaign } from '@/features/ads/domain/object.types';
 import { AUTOMATED_GROUP } from '@/features/changes/domain/editLimits.rules';
+import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useObjects } from '@/features/tuning/application/useObjects';
 import { adGroupEdit, adGroupFields, adGroupForm } from '@/features/tuning/domain/adGroupForm.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 

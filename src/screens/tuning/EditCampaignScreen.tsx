@@ -8,10 +8,10 @@ import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { countryName } from '@/features/ads/domain/countries.rules';
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { Campaign } from '@/features/ads/domain/object.types';
+import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useNow } from '@/features/tuning/application/useNow';
-import { useObjects } from '@/features/tuning/application/useObjects';
 import { campaignEdit, campaignForm, totalBudgetField } from '@/features/tuning/domain/campaignForm.rules';
+import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { EditScreen, NothingToEdit } from './EditScreen';

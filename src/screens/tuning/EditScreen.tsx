@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/inputs/Button';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -14,7 +15,6 @@ import { fieldsOf, FORM_LABELS, type Field } from '@/features/changes/domain/pat
 import type { FormStatus } from '@/features/tuning/application/useForm';
 import { useSubmit } from '@/features/tuning/application/useSubmit';
 import type { Edit } from '@/features/tuning/domain/edit.rules';
-import { DiscardGuard } from '@/screens/connect/DiscardGuard';
 
 interface EditScreenProps {
   object: Campaign | AdGroup;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ActionTile } from '@/components/inputs/ActionTile';
-import { useGate } from '@/features/tuning/application/useGate';
+import { useGate } from '@/features/changes/application/useGate';
 
 /** Opens the edit form of the ad group or, without one, of the campaign. */
 export function EditTile({

@@ -10,11 +10,11 @@ import { adGroupRef, MATCH_LABELS, objectKey } from '@/features/ads/domain/objec
 import type { Negative } from '@/features/ads/domain/object.types';
 import { selectUnsettled } from '@/features/changes/application/activity.selectors';
 import { submitChange } from '@/features/changes/application/proposal.thunks';
+import { useGate } from '@/features/changes/application/useGate';
 import { removeNegative } from '@/features/changes/domain/kinds/removeNegative.kind';
 import { markOf } from '@/features/changes/domain/mark.rules';
 import { negativeLevel } from '@/features/changes/domain/negative.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
-import { useGate } from '@/features/tuning/application/useGate';
 
 export function NegativeRow({ negative }: { negative: Negative }): ReactElement {
   const dispatch = useAppDispatch();

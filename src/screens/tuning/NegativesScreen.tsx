@@ -10,7 +10,7 @@ import { ListCell } from '@/components/layout/ListCell';
 import { Screen } from '@/components/layout/Screen';
 import { SectionLabel } from '@/components/layout/SectionLabel';
 import { parentsCaption } from '@/features/ads/domain/parents.rules';
-import { useGate } from '@/features/tuning/application/useGate';
+import { useGate } from '@/features/changes/application/useGate';
 import { negativeSections } from '@/features/tuning/domain/negatives.rules';
 import type { ScreenProps } from '@/navigation/routes.types';
 import { Absence, LoadNotice } from '@/screens/monitoring/LoadState';

@@ -5,8 +5,8 @@ import { SettingsRow } from '@/components/layout/SettingsRow';
 import { PLACEMENT_LABELS, placementsLabel } from '@/features/ads/domain/object.rules';
 import type { Campaign } from '@/features/ads/domain/object.types';
 import { submitEdit } from '@/features/changes/application/proposal.thunks';
+import { useGate } from '@/features/changes/application/useGate';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useGate } from '@/features/tuning/application/useGate';
 
 import { FormSheet } from './FormSheet';
 

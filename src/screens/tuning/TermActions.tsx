@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/feedback/Badge';
 import { Button } from '@/components/inputs/Button';
 import type { ReportRow } from '@/features/ads/domain/report.types';
-import { useGate } from '@/features/tuning/application/useGate';
+import { useGate } from '@/features/changes/application/useGate';
 import { useTermMarks } from '@/features/tuning/application/useTermMarks';
 import type { Term } from '@/features/tuning/domain/term.types';
 import { space } from '@/theme/scales';

@@ -1,7 +1,7 @@
 import type { CredentialIds, Credentials } from '@/core/auth/credentials.types';
 import { parsePastedIds } from '@/core/auth/pastedIds';
 import { parsePrivateKey } from '@/core/auth/privateKey';
-import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Parsed } from '@/core/text/parsed.types';
 
 export const ID_FIELDS = ['clientId', 'teamId', 'keyId'] as const;
 

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
 import { dayInZone, startOfDayInZone } from '@/core/format/zones';
+import type { Parsed } from '@/core/text/parsed.types';
 
-import type { Parsed } from './input.types';
 import { exceeds, isZeroMoney, multiplyMoney } from './money.rules';
 import type { Money } from './money.types';
 import { moneyText } from './moneyDisplay.rules';

@@ -1,6 +1,6 @@
 import { decimalMark } from '@/core/format/numbers';
+import type { Parsed } from '@/core/text/parsed.types';
 
-import type { Parsed } from './input.types';
 import { currencyDigits, isZeroMoney, roundMoney } from './money.rules';
 import type { Money } from './money.types';
 import { shownAmount } from './moneyDisplay.rules';

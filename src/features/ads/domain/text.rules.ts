@@ -1,4 +1,5 @@
-import type { Parsed } from './input.types';
+import type { Parsed } from '@/core/text/parsed.types';
+
 import type { Keyword } from './object.types';
 
 const LONGEST_KEYWORD = 80;
@@ -48,4 +49,26 @@ export function blocks({ text, matchType }: Pick<Keyword, 'text' | 'matchType'>,
   const [negative, sought] = [foldKeywordText(text), foldKeywordText(search)];
   if (matchType === 'EXACT') return negative === sought;
   return negative.split(' ').every((word) => ` ${sought} `.includes(` ${word} `));
+}
+
+/** Letters that Unicode does not split into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** Text without case or accents. */
+export function foldForSearch(text: string): string {
+  // Normalizing is a native call on a phone, and most names need none.
+  if (/^[!-~]+( [!-~]+)*$/.test(text)) return text.toLowerCase();
+  return foldKeywordText(text)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

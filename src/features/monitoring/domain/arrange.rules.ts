@@ -1,6 +1,6 @@
 import type { Status } from '@/features/ads/domain/object.types';
 import type { MetricName } from '@/features/ads/domain/report.types';
-import { foldKeywordText } from '@/features/ads/domain/text.rules';
+import { foldForSearch } from '@/features/ads/domain/text.rules';
 
 import { objectOf, type Line } from './lines.rules';
 
@@ -13,28 +13,6 @@ export interface Arrangement {
 }
 
 export const BY_SPEND: Arrangement = { search: null, sortBy: 'spend', descending: true, status: 'ALL' };
-
-/** Letters that Unicode does not split into a base and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-
-/** Text without case or accents. */
-export function foldForSearch(text: string): string {
-  // Normalizing is a native call on a phone, and most names need none.
-  if (/^[!-~]+( [!-~]+)*$/.test(text)) return text.toLowerCase();
-  return foldKeywordText(text)
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
-}
 
 interface SortKey {
   line: Line;

@@ -3,12 +3,12 @@ import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import type { AppThunk, RootState } from '@/bootstrap/store.types';
 import { selectLaterBatch } from '@/features/changes/application/activity.selectors';
+import { useGate, type GatedPress } from '@/features/changes/application/useGate';
 import type { Batch } from '@/features/changes/domain/activity.types';
 import { subjectOf } from '@/features/changes/domain/change.rules';
 import type { Change } from '@/features/changes/domain/change.types';
 
 import type { FormStatus } from './useForm';
-import { useGate, type GatedPress } from './useGate';
 
 /** What `submitEdit` and `submitChange` return. */
 export type Submission = AppThunk<Promise<Batch | null>>;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
+import type { Parsed } from '@/core/text/parsed.types';
 import { parseWithinBudget } from '@/features/ads/domain/budget.rules';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import { multiplyMoney, roundMoney, sameMoney } from '@/features/ads/domain/money.rules';
 import type { Money } from '@/features/ads/domain/money.types';
 

@@ -1,5 +1,5 @@
+import type { Parsed } from '@/core/text/parsed.types';
 import { endTimeForTotal, paceOf, totalUntil, type Pace } from '@/features/ads/domain/budget.rules';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import { sameMoney } from '@/features/ads/domain/money.rules';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
 import { parseMoney } from '@/features/ads/domain/moneyInput.rules';

@@ -1,4 +1,4 @@
-import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Parsed } from '@/core/text/parsed.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyInputText } from '@/features/ads/domain/moneyInput.rules';
 import type { ObjectView, Patch, Pausable } from '@/features/ads/domain/object.types';

@@ -1,5 +1,5 @@
+import type { Parsed } from '@/core/text/parsed.types';
 import { parseWithinBudget } from '@/features/ads/domain/budget.rules';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import type { AdGroup, Campaign, MatchType, ObjectView } from '@/features/ads/domain/object.types';
 import {

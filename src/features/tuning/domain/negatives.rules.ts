@@ -1,5 +1,5 @@
+import type { Parsed } from '@/core/text/parsed.types';
 import type { NegativeDraft } from '@/features/ads/domain/draft.types';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Negative, ObjectView } from '@/features/ads/domain/object.types';
 import { duplicateProblem, type AddNegative } from '@/features/changes/domain/kinds/addNegative.kind';
 import { appliesIn } from '@/features/changes/domain/negative.rules';

@@ -1,4 +1,4 @@
-import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Parsed } from '@/core/text/parsed.types';
 import { parseKeywordText } from '@/features/ads/domain/text.rules';
 
 /** For a field that takes one keyword, where a pasted list would be saved as one useless phrase. */

@@ -1,5 +1,5 @@
 import type { AppThunk } from '@/bootstrap/store.types';
-import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Parsed } from '@/core/text/parsed.types';
 import type { MatchType } from '@/features/ads/domain/object.types';
 
 import { readKeywordList } from '../domain/keywordList.rules';

@@ -1,5 +1,5 @@
 import { formatNumber } from '@/core/format/numbers';
-import type { Parsed } from '@/features/ads/domain/input.types';
+import type { Parsed } from '@/core/text/parsed.types';
 import { visibleText } from '@/features/ads/domain/text.rules';
 
 export interface ListedKeyword {

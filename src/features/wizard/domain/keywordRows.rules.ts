@@ -1,6 +1,6 @@
 import { formatNumber } from '@/core/format/numbers';
+import type { Parsed } from '@/core/text/parsed.types';
 import { parseWithinBudget } from '@/features/ads/domain/budget.rules';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import { MATCH_LABELS } from '@/features/ads/domain/object.rules';
 import { keywordIdentity, parseKeywordText } from '@/features/ads/domain/text.rules';

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@/features/monitoring/domain/arrange.rules';
+import { foldForSearch } from '@/features/ads/domain/text.rules';
 
 export interface Findable {
   name: string;

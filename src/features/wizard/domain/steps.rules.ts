@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
 import { startOfDayInZone } from '@/core/format/zones';
+import type { Parsed } from '@/core/text/parsed.types';
 import { endTimeForTotal, parseWithinBudget } from '@/features/ads/domain/budget.rules';
 import type { ProductPage } from '@/features/ads/domain/catalog.types';
 import { countryName, FRANCE } from '@/features/ads/domain/countries.rules';
 import type { CampaignDraft } from '@/features/ads/domain/draft.types';
-import type { Parsed } from '@/features/ads/domain/input.types';
 import type { Money } from '@/features/ads/domain/money.types';
 import { parseMoney } from '@/features/ads/domain/moneyInput.rules';
 import type { ObjectView } from '@/features/ads/domain/object.types';

@@ -1,8 +1,9 @@
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
-import { selectWriteAccess } from '@/features/changes/application/proposal.selectors';
-import { requestAccess } from '@/features/changes/application/proposal.thunks';
-import type { Change } from '@/features/changes/domain/change.types';
+
+import type { Change } from '../domain/change.types';
+import { selectWriteAccess } from './proposal.selectors';
+import { requestAccess } from './proposal.thunks';
 
 export interface GatedPress {
   locked: boolean;

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { DiscardSheet } from '@/components/feedback/DiscardSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before its screen is left with something unsaved, by Back, a swipe or Android's button. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement | null {
