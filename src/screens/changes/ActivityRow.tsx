@@ -9,7 +9,7 @@ import { selectOrg } from '@/features/account/application/account.selectors';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { selectRunning } from '@/features/changes/application/activity.selectors';
 import type { Batch } from '@/features/changes/domain/activity.types';
-import { batchSummary, standingOf } from '@/features/changes/domain/batchText.rules';
+import { batchSummary, standingOfBatch } from '@/features/changes/domain/batchText.rules';
 
 import { StandingBadge } from './StandingBadge';
 import { useFollowUps } from './useFollowUps';
@@ -33,7 +33,7 @@ export function ActivityRow({ batch, onOpen }: { batch: Batch; onOpen: (id: stri
       title={title}
       detail={detail}
       note={dotted(formatTime(batch.at), otherOrg, reasonText(batch))}
-      badge={<StandingBadge standing={running ? 'sending' : standingOf(batch)} />}
+      badge={<StandingBadge standing={running ? 'sending' : standingOfBatch(batch)} />}
       action={
         action && <Button {...action} compact variant="text" spokenLabel={`${action.label}: ${title}`} />
       }

@@ -10,7 +10,7 @@ import type { ObjectView } from '@/features/ads/domain/object.types';
 import { selectBatch, selectRunning } from '@/features/changes/application/activity.selectors';
 import { creationOf } from '@/features/changes/domain/activity.rules';
 import type { Batch, Item } from '@/features/changes/domain/activity.types';
-import { batchSummary, standingOf } from '@/features/changes/domain/batchText.rules';
+import { batchSummary, standingOfBatch } from '@/features/changes/domain/batchText.rules';
 import { creationNote, creationSteps, type Step } from '@/features/changes/domain/creationSteps.rules';
 import { describeLine } from '@/features/changes/domain/manyText.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
@@ -41,7 +41,7 @@ function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): Reac
   const plan = creationOf(batch)?.plan;
   const answered = items.filter(({ outcome }) => outcome !== 'sending').length;
   const notes = [
-    standingOf(batch) === 'not-confirmed' && UNANSWERED,
+    standingOfBatch(batch) === 'not-confirmed' && UNANSWERED,
     plan && !running && creationNote(batch),
   ];
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/feedback/Badge';
-import { STANDING_LABELS, type Standing } from '@/features/changes/domain/batchText.rules';
+import { STANDING_LABELS, type BatchStanding } from '@/features/changes/domain/batchText.rules';
 import type { Tone } from '@/theme/palette';
 
-export const STANDING_TONES: Record<Standing, Tone> = {
+export const STANDING_TONES: Record<BatchStanding, Tone> = {
   sending: 'info',
   applied: 'success',
   'partly-applied': 'error',
@@ -13,7 +13,7 @@ export const STANDING_TONES: Record<Standing, Tone> = {
   unverifiable: 'warning',
 };
 
-export function StandingBadge({ standing }: { standing: Standing }): ReactElement {
+export function StandingBadge({ standing }: { standing: BatchStanding }): ReactElement {
   return (
     <Badge label={STANDING_LABELS[standing]} tone={STANDING_TONES[standing]} busy={standing === 'sending'} />
   );

@@ -8,7 +8,7 @@ import { proposeRetry, proposeUndo } from '@/features/changes/application/follow
 import { selectWriteAccess } from '@/features/changes/application/proposal.selectors';
 import { creationOf, reversalsOf } from '@/features/changes/domain/activity.rules';
 import type { Batch } from '@/features/changes/domain/activity.types';
-import { standingOf } from '@/features/changes/domain/batchText.rules';
+import { standingOfBatch } from '@/features/changes/domain/batchText.rules';
 
 /** The props of a `Button`. */
 interface FollowUp {
@@ -24,7 +24,7 @@ function selectRetryLabel(state: RootState, batch: Batch): string | undefined {
   const count = selectRetryable(state, batch).length;
   if (count === 0) return undefined;
   if (batch.items.length > 1) return `Retry ${formatNumber(count)}`;
-  return standingOf(batch) === 'not-confirmed' ? 'Pause again' : 'Retry';
+  return standingOfBatch(batch) === 'not-confirmed' ? 'Pause again' : 'Retry';
 }
 
 /** What can be done about a batch that has ended. */

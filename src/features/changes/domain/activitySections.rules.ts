@@ -2,7 +2,7 @@ import { formatDay, phoneDay } from '@/core/format/dates';
 import { shiftDay } from '@/features/ads/domain/period.rules';
 
 import type { Batch } from './activity.types';
-import { standingOf } from './batchText.rules';
+import { standingOfBatch } from './batchText.rules';
 
 function dayHeading(day: string, today: string): string {
   if (day === today) return 'Today';
@@ -18,7 +18,7 @@ export function activitySections(newestFirst: readonly Batch[], now: number): (s
     const heading = dayHeading(phoneDay(batch.at), phoneDay(now));
     const day = sections.get(heading) ?? [];
     sections.set(heading, day);
-    (standingOf(batch) === 'not-confirmed' ? waiting : day).push(batch);
+    (standingOfBatch(batch) === 'not-confirmed' ? waiting : day).push(batch);
   }
   return [...sections].flatMap(([heading, batches]) => (batches.length > 0 ? [heading, ...batches] : []));
 }

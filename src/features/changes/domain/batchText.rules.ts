@@ -9,9 +9,9 @@ import { stepsLeft } from './creation.rules';
 import type { Summary } from './kind.types';
 import { STATUS_VERBS } from './kinds/status.kind';
 
-export type Standing = Outcome | 'partly-applied';
+export type BatchStanding = Outcome | 'partly-applied';
 
-export const STANDING_LABELS: Record<Standing, string> = {
+export const STANDING_LABELS: Record<BatchStanding, string> = {
   sending: 'Sending…',
   applied: 'Applied',
   'partly-applied': 'Partly applied',
@@ -28,7 +28,7 @@ export function manyTitle(first: Change, count: number): string {
   return `${STATUS_VERBS[first.to.status]} ${countOf(count, levelNoun(first.target.level))}`;
 }
 
-export function standingOfItems(items: readonly Item[]): Standing {
+export function standingOfItems(items: readonly Item[]): BatchStanding {
   const has = (outcome: Outcome): boolean => items.some((item) => item.outcome === outcome);
   if (has('sending')) return 'sending';
   if (has('not-confirmed')) return 'not-confirmed';
@@ -37,7 +37,7 @@ export function standingOfItems(items: readonly Item[]): Standing {
   return 'applied';
 }
 
-export function standingOf(batch: Batch): Standing {
+export function standingOfBatch(batch: Batch): BatchStanding {
   const standing = standingOfItems(batch.items);
   const plan = creationOf(batch)?.plan;
   const short = batch.unfinished ?? (plan && stepsLeft(plan, batch.items).length > 0);

@@ -1,6 +1,6 @@
 import { isUnsettled } from './activity.rules';
 import type { Batch, Item } from './activity.types';
-import { standingOfItems, type Standing } from './batchText.rules';
+import { standingOfItems, type BatchStanding } from './batchText.rules';
 import type { Change } from './change.types';
 import { isDeadEnd, itemsOfKind, plannedSteps } from './creation.rules';
 import type { CampaignPlan } from './plan.types';
@@ -8,7 +8,7 @@ import type { CampaignPlan } from './plan.types';
 export interface Step {
   label: string;
   /** Undefined until the step is reached. */
-  outcome?: Standing;
+  outcome?: BatchStanding;
   detail?: string;
 }
 

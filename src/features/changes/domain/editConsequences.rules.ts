@@ -14,7 +14,7 @@ export type Consequences = Partial<Pick<Description, 'facts' | 'warnings' | 'not
 type Schedule = Pick<Campaign, 'dailyBudget' | 'startTime' | 'endTime'>;
 
 /** Apple has no total budget. This is what the end date allows. */
-export function totalOf(
+export function totalBudgetOf(
   { dailyBudget, startTime, endTime }: Schedule,
   { now, timeZone }: Omit<World, 'checked'>,
 ): Money | null {
@@ -27,7 +27,7 @@ function endDateNote(endTime: number, timeZone: string): string {
 
 /** For a campaign that is yet to be created. */
 export function totalBudgetConsequences(schedule: Schedule, world: World): Consequences {
-  const total = totalOf(schedule, world);
+  const total = totalBudgetOf(schedule, world);
   if (!total || schedule.endTime === null) return {};
   return {
     facts: [{ label: 'Total budget', value: moneyText(total, 'setting') }],
@@ -38,7 +38,7 @@ export function totalBudgetConsequences(schedule: Schedule, world: World): Conse
 function scheduleConsequences(campaign: Campaign, patch: Patch, world: World): Consequences {
   if (patch.endTime === null)
     return { warnings: ['With no end date, the campaign can spend until you pause it.'] };
-  const total = totalOf(campaign, world);
+  const total = totalBudgetOf(campaign, world);
   if (!total || campaign.endTime === null) return {};
   const moved = `The end date stays, so the new daily budget moves the total to ${moneyText(total, 'setting')}.`;
   return { warnings: patch.endTime ? [] : [moved], notes: [endDateNote(campaign.endTime, world.timeZone)] };

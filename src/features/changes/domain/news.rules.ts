@@ -3,7 +3,7 @@ import { upperFirst } from '@/core/text/words';
 
 import { creationOf, reversalsOf } from './activity.rules';
 import type { Batch } from './activity.types';
-import { batchSummary, STANDING_LABELS, standingOf } from './batchText.rules';
+import { batchSummary, STANDING_LABELS, standingOfBatch } from './batchText.rules';
 import { shortName } from './target.rules';
 
 /** What the change path has to tell the user in passing. */
@@ -41,7 +41,7 @@ export function stillRunningText(count: number): string {
 function setbackTitle(batch: Batch, stillRunning: number): string {
   if (batch.pauseAll && batch.unfinished) return stillRunningText(stillRunning);
   const { detail, done } = batchSummary(batch);
-  const standing = standingOf(batch);
+  const standing = standingOfBatch(batch);
   if (standing === 'partly-applied' && creationOf(batch)) return 'Not finished';
   if (batch.items.length > 1 && !creationOf(batch)) return detail;
   return standing === 'not-applied' ? `Not ${done}` : STANDING_LABELS[standing];
@@ -51,7 +51,7 @@ function setbackTitle(batch: Batch, stillRunning: number): string {
 export function batchNews(batch: Batch, stillRunning: number): News {
   const { id: batchId, items } = batch;
   const summary = batchSummary(batch);
-  const standing = standingOf(batch);
+  const standing = standingOfBatch(batch);
 
   if (standing === 'applied') {
     const title = appliedTitle(batch);

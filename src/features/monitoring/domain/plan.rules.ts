@@ -20,12 +20,12 @@ import type { Scope } from './scope.types';
 export type ScreenPart = ListPart | FiguresPart;
 
 /** The report row that a detail screen charts and totals. */
-export interface Subject {
+export interface SubjectRow {
   scope: ReportScope;
   rowKey: string;
 }
 
-export function subjectOf(scope: Scope): Subject | null {
+export function subjectRowOf(scope: Scope): SubjectRow | null {
   if (!('campaignId' in scope)) return null;
   const { campaignId } = scope;
   switch (scope.of) {
@@ -49,7 +49,7 @@ export function levelSeriesPart(scope: ReportScope, period: Period): FiguresPart
 }
 
 /** Where a subject's series is. Apple gives no hours for search terms. */
-export function seriesPart({ scope, rowKey }: Subject, period: Period): FiguresPart | null {
+export function seriesPart({ scope, rowKey }: SubjectRow, period: Period): FiguresPart | null {
   if (comesWithDays(scope)) return levelSeriesPart(scope, period);
   return scope.level === 'searchTerm' && period === 'TODAY' ? null : { kind: 'chart', scope, period, rowKey };
 }
@@ -58,7 +58,7 @@ export function isRowChart(part: ScreenPart): part is Required<ChartPart> {
   return part.kind === 'chart' && part.rowKey !== undefined;
 }
 
-function chartParts(holdings: Holdings, subject: Subject, period: Period): ChartPart[] {
+function chartParts(holdings: Holdings, subject: SubjectRow, period: Period): ChartPart[] {
   const part = seriesPart(subject, period);
   if (part?.kind !== 'chart') return [];
   // One row's chart is found by its place in the report. With no row there is nothing to ask for.
@@ -100,7 +100,7 @@ export function shownParts(holdings: Holdings, scope: Scope, period: Period): Sc
     if (scope.of === 'keyword') parts.push(keywords, terms);
     if (scope.of === 'terms' || (scope.of === 'adGroup' && searchMatch)) parts.push(terms);
   }
-  const subject = subjectOf(scope);
+  const subject = subjectRowOf(scope);
   if (subject) parts.push(reportPart(subject.scope, period), ...chartParts(holdings, subject, period));
   return [...parts, listPart(adGroups), listPart(CAMPAIGNS)];
 }

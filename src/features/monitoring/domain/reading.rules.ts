@@ -17,7 +17,7 @@ import {
   type Line,
 } from './lines.rules';
 import { CAMPAIGNS, keywordsOf, partKey, reportPart, reportUpTo } from './parts.rules';
-import { levelSeriesPart, seriesPart, shownParts, subjectOf } from './plan.rules';
+import { levelSeriesPart, seriesPart, shownParts, subjectRowOf } from './plan.rules';
 import {
   findRow,
   metricsAt,
@@ -111,7 +111,7 @@ export interface Summary {
 /** The totals and the chart of what a detail screen is about. */
 export function summaryOf(reading: Reading, timeZone: string): Summary | null {
   const { holdings, scope, period, day } = reading;
-  const subject = subjectOf(scope);
+  const subject = subjectRowOf(scope);
   const campaign = 'campaignId' in scope && holdings.objects.find(campaignRef(scope.campaignId));
   if (!subject || !campaign) return null;
 

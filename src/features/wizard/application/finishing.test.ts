@@ -4,7 +4,7 @@ import { batchesDismissed } from '@/features/changes/application/activity.slice'
 import { proposeRetry } from '@/features/changes/application/followUp.thunks';
 import { selectProposal } from '@/features/changes/application/proposal.selectors';
 import { startNowTicked } from '@/features/changes/application/proposal.slice';
-import { standingOf } from '@/features/changes/domain/batchText.rules';
+import { standingOfBatch } from '@/features/changes/domain/batchText.rules';
 
 import { PRODUCT_PAGES } from '../../../../dev/stand-in/samples/apps';
 import { changeSteps } from '../../../../test/support/changeSteps';
@@ -76,7 +76,7 @@ test('dismissing its notice abandons nothing, and an abandoned campaign is only 
 
   app.dispatch(abandonCreation(unfinished()));
   expect([unfinished(), draft()]).toEqual([undefined, BLANK_DRAFT]);
-  expect(standingOf(selectBatch(app.getState(), id))).toBe('partly-applied');
+  expect(standingOfBatch(selectBatch(app.getState(), id))).toBe('partly-applied');
 });
 
 test('a missing bid is held against the daily budget as it is now', async () => {

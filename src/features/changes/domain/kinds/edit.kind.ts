@@ -7,7 +7,7 @@ import { figureText, moneyText } from '@/features/ads/domain/moneyDisplay.rules'
 import { effectiveBid, LEVEL_LABELS } from '@/features/ads/domain/object.rules';
 import { PatchSchema, type ObjectView, type Patch, type Pausable } from '@/features/ads/domain/object.types';
 
-import { editConsequences, movesSchedule, totalOf } from '../editConsequences.rules';
+import { editConsequences, movesSchedule, totalBudgetOf } from '../editConsequences.rules';
 import { fieldProblem } from '../editLimits.rules';
 import type { ProposableKind, Shift, World } from '../kind.types';
 import { differingFields, fieldsOf, FORM_LABELS, patching, pickFields, type Field } from '../patch.rules';
@@ -49,7 +49,7 @@ export function editChange(object: Pausable, to: Patch, world: Omit<World, 'chec
   const from = pickFields(valuesOf(object, world.objects), fieldsOf(to));
   const total =
     object.level === 'campaign' && movesSchedule(to)
-      ? { from: totalOf(object, world), to: totalOf({ ...object, ...to }, world) }
+      ? { from: totalBudgetOf(object, world), to: totalBudgetOf({ ...object, ...to }, world) }
       : undefined;
   return { kind: 'edit', target: targetOf(object), from, to, timeZone: world.timeZone, total };
 }
