@@ -15,9 +15,8 @@ import { creationNote, creationSteps, type Step } from '@/features/changes/domai
 import { describeLine } from '@/features/changes/domain/manyText.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
-import { ItemRow } from './ItemRow';
 import { SheetList } from './SheetList';
-import { STANDING_TONES, StandingBadge } from './StandingBadge';
+import { StepRow } from './StepRow';
 import { useFollowUps } from './useFollowUps';
 
 const UNANSWERED = 'What Apple did not answer may still go through. Adtiller keeps checking for two minutes.';
@@ -61,19 +60,7 @@ function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): Reac
         </>
       }
       rows={plan ? creationSteps(plan, batch) : itemSteps(items, objects)}
-      renderRow={({ label, place, outcome, detail: remark }: Step & { place?: string }) =>
-        outcome ? (
-          <ItemRow
-            name={label}
-            place={place}
-            badge={<StandingBadge standing={outcome} />}
-            remark={remark}
-            remarkTone={STANDING_TONES[outcome]}
-          />
-        ) : (
-          <ItemRow name={label} value={running ? 'Waiting' : 'Not done'} />
-        )
-      }
+      renderRow={(step) => <StepRow step={step} running={running} />}
     >
       {running && !plan && items.length > 1 && (
         <ProgressBar

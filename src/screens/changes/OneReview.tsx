@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/bootstrap/store.hooks';
 import { Notice } from '@/components/feedback/Notice';
 import { CheckRow } from '@/components/inputs/CheckRow';
 import { AppText } from '@/components/layout/AppText';
-import { FactRow } from '@/components/layout/FactRow';
+import { FactList } from '@/components/layout/FactList';
 import { SheetBody } from '@/components/layout/SheetBody';
 import type { Review } from '@/features/changes/application/proposal.selectors';
 import { startNowTicked } from '@/features/changes/application/proposal.slice';
@@ -56,13 +56,7 @@ export function OneReview({ review, line }: { review: Review; line: Line }): Rea
           onChange={(on) => dispatch(startNowTicked(on))}
         />
       )}
-      {facts.length > 0 && (
-        <View>
-          {facts.map((fact, index) => (
-            <FactRow key={index} {...fact} last={index === facts.length - 1} />
-          ))}
-        </View>
-      )}
+      {facts.length > 0 && <FactList facts={facts} />}
       {!obstacle &&
         notes.map((note) => (
           <AppText key={note} muted variant="detail">

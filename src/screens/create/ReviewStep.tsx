@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Notice } from '@/components/feedback/Notice';
 import { CheckRow } from '@/components/inputs/CheckRow';
 import { TextField } from '@/components/inputs/TextField';
 import { Card } from '@/components/layout/Card';
-import { FactRow } from '@/components/layout/FactRow';
+import { FactList } from '@/components/layout/FactList';
 import { planFacts } from '@/features/changes/domain/planFacts.rules';
 import { campaignName, DRAFT_LABELS, problemSummary } from '@/features/wizard/domain/draft.rules';
 
@@ -40,11 +39,7 @@ export function ReviewStep({ org, draft, setting, check, problems, edit }: StepP
       </Card>
       {facts.length > 0 && (
         <Card>
-          <View>
-            {facts.map((fact, index) => (
-              <FactRow key={index} {...fact} last={index === facts.length - 1} />
-            ))}
-          </View>
+          <FactList facts={facts} />
         </Card>
       )}
     </>

@@ -17,8 +17,7 @@ import type { Batch } from '@/features/changes/domain/activity.types';
 import { creationNote, creationSteps } from '@/features/changes/domain/creationSteps.rules';
 import { selectRemainder } from '@/features/wizard/application/wizard.selectors';
 import { abandonCreation, editRemainder } from '@/features/wizard/application/wizard.thunks';
-import { ItemRow } from '@/screens/changes/ItemRow';
-import { STANDING_TONES, StandingBadge } from '@/screens/changes/StandingBadge';
+import { StepRow } from '@/screens/changes/StepRow';
 import { useFollowUps } from '@/screens/changes/useFollowUps';
 
 import { StepHeading } from './StepHeading';
@@ -69,15 +68,8 @@ export function UnfinishedCreation({ batch }: { batch: Batch }): ReactElement | 
       <Card>
         <AppText variant="cardTitle">{plan.campaign.name}</AppText>
         <View>
-          {creationSteps(plan, batch).map(({ label, outcome, detail }) => (
-            <ItemRow
-              key={label}
-              name={label}
-              value={outcome ? undefined : running ? 'Waiting' : 'Not done'}
-              badge={outcome && <StandingBadge standing={outcome} />}
-              remark={detail}
-              remarkTone={outcome && STANDING_TONES[outcome]}
-            />
+          {creationSteps(plan, batch).map((step) => (
+            <StepRow key={step.label} step={step} running={running} />
           ))}
         </View>
         {remainder && finish && (

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -18,6 +17,7 @@ import { advance } from '@/features/wizard/application/wizard.thunks';
 import { problemSummary, stepBeside } from '@/features/wizard/domain/draft.rules';
 import { stepRange } from '@/features/wizard/domain/remainder.rules';
 import { STEPS, type Draft, type WizardStep } from '@/features/wizard/domain/wizard.types';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { space } from '@/theme/scales';
 
 import { AdGroupStep } from './AdGroupStep';
@@ -41,20 +41,6 @@ const PAGES: Record<WizardStep, { title: string; lead: string; Body: ComponentTy
   creative: { title: 'Creative', lead: 'Choose the product page that the ad shows.', Body: CreativeStep },
   review: { title: 'Review', lead: 'Nothing is created until you confirm.', Body: ReviewStep },
 };
-
-/** While there is an earlier step, Android's back button leads to it. */
-function useHardwareBack(goBack: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!goBack || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [goBack]),
-  );
-}
 
 export function Wizard(): ReactElement {
   const dispatch = useAppDispatch();

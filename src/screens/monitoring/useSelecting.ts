@@ -1,11 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/bootstrap/store.hooks';
 import type { Pausable, Status } from '@/features/ads/domain/object.types';
 import { proposeStatus } from '@/features/changes/application/proposal.thunks';
 import { objectOf, type Line } from '@/features/monitoring/domain/lines.rules';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 /** What is ticked among the rows that the search and filter show. A hidden row is never changed. */
 export interface Selection {
@@ -28,17 +27,8 @@ export function useSelecting(): Selecting {
   const dispatch = useAppDispatch();
   const [keys, setKeys] = useState<ReadonlySet<string> | null>(null);
   const active = keys !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!active || Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setKeys(null);
-        return true;
-      });
-      return () => back.remove();
-    }, [active]),
-  );
+  const end = useCallback(() => setKeys(null), []);
+  useHardwareBack(active ? end : undefined);
 
   function toggle(key: string): void {
     setKeys((current) => {
@@ -65,5 +55,5 @@ export function useSelecting(): Selecting {
     };
   }
 
-  return { active, start: () => setKeys(new Set()), end: () => setKeys(null), among };
+  return { active, start: () => setKeys(new Set()), end, among };
 }
