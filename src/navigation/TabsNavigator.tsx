@@ -3,8 +3,8 @@ import {
   type BottomTabBarProps,
   type BottomTabHeaderProps,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import { CrashBoundary } from '@/components/feedback/CrashBoundary';
@@ -46,17 +46,23 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <Dock active={state.routeNames[state.index] ?? ''} createLocked={locked} onSelect={open} />;
 }
 
+/** A tab starts under the header, so it has no top inset, and its distance from the top is measured anew. */
+function TabPage({ children }: { children: ReactNode }): ReactElement {
+  const frame = useSafeAreaFrame();
+  const insets = { ...useSafeAreaInsets(), top: 0 };
+  return (
+    <SafeAreaProvider initialMetrics={{ frame, insets }}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </SafeAreaProvider>
+  );
+}
+
 export function TabsNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ header: (props) => <Header {...props} /> }}
-      screenLayout={({ children }) => (
-        // A tab starts under the header, so its insets and its distance from the top are measured anew.
-        <SafeAreaProvider>
-          <CrashBoundary>{children}</CrashBoundary>
-        </SafeAreaProvider>
-      )}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
       <Tabs.Screen name="Campaigns" component={CampaignsScreen} />
       <Tabs.Screen name="Create" component={CreateScreen} />

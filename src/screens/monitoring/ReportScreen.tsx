@@ -147,7 +147,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   };
 
   return (
-    <Screen header={header ? <InnerHeader {...header} {...selectingHeader} onBack={goBack} /> : <View />}>
+    <Screen header={header && <InnerHeader {...header} {...selectingHeader} onBack={goBack} />}>
       <PeriodBar view={view} />
       <FlashList
         {...stillness.listeners}
