@@ -11,7 +11,8 @@ import { loadScope } from '@/features/monitoring/application/scope.thunks';
 import { selectPeriod } from '@/features/monitoring/application/spend.selectors';
 import { scopeShown } from '@/features/monitoring/application/view.slice';
 import { sortLines } from '@/features/monitoring/domain/arrange.rules';
-import { linesOf, overviewOf, summaryOf } from '@/features/monitoring/domain/reading.rules';
+import { linesOf } from '@/features/monitoring/domain/reading.rules';
+import { overviewOf, summaryOf } from '@/features/monitoring/domain/totals.rules';
 
 export const ACCOUNT = { of: 'account' };
 

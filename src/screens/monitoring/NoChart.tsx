@@ -8,7 +8,7 @@ import { AppText } from '@/components/layout/AppText';
 import { searchForChart } from '@/features/monitoring/application/parts.thunks';
 import type { ChartPart } from '@/features/monitoring/domain/holdings.types';
 import { isRowChart } from '@/features/monitoring/domain/plan.rules';
-import type { Summary } from '@/features/monitoring/domain/reading.rules';
+import type { Summary } from '@/features/monitoring/domain/totals.rules';
 
 import type { ScopeView } from './useScope';
 

@@ -13,9 +13,10 @@ import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import type { Metrics } from '@/features/ads/domain/report.types';
 import { useStatusControl } from '@/features/changes/application/useStatusControl';
 import { settingsCaption } from '@/features/monitoring/domain/captions.rules';
-import { spentToday, type Reading } from '@/features/monitoring/domain/reading.rules';
+import type { Reading } from '@/features/monitoring/domain/reading.rules';
 import { servingOf, servingRemark, type Serving } from '@/features/monitoring/domain/serving.rules';
 import { isSwept } from '@/features/monitoring/domain/sweep.rules';
+import { spentToday } from '@/features/monitoring/domain/totals.rules';
 
 import { ChartButton } from './ChartButton';
 import { FirstKeywords, showsFirstKeywords } from './FirstKeywords';

@@ -6,7 +6,7 @@ import { LineChart } from '@/components/reports/LineChart';
 import { MetricGrid } from '@/components/reports/MetricGrid';
 import type { Money } from '@/features/ads/domain/money.types';
 import type { MetricName } from '@/features/ads/domain/report.types';
-import { summaryOf } from '@/features/monitoring/domain/reading.rules';
+import { summaryOf } from '@/features/monitoring/domain/totals.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLook, type Look } from '@/theme/look';
 

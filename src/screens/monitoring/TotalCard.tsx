@@ -10,7 +10,7 @@ import { METRIC_LABELS, metricFigure } from '@/features/ads/domain/metrics.rules
 import type { Figure } from '@/features/ads/domain/money.types';
 import { moneyFigure } from '@/features/ads/domain/moneyDisplay.rules';
 import { shiftDay } from '@/features/ads/domain/period.rules';
-import { overviewOf } from '@/features/monitoring/domain/reading.rules';
+import { overviewOf } from '@/features/monitoring/domain/totals.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 

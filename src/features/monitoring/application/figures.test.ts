@@ -19,7 +19,7 @@ import {
   visit,
 } from '../../../../test/support/monitoring';
 import { datesCaption } from '../domain/captions.rules';
-import { spentToday } from '../domain/reading.rules';
+import { spentToday } from '../domain/totals.rules';
 import { searchForChart } from './parts.thunks';
 import { selectSpend } from './spend.selectors';
 import { periodChosen, refreshAsked } from './view.slice';

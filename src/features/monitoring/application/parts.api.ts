@@ -7,7 +7,8 @@ import type { ReportRequest } from '@/features/ads/domain/report.types';
 
 import type { FiguresPart, OwnersPart, Part } from '../domain/holdings.types';
 import { partKey } from '../domain/parts.rules';
-import { requestFor, toReport, windowFor } from '../domain/reports.rules';
+import { toReport } from '../domain/reports.rules';
+import { requestFor, windowFor } from '../domain/requests.rules';
 import { ownerRefs } from '../domain/sweep.rules';
 import { selectHoldings } from './holdings.selectors';
 import { readList, readObjects } from './objects.thunks';

@@ -5,7 +5,8 @@ import { selectOrg, selectReachable } from '@/features/account/application/accou
 
 import type { ChartPart, Part } from '../domain/holdings.types';
 import { isRecent, reportUpTo, stampOf } from '../domain/parts.rules';
-import { isLong, searchWindows } from '../domain/reports.rules';
+import { isLong } from '../domain/reports.rules';
+import { searchWindows } from '../domain/requests.rules';
 import { ownersAreHeld } from '../domain/sweep.rules';
 import { openStored } from './cache.thunks';
 import { selectHoldings } from './holdings.selectors';

@@ -6,8 +6,9 @@ import type { ObjectRef } from '@/features/ads/domain/object.types';
 import type { Period } from '@/features/ads/domain/period.types';
 
 import { reportPart, reportUpTo } from '../domain/parts.rules';
-import { readingOf, spentToday } from '../domain/reading.rules';
+import { readingOf } from '../domain/reading.rules';
 import { metricsOf } from '../domain/reports.rules';
+import { spentToday } from '../domain/totals.rules';
 import { selectHoldings } from './holdings.selectors';
 import { selectReading, selectStanding } from './reading.selectors';
 

@@ -14,7 +14,8 @@ import {
   reportUpTo,
   stampOf,
 } from './parts.rules';
-import { comesWithDays, findRow } from './reports.rules';
+import { findRow } from './reports.rules';
+import { comesWithDays } from './requests.rules';
 import type { Scope } from './scope.types';
 
 export type ScreenPart = ListPart | FiguresPart;
