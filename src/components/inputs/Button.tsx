@@ -46,9 +46,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useLook(buttonLook);
   const { accent, ink, onAccent, tones } = usePalette();
-  const color = { primary: onAccent, secondary: ink, danger: tones.error.ink, text: tones.accent.ink }[
-    variant
-  ];
+  const inks = { primary: onAccent, secondary: ink, danger: tones.error.ink, text: tones.accent.ink };
+  const color = inks[variant];
   const leading = locked ? 'lock-closed' : icon;
   return (
     <Tappable

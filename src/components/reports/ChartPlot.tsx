@@ -61,10 +61,10 @@ export function ChartPlot({
       label: axisLabel(at, today, series.length),
     };
   });
+  const widest = labelRoom(spots.slice(0, -1).map((spot) => spot.label));
+  const spacing = series.length > MOST_DOTS ? 1.3 : 1;
   // Labels are counted back from the newest, which always has one.
-  const labelEvery = Math.ceil(
-    (labelRoom(spots.slice(0, -1).map((spot) => spot.label)) * (series.length > MOST_DOTS ? 1.3 : 1)) / pitch,
-  );
+  const labelEvery = Math.ceil((widest * spacing) / pitch);
   const touched = spots.find((spot) => spot.at === touchedAt);
 
   const touch = ({ x }: { x: number }): void =>

@@ -21,7 +21,7 @@ import {
 import { proposeResumeSet } from '@/features/changes/application/pauseAll.thunks';
 import { propose } from '@/features/changes/application/proposal.thunks';
 import { campaignsReleased } from '@/features/changes/application/resumeSet.slice';
-import { creationOf, isUnsettled } from '@/features/changes/domain/activity.rules';
+import { creationOf, isUnconfirmed, isUnsettled } from '@/features/changes/domain/activity.rules';
 import type { Batch } from '@/features/changes/domain/activity.types';
 import { stillRunningText } from '@/features/changes/domain/news.rules';
 import type { Tone } from '@/theme/palette';
@@ -52,7 +52,7 @@ export function useChangeNotices(): ChangeNotice[] {
   const resumeSet = useAppSelector((state) => selectResumeSet(state, orgId));
   const unconfirmed = useAppSelector(selectBatchesToReadBack)
     .flatMap(({ items }) => items)
-    .filter(({ outcome }) => outcome === 'not-confirmed').length;
+    .filter(isUnconfirmed).length;
 
   const finishing = (
     { id, items }: Batch,

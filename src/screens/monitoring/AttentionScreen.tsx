@@ -30,13 +30,14 @@ export function AttentionScreen(): ReactElement {
   const { reading, standing, reachable } = view;
   const { findings, checked, total, thorough } = view.attention;
   const problem = accountProblem(view.org, reading.holdings.objects.list(CAMPAIGNS));
+  const noFindings = problem ? NOTHING_ELSE : ALL_WELL;
   const lines = useMemo(() => findingLines(reading, findings), [reading, findings]);
 
   return (
     <ReportScreen
       view={view}
       header={{ title: 'Needs attention', subtitle: 'Judged on the last 7 days' }}
-      list={{ lines, noun: 'item', empty: thorough ? (problem ? NOTHING_ELSE : ALL_WELL) : NONE_SO_FAR }}
+      list={{ lines, noun: 'item', empty: thorough ? noFindings : NONE_SO_FAR }}
     >
       {problem && <Notice tone="error" text={problem} />}
       <SweepProgress standing={standing} />

@@ -48,16 +48,10 @@ export function LoadNotice({ view }: { view: ScopeView }): ReactElement | null {
   }
   if (loading) return null;
   if (lacking) return <Notice tone="neutral" text="Some of this is not saved on this device." />;
-  if (shortfall === 'cut')
-    return (
-      <Notice
-        tone="neutral"
-        text={`Only the ${view.reading.scope.of === 'negatives' ? 'first rows' : 'top spenders'} of this long list are saved.`}
-      />
-    );
-  return (
-    shortfall && (
-      <Notice tone="warning" text="This list is incomplete: not every row could be read from Apple." />
-    )
-  );
+  if (!shortfall) return null;
+  if (shortfall === 'cut') {
+    const kept = view.reading.scope.of === 'negatives' ? 'first rows' : 'top spenders';
+    return <Notice tone="neutral" text={`Only the ${kept} of this long list are saved.`} />;
+  }
+  return <Notice tone="warning" text="This list is incomplete: not every row could be read from Apple." />;
 }

@@ -38,13 +38,10 @@ interface ObjectRowProps extends RowProps {
 function noteOf(serving: Serving, evidence: string | undefined): Note | null {
   if (evidence) return { tone: 'warning', text: evidence };
   // A problem with the whole account shows once, at the top.
-  const text = servingRemark({
-    ...serving,
-    reasons: serving.reasons.filter(({ cause }) => cause !== 'account'),
-  });
-  return text
-    ? { tone: serving.reasons.some(({ cause }) => cause === 'fault') ? 'warning' : 'neutral', text }
-    : null;
+  const reasons = serving.reasons.filter(({ cause }) => cause !== 'account');
+  const text = servingRemark({ ...serving, reasons });
+  if (!text) return null;
+  return { tone: reasons.some(({ cause }) => cause === 'fault') ? 'warning' : 'neutral', text };
 }
 
 /** A campaign, ad group or keyword, with its switch by button and by swipe. */

@@ -23,7 +23,8 @@ export function useArrangedLines(
   const sorted = useMemo(() => sortLines(lines, sortBy, descending), [lines, sortBy, descending]);
 
   // An order made before the figures came is not worth holding.
-  const order = `${choice}:${sortBy}:${descending}:${lines.some(({ kind, metrics }) => metrics && kind !== 'searchMatch')}`;
+  const hasFigures = lines.some(({ kind, metrics }) => metrics && kind !== 'searchMatch');
+  const order = `${choice}:${sortBy}:${descending}:${hasFigures}`;
   const [held, setHeld] = useState<{ order: string; lines: readonly Line[] } | null>(null);
   const steady = useMemo(
     () => (still && held?.order === order ? keepOrder(sorted, held.lines) : sorted),

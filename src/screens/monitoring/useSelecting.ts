@@ -40,7 +40,7 @@ export function useSelecting(): Selecting {
   function among(shown: readonly Line[]): Selection | null {
     if (!keys) return null;
     const selectable = shown.filter(objectOf);
-    const chosen = selectable.flatMap((line) => (keys.has(line.key) && objectOf(line)) || []);
+    const chosen = selectable.filter(({ key }) => keys.has(key)).flatMap((line) => objectOf(line) ?? []);
     return {
       chosen,
       total: selectable.length,

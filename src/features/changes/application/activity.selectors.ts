@@ -30,15 +30,11 @@ export const itemsBySubject = weakMapMemoize(
 
 const unsettledEntries = weakMapMemoize((batch: Batch): [string, Item][] => {
   const creation = creationOf(batch);
-  // Any open step of a new campaign holds up the whole of it.
-  return batch.items
-    .filter(isUnsettled)
-    .flatMap((item) =>
-      [item.change, ...(creation ? [creation] : [])].map((change): [string, Item] => [
-        subjectOf(change),
-        item,
-      ]),
-    );
+  return batch.items.filter(isUnsettled).flatMap((item) => {
+    // Any open step of a new campaign holds up the whole of it.
+    const heldUp = creation ? [item.change, creation] : [item.change];
+    return heldUp.map((change): [string, Item] => [subjectOf(change), item]);
+  });
 });
 
 /** For each subject, its latest change that is under way or not confirmed. */

@@ -20,10 +20,9 @@ export function takeBackOvertakenPauses(id: string): AppThunk<string | undefined
     if (!batch) return undefined;
     const objects = selectObjects(state, batch.orgId);
 
+    const resumed = batch.items.filter((item) => item.outcome === 'applied' && resumes(item.change));
     let overtaken: string | undefined;
-    for (const { change } of batch.items.filter(
-      (item) => item.outcome === 'applied' && resumes(item.change),
-    )) {
+    for (const { change } of resumed) {
       const subject = subjectOf(change);
       const later = selectLaterBatch(state, batch, subject);
       if (!later || kindOf(change).locate(change, objects)?.status !== 'ENABLED') continue;

@@ -29,12 +29,7 @@ export function proposeResumeSet(orgId: number): AppThunk<Promise<boolean>> {
     const unticked = set
       .filter(({ certain }) => !certain)
       .map(({ campaignId }) => objectKey(campaignRef(campaignId)));
-    return dispatch(
-      proposeStatus(
-        set.map(({ campaignId }) => campaignRef(campaignId)),
-        'ENABLED',
-        { unticked },
-      ),
-    );
+    const refs = set.map(({ campaignId }) => campaignRef(campaignId));
+    return dispatch(proposeStatus(refs, 'ENABLED', { unticked }));
   };
 }

@@ -80,9 +80,9 @@ export function proposeStatus(
         stake: to === 'ENABLED' ? stakeOf(object, objects)?.value : undefined,
       };
     });
-    return (
-      changes.length > 0 && (await dispatch(propose({ orgId: org.orgId, changes, ...options }))) !== null
-    );
+    if (changes.length === 0) return false;
+    const id = await dispatch(propose({ orgId: org.orgId, changes, ...options }));
+    return id !== null;
   };
 }
 

@@ -6,8 +6,8 @@ import { orgsListed } from '@/features/account/application/account.actions';
 import { selectEntry, selectReachable } from '@/features/account/application/account.selectors';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
-import { isBeingReadBack } from '../domain/activity.rules';
-import type { Batch, Item } from '../domain/activity.types';
+import { isBeingReadBack, isUnconfirmed } from '../domain/activity.rules';
+import type { Batch } from '../domain/activity.types';
 import { kindOf } from '../domain/change.rules';
 import { nextReadBackIn, readBackResult } from '../domain/outcome.rules';
 import { selectBatch, selectRunning, selectBatchesToReadBack } from './activity.selectors';
@@ -17,10 +17,6 @@ import { runLookups } from './lookups.thunks';
 import { announceBatch } from './news.thunks';
 
 const readBackDue = createAction('changes/readBackDue');
-
-function isUnconfirmed({ outcome }: Pick<Item, 'outcome'>): boolean {
-  return outcome === 'not-confirmed';
-}
 
 /** `asked` is the batch as it stood when the read began. Only those items can be judged by it. */
 function settle({ id, orgId, items: asked }: Batch, readAt: number): AppThunk {

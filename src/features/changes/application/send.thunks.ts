@@ -95,13 +95,8 @@ function sendCall(sending: Sending, planned: readonly Entry[]): AppThunk<Promise
     if (!selectBatch(getState(), id)) return;
 
     const objects = replies.flatMap(({ object }) => object ?? []);
-    dispatch(
-      objectsWritten(
-        orgId,
-        objects,
-        replies.flatMap(({ gone }) => gone ?? []),
-      ),
-    );
+    const gone = replies.flatMap((reply) => reply.gone ?? []);
+    dispatch(objectsWritten(orgId, objects, gone));
     const results = entries.flatMap(({ index, change }, place) => {
       const reply = replies[place];
       return reply ? { index, result: replyResult(change, reply, clock.now()) } : [];

@@ -7,6 +7,10 @@ import type { CreateCampaign } from './kinds/createCampaign.kind';
 
 export const LARGEST_LOG_BYTES = 1_000_000;
 
+export function isUnconfirmed({ outcome }: Pick<Item, 'outcome'>): boolean {
+  return outcome === 'not-confirmed';
+}
+
 export function isUnsettled({ outcome }: Item): boolean {
   return outcome === 'sending' || outcome === 'not-confirmed';
 }
@@ -31,12 +35,11 @@ export function creationOf({ items }: Batch): CreateCampaign | undefined {
 /** The changes that would take back what a batch applied. */
 export function reversalsOf(batch: Batch): ProposableChange[] {
   if (creationOf(batch)) return [];
-  return batch.items.flatMap(
-    ({ change, outcome }) =>
-      (['applied', 'unverifiable'].includes(outcome) && isProposable(change)
-        ? kindOf(change).reverse?.(change)
-        : null) ?? [],
-  );
+  return batch.items
+    .filter(({ outcome }) => outcome === 'applied' || outcome === 'unverifiable')
+    .map(({ change }) => change)
+    .filter(isProposable)
+    .flatMap((change) => kindOf(change).reverse?.(change) ?? []);
 }
 
 /** The oldest batches that must go for the log to fit. The newest, and any that is still open, always stay. */

@@ -30,7 +30,8 @@ export function packBatch({ items, ...rest }: Batch): PackedBatch {
   const rows = items.map((item): PackedBatch['rows'][number] => {
     const pattern = withOwnParts(item, 0, '', null);
     const key = JSON.stringify(pattern);
-    const place = places.get(key) ?? patterns.push(pattern) - 1;
+    const place = places.get(key) ?? patterns.length;
+    patterns[place] ??= pattern;
     places.set(key, place);
     const { id, name } = 'target' in item.change ? item.change.target : { id: 0, name: '' };
     return [place, id, name, item.modifiedAt ?? null];

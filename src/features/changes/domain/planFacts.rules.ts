@@ -21,10 +21,11 @@ export function planFacts(plan: CampaignPlan, today: string, timeZone: string): 
   const startDay = startTime === null ? today : dayInZone(startTime, timeZone);
   const firstDay = startDay > today ? startDay : today;
   const searchMatch = adGroup.searchMatch ? 'On' : 'Off';
+  const frenchAnswer = frenchBusiness ? 'Yes' : 'No';
   const answers: [string, string | null | undefined][] = [
     ['App', plan.appName],
     ['Countries', plan.countryNames.join(', ')],
-    ['French business', frenchBusiness === null ? null : frenchBusiness ? 'Yes' : 'No'],
+    ['French business', frenchBusiness === null ? null : frenchAnswer],
     ['Daily budget', amountText(dailyBudget)],
     ['Total budget', amountText(totalUntil(endTime, { dailyBudget, firstDay, timeZone }))],
     ['End date', endTime === null ? null : endDateText(endTime, timeZone)],

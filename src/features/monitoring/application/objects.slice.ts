@@ -58,7 +58,10 @@ function shelve(held: OrgObjects['shelves'], copies: readonly Copy[]): OrgObject
   for (const copy of copies) {
     const key = shelfKey(copy.object);
     const { id } = copy.object;
-    if (replaces(copy, (changed[key] ?? held[key])?.[id])) (changed[key] ??= { ...held[key] })[id] = copy;
+    const shelf = changed[key] ?? held[key];
+    if (!replaces(copy, shelf?.[id])) continue;
+    changed[key] ??= { ...shelf };
+    changed[key][id] = copy;
   }
   return Object.keys(changed).length > 0 ? { ...held, ...changed } : held;
 }

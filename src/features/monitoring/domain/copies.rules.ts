@@ -16,7 +16,8 @@ export interface Amendment {
 /** Serving status moves without Apple's modification time, so a tie goes to the later read. */
 export function replaces(copy: Copy, held: Copy | undefined): boolean {
   if (!held) return true;
-  return (copy.object.modifiedAt - held.object.modifiedAt || copy.order - held.order) >= 0;
+  if (copy.object.modifiedAt === held.object.modifiedAt) return copy.order >= held.order;
+  return copy.object.modifiedAt > held.object.modifiedAt;
 }
 
 /** A stored or lagging copy can predate writes that the activity log knows were applied. */

@@ -113,12 +113,14 @@ export function isLong(report: Report | undefined): boolean {
 
 /** The keys of the long reports to let go of, oldest first, so that memory has room for one more. */
 export function surplusReports(reports: Readonly<Record<string, Report>>, arriving: Report): string[] {
-  let rows = arriving.rows.length;
-  return Object.entries(reports)
+  const newestFirst = Object.entries(reports)
     .filter(([, report]) => isLong(report))
-    .sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt)
-    .filter(
-      ([, report], rank) => (rows += report.rows.length) > ROWS_IN_MEMORY && rank >= LONG_REPORTS_IN_USE,
-    )
-    .map(([key]) => key);
+    .sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
+  const surplus: string[] = [];
+  let rows = arriving.rows.length;
+  for (const [rank, [key, report]] of newestFirst.entries()) {
+    rows += report.rows.length;
+    if (rows > ROWS_IN_MEMORY && rank >= LONG_REPORTS_IN_USE) surplus.push(key);
+  }
+  return surplus;
 }

@@ -41,6 +41,12 @@ export interface Standing {
   coverage: Coverage;
 }
 
+function shortfallOf(stamps: readonly Stamp[]): Standing['shortfall'] {
+  const short = stamps.find((stamp) => !stamp.complete);
+  if (!short) return null;
+  return short.cut ? 'cut' : 'incomplete';
+}
+
 export function standingOf(
   reading: Reading,
   attemptOf: (part: Part) => Attempt,
@@ -68,7 +74,6 @@ export function standingOf(
   const owners = sweep ? wavesOf(sweep).map(attemptOf) : [];
   const stamps = [...needed, ...swept].flatMap(({ stamp }) => stamp ?? []);
   const ages = [...stamps, chart?.stamp].flatMap((stamp) => stamp?.fetchedAt ?? []);
-  const short = stamps.find((stamp) => !stamp.complete);
 
   return {
     age: ages.length > 0 ? Math.min(...ages) : null,
@@ -79,7 +84,7 @@ export function standingOf(
     partial:
       [...lists, ...swept].some(({ stamp }) => !stamp?.complete) ||
       owners.some((each) => each.underWay || each.failure),
-    shortfall: short ? (short.cut ? 'cut' : 'incomplete') : null,
+    shortfall: shortfallOf(stamps),
     charting: !failure && chart?.underWay === true,
     chartFailure: chart?.failure,
     coverage: {

@@ -61,18 +61,11 @@ function fieldShifts({ target, from, to, timeZone }: EditChange, fields: readonl
 /** The total budget comes just before the end date that stands for it. */
 function shiftsOf(change: EditChange): Shift[] {
   const { to, total } = change;
-  const fields = fieldsOf(to);
-  return [
-    ...fieldShifts(
-      change,
-      fields.filter((field) => field !== 'endTime'),
-    ),
-    ...(total?.from || total?.to ? [moneyShift(FORM_LABELS.endTime, total.from, total.to)] : []),
-    ...fieldShifts(
-      change,
-      fields.filter((field) => field === 'endTime'),
-    ),
-  ];
+  const plain = fieldsOf(to).filter((field) => field !== 'endTime');
+  const shifts = fieldShifts(change, plain);
+  if (total?.from || total?.to) shifts.push(moneyShift(FORM_LABELS.endTime, total.from, total.to));
+  if (to.endTime !== undefined) shifts.push(...fieldShifts(change, ['endTime']));
+  return shifts;
 }
 
 /** The name of the one thing that the user changed, if it was only one. */
@@ -87,6 +80,11 @@ function totalObstacle(proposed: EditChange, { total }: EditChange): string | un
   if (!asked || !total?.to || sameMoney(asked, total.to)) return undefined;
   const amounts = `${moneyText(total.to, 'setting')}, not ${moneyText(asked, 'setting')}`;
   return `That end date would now allow ${amounts}. Cancel, and save again.`;
+}
+
+function doublingWarning({ label, percent = 0 }: Shift): string | undefined {
+  if (percent < DOUBLED) return undefined;
+  return percent === DOUBLED ? `This doubles the ${label}.` : `This more than doubles the ${label}.`;
 }
 
 export const editKind: ProposableKind<EditChange> = {
@@ -138,11 +136,7 @@ export const editKind: ProposableKind<EditChange> = {
       shifts,
       facts: [...parentFacts(target, world.objects), ...consequences.flatMap(({ facts = [] }) => facts)],
       warnings: [
-        ...shifts
-          .filter(({ percent = 0 }) => percent >= DOUBLED)
-          .map(
-            ({ label, percent }) => `This ${percent === DOUBLED ? '' : 'more than '}doubles the ${label}.`,
-          ),
+        ...shifts.flatMap((shift) => doublingWarning(shift) ?? []),
         ...consequences.flatMap(({ warnings = [] }) => warnings),
       ],
       notes: [
