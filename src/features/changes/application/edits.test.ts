@@ -43,6 +43,19 @@ test('a total budget that doubles is called out like any other amount', async ()
   });
 });
 
+test('Undo takes a total budget back to the one before it', async () => {
+  const { campaign, withTotal, make, open, confirm, held } = await start();
+  await make(withTotal('600'));
+  const { endTime } = held(campaign);
+  const raise = await make(withTotal('6000'));
+
+  const { lines, terms } = await open(proposeUndo(raise.id));
+  expect(lines[0].obstacle).toBeUndefined();
+  expect(terms).toContain('total budget 6,000.00 USD → 600.00 USD');
+  await confirm();
+  expect(held(campaign).endTime).toBe(endTime);
+});
+
 test('a CPA goal that Apple does not show can still be taken back', async () => {
   const { app, adGroup, make, outcomesOf, writes } = await start();
   app.standIn.inject({ match: { method: 'PUT' }, fault: { type: 'ignored' } });

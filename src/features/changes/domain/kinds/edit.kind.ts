@@ -166,8 +166,8 @@ export const editKind: ProposableKind<EditChange> = {
   reverse(change) {
     const { from, to } = change;
     const fields = fieldsOf(to).filter((field) => from[field] !== null || !NEVER_EMPTY.includes(field));
-    return fields.length > 0
-      ? { ...change, from: pickFields(to, fields), to: pickFields(from, fields) }
-      : null;
+    if (fields.length === 0) return null;
+    // It asks for the old end date, whatever total that allows by now.
+    return { ...change, from: pickFields(to, fields), to: pickFields(from, fields), total: undefined };
   },
 };
