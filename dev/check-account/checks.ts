@@ -142,4 +142,7 @@ export async function checkAccounts(ads: Reads, credentials: Credentials, findin
     if (org?.access === 'open') await new AccountCheck(ads, org, findings).run();
     if (org?.access === 'unsupported') findings.skip('the rest', 'not an App Store Advanced account');
   }
+  if (findings.failed === 0 && !orgs.some(({ access }) => access === 'open')) {
+    findings.record('find an account to check', 'the credentials reach no App Store Advanced account');
+  }
 }

@@ -3,8 +3,15 @@ import type { Listing } from '@/features/ads/domain/ads.api';
 
 /** Apple's own sentence is left out, since it can quote a name or an amount. */
 function describe(error: unknown): string {
-  const { kind, status, code } = failureOf(error);
-  return [kind, status && `HTTP ${status}`, code?.match(/^[A-Za-z_]+$/)?.[0]].filter(Boolean).join(', ');
+  const { kind, status, code, unreadableAt } = failureOf(error);
+  return [
+    kind,
+    status && `HTTP ${status}`,
+    code?.match(/^[A-Za-z_]+$/)?.[0],
+    unreadableAt && `unexpected ${unreadableAt}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** Prints a line for each check, with nothing in it that could not go into a public bug report. */

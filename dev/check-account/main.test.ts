@@ -74,3 +74,19 @@ test('an unusable file or origin is refused before any request', async () => {
   );
   expect(standIn.requests).toEqual([]);
 });
+
+test('credentials that reach nothing to check do not pass', async () => {
+  const { status, output } = await check(asPasted(loginTo(ACCOUNTS.basic)));
+
+  expect(output).toContain('the credentials reach no App Store Advanced account');
+  expect(status).toBe(1);
+});
+
+test('a reply of an unexpected shape is placed by its field, without its value', async () => {
+  const fault = { type: 'reply', body: { result: { rows: 'Pennywell' } } };
+  standIn.inject({ match: { path: '/reports/apps/campaigns/query' }, fault });
+  const { output } = await check(asPasted(loginTo(ACCOUNTS.typical)));
+
+  expect(output).toContain('HTTP 200, unexpected result.rows');
+  expect(output).not.toContain('Pennywell');
+});

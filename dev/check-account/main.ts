@@ -31,6 +31,7 @@ function readCredentials(file: string): Credentials {
 
 function atOrigin(url: string, origin: string | undefined): string {
   if (origin === undefined) return url;
+  if (!URL.canParse(origin)) throw new Error('--origin needs a whole address, starting with https://.');
   const moved = new URL(new URL(url).pathname, origin);
   if (moved.protocol !== 'https:' && moved.hostname !== '127.0.0.1') {
     throw new Error('--origin must use HTTPS, unless it is 127.0.0.1.');

@@ -19,6 +19,8 @@ export interface Failure {
   status?: number;
   /** Apple's most specific error code. */
   code?: string;
+  /** Where a reply differed from the shape that was expected: a path of field names, and no value. */
+  unreadableAt?: string;
   /** The request left the device and no usable reply came back, so a write may still take effect. */
   unanswered?: boolean;
 }

@@ -62,6 +62,10 @@ export function readReply<Body>(reply: Reply, schema: v.GenericSchema<unknown, B
   // Apple also sends errors under a 200.
   if (reply.status >= 300 || v.is(WithErrorSchema, reply.data)) throw errorOf(reply, secret);
   const parsed = v.safeParse(schema, reply.data, { abortEarly: true });
-  if (!parsed.success) throw new ApiError({ ...UNREADABLE, status: reply.status });
-  return parsed.output;
+  if (parsed.success) return parsed.output;
+  throw new ApiError({
+    ...UNREADABLE,
+    status: reply.status,
+    unreadableAt: v.getDotPath(parsed.issues[0]) ?? undefined,
+  });
 }
