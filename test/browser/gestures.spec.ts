@@ -51,7 +51,9 @@ test('a double tap on Pause leaves its sheet open, and one on Confirm presses no
   expect(writes(standIn)).toHaveLength(1);
 });
 
-test('a toast leaves Back, the period switch and everything under them free', async ({ page }) => {
+test('the toast of a pause leaves Back, the period switch and everything under them free', async ({
+  page,
+}) => {
   await row(page, CAMPAIGN).click();
   await button(page, `Pause ${AD_GROUP}`).click();
   await confirm(page);

@@ -29,6 +29,7 @@ export async function settings({ page, standIn, tap, scrollTo, stop }: Walker): 
   await tap('Get Premium');
   await stop('premium', button(page, /^Unlock for/));
   await tap('Close');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await scrollTo(shown(page, 'Version'));
   await stop('settings-end', shown(page, 'Version'));
   await tap('Privacy statement');

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/inputs/IconButton';
 import { useFooterInset } from '@/hooks/useFooterInset';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/theme/look';
 import type { Tone } from '@/theme/palette';
 import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
@@ -42,6 +43,7 @@ export function SheetBody({
   const { card, hairline } = usePalette();
   const footerInset = useFooterInset();
   const paddingBottom = useIsTablet() ? space.sheet : footerInset;
+  const subtitleLines = useLargeText() ? 2 : 3;
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
   const scrolls = ownList || needed > room + 1;
@@ -60,7 +62,12 @@ export function SheetBody({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText muted variant="detail" numberOfLines={3} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+              <AppText
+                muted
+                variant="detail"
+                numberOfLines={subtitleLines}
+                maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}

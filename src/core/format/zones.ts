@@ -44,3 +44,8 @@ export function startOfDayInZone(day: string, timeZone: string): number {
   }
   return utcMidnight + within * QUARTER_HOUR;
 }
+
+/** "Los Angeles", for America/Los_Angeles. */
+export function zoneName(timeZone: string): string {
+  return isKnownZone(timeZone) ? timeZone.replace(/^.*\//, '').replace(/_/g, ' ') : 'UTC';
+}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAppDispatch, useAppSelector } from '@/bootstrap/store.hooks';
 import type { RootState } from '@/bootstrap/store.types';
-import { countOf } from '@/core/format/numbers';
+import { countOf, formatNumber } from '@/core/format/numbers';
 import { selectReachable } from '@/features/account/application/account.selectors';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import {
@@ -93,7 +93,7 @@ export function useChangeNotices(): ChangeNotice[] {
     notices.push({
       key: 'resume',
       tone: 'info',
-      text: `${countOf(resumeSet.length, 'campaign')} paused`,
+      text: `${formatNumber(resumeSet.length)} paused`,
       action: { label: 'Resume these', disabled, onPress: () => void dispatch(proposeResumeSet(orgId)) },
       onDismiss: () => dispatch(campaignsReleased(resumeSet)),
     });

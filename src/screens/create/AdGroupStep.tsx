@@ -5,7 +5,7 @@ import { DateField } from '@/components/inputs/DateField';
 import { MoneyField } from '@/components/inputs/MoneyField';
 import { TextField } from '@/components/inputs/TextField';
 import { Card } from '@/components/layout/Card';
-import { isKnownZone } from '@/core/format/zones';
+import { zoneName } from '@/core/format/zones';
 import { DRAFT_LABELS } from '@/features/wizard/domain/draft.rules';
 
 import { fieldProps, type StepProps } from './stepProps';
@@ -13,7 +13,7 @@ import { fieldProps, type StepProps } from './stepProps';
 export function AdGroupStep(step: StepProps): ReactElement {
   const { org, draft, setting, problems, remainder, edit } = step;
   const manual = draft.bidStrategy === 'MANUAL';
-  const zone = isKnownZone(org.timeZone) ? org.timeZone.replace(/_/g, ' ') : 'UTC';
+  const zone = zoneName(org.timeZone);
   return (
     <>
       <Card>

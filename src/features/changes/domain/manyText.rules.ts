@@ -31,23 +31,31 @@ function subjectText({ going, orgName, pauseAll }: Many): string {
 }
 
 function noteText({ pauseAll, unticked }: Many, pausing: boolean): string {
-  if (pauseAll) return `${SERVING_LAG} You can resume exactly these campaigns afterwards.`;
+  if (pauseAll)
+    return `Today’s biggest spender goes first. ${SERVING_LAG} You can resume exactly these campaigns afterwards.`;
   if (pausing) return SERVING_LAG;
   const doubt = ' A campaign starts unticked if it may have been paused before Pause all.';
   return `They can spend again as soon as Apple has resumed them.${unticked?.length ? doubt : ''}`;
 }
 
-function warningsOf({ lines, going, partialList }: Many): string[] {
+/** Up to this many warnings are spelled out above the list. */
+const MOST_NAMED = 2;
+
+function warningsOf({ lines, going, partialList }: Many, objects: ObjectView): string[] {
   const leftOut = lines.filter(({ obstacle }) => obstacle).length;
-  const warned = going.filter(({ warning }) => warning).length;
+  const warned = going.filter(({ warning }) => warning);
+  const unnamed = warned.length - MOST_NAMED;
   return [
     partialList && 'The list was not fully loaded. Only what is named here will change.',
     leftOut > 0 && `${countOf(leftOut, 'is', 'are')} left out, for the reason at the end of the list.`,
-    warned > 0 && `${countOf(warned, 'has', 'have')} a warning in the list.`,
+    ...warned
+      .slice(0, MOST_NAMED)
+      .map(({ change, warning }) => `${describeLine(change, objects).name}. ${warning}`),
+    unnamed > 0 && `${countOf(unnamed, 'more has', 'more have')} a warning in the list.`,
   ].filter((warning) => typeof warning === 'string');
 }
 
-export function describeMany(many: Many, { timeZone }: World): ManyDescription {
+export function describeMany(many: Many, { objects, timeZone }: World): ManyDescription {
   const first = many.lines[0]?.change;
   const level = first?.kind === 'status' ? first.target.level : 'campaign';
   const pausing = !first || isPause(first);
@@ -59,7 +67,7 @@ export function describeMany(many: Many, { timeZone }: World): ManyDescription {
     subject: subjectText(many),
     sentence: shiftSentence(countOf(many.going.length, levelNoun(level)), [shift]),
     shift,
-    warnings: warningsOf(many),
+    warnings: warningsOf(many, objects),
     note: noteText(many, pausing),
   };
 }

@@ -1,3 +1,5 @@
+import { selectEntry } from '@/features/account/application/account.selectors';
+
 import { ACCOUNTS } from '../../../../dev/stand-in/standIn';
 import { startApp } from '../../../../test/support/appHarness';
 import { look, reportPath, sent, settled, visit } from '../../../../test/support/monitoring';
@@ -26,6 +28,20 @@ test('a screen that failed to load recovers by itself', async () => {
   app.clock.jump(60_000);
   await app.until(() => look(app).overview.metrics && !look(app).standing.loading);
   expect(look(app).standing.failure).toBeUndefined();
+});
+
+test('four 429s running give an error, and leave the figures and the sign-in as they were', async () => {
+  const app = await startApp({ now: NOON });
+  const { overview } = await visit(app);
+  app.standIn.clearRequests();
+  const fault = { type: 'error', status: 429, retryAfter: 0 };
+  app.standIn.inject({ match: { path: reportPath('campaigns') }, times: 4, fault });
+
+  app.dispatch(refreshAsked());
+  await settled(app);
+  expect(sent(app, reportPath('campaigns'))).toHaveLength(4);
+  expect(look(app)).toMatchObject({ overview, standing: { failure: { kind: 'throttled' } } });
+  expect(selectEntry(app.getState())).toBe('app');
 });
 
 test('Retry on All keywords reads only the campaigns that failed', async () => {

@@ -1,6 +1,6 @@
 import { formatDay } from '@/core/format/dates';
 import { countOf, formatNumber } from '@/core/format/numbers';
-import { isKnownZone, phoneZone } from '@/core/format/zones';
+import { isKnownZone, phoneZone, zoneName } from '@/core/format/zones';
 import { dotted } from '@/core/text/words';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
@@ -22,7 +22,7 @@ import type { Reading } from './reading.rules';
 
 function zoneCaption(timeZone: string): string | null {
   if (!isKnownZone(timeZone)) return 'Dates are in UTC';
-  return timeZone === phoneZone() ? null : `${timeZone.replace(/^.*\//, '').replace(/_/g, ' ')} time`;
+  return timeZone === phoneZone() ? null : `${zoneName(timeZone)} time`;
 }
 
 /** The dates that the figures really cover, with the account's zone when it is not the phone's. */
