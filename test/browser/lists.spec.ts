@@ -117,6 +117,7 @@ test('Search Match has a row among the keywords, which opens its terms', async (
   await row(page, 'Automated').click();
 
   await row(page, 'Search Match').click();
+  await page.getByRole('heading', { name: /^\d+ search terms$/ }).waitFor();
   await button(page, 'Search').click();
   await page.getByRole('textbox', { name: 'Search by name' }).fill('low-volume');
 

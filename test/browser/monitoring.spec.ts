@@ -23,7 +23,7 @@ test('Acceptance check 2: Period switch', async ({ page, standIn }) => {
   await expectMetrics('group', 1);
   await expect(page.getByText('Mar 10 · Apple can lag up to 3 hours')).toBeVisible();
 
-  await row(page, 'Pennywell US Generic').click();
+  await drill(page, ['Pennywell US Generic']);
   await expectMetrics('radio', 1);
   await expect(page.getByRole('img', { name: /^Hourly spend chart, 16 hours/ })).toBeVisible();
 
@@ -69,9 +69,9 @@ async function expectEveryAmountIn(page, currency, chart = true) {
 }
 
 async function expectCurrencyAllTheWayDown(page, currency, [campaign, adGroup, keyword]) {
-  await row(page, campaign).click();
+  await drill(page, [campaign]);
   await expectEveryAmountIn(page, currency);
-  await row(page, adGroup).click();
+  await drill(page, [adGroup]);
   await expectEveryAmountIn(page, currency);
   await button(page, `Chart of ${keyword}`).click();
   await expect(page.getByRole('heading', { name: /^\d+ search terms?$/ })).toBeVisible();
@@ -196,7 +196,7 @@ test('left open past the account’s midnight, the app never calls yesterday Tod
 test('Acceptance check 10: Offline', async ({ page, context, standIn }) => {
   const banner = page.getByRole('status').filter({ hasText: /Last updated 3:0\d\sPM/ });
   await openOrg(page, standIn, 'Fernleaf Apps', { premium: true });
-  await row(page, 'Pennywell US Generic').click();
+  await drill(page, ['Pennywell US Generic']);
   await page.waitForFunction(() =>
     [/objects:adGroup/, /report:adGroup.*7D/].every((entry) =>
       Object.keys(localStorage).some((key) => entry.test(key)),
@@ -212,7 +212,7 @@ test('Acceptance check 10: Offline', async ({ page, context, standIn }) => {
   for (const name of ['Pause all', 'Pause Pennywell US Generic'])
     await expect(button(page, name)).toBeDisabled();
 
-  await row(page, 'Pennywell US Generic').click();
+  await drill(page, ['Pennywell US Generic']);
   for (const name of ['Pause Budgeting Core', 'Pause Pennywell US Generic', 'Edit'])
     await expect(button(page, name)).toBeDisabled();
   await expect(page.getByRole('group', { name: /^Spend, \d/ }).first()).toBeVisible();
