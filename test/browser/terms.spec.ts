@@ -128,6 +128,7 @@ test('negatives are added and removed at both levels', async ({ page, standIn })
   await press(page, 'Apply');
   await confirm(page);
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(entry(page, 'duck bills').locator('..')).toContainText('Broad · Ad group levelBills');
   expect(negatives.find({ text: 'duck bills' }).adGroupId).toBe(adGroups.find({ name: 'Bills' }).id);
   expect(writtenBodies(standIn)).toHaveLength(2);
