@@ -10,7 +10,7 @@ import { selectOrg } from '@/features/account/application/account.selectors';
 import type { Review } from '@/features/changes/application/proposal.selectors';
 import { lineTicked, proposalUpdated } from '@/features/changes/application/proposal.slice';
 import { describeLine, describeMany } from '@/features/changes/domain/manyText.rules';
-import type { Line } from '@/features/changes/domain/review.rules';
+import type { ReviewLine } from '@/features/changes/domain/review.rules';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ConfirmFooter } from './ConfirmFooter';
@@ -19,7 +19,7 @@ import { SheetList } from './SheetList';
 import { ShiftView } from './ShiftView';
 import { useSpendText } from './useSpendText';
 
-function LineRow({ line, review: { proposal, world } }: { line: Line; review: Review }): ReactElement {
+function LineRow({ line, review: { proposal, world } }: { line: ReviewLine; review: Review }): ReactElement {
   const dispatch = useAppDispatch();
   const { subject, obstacle, warning } = line;
   const { name, place, stake } = describeLine(line.change, world.objects);

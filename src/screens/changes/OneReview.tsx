@@ -10,7 +10,7 @@ import { SheetBody } from '@/components/layout/SheetBody';
 import type { Review } from '@/features/changes/application/proposal.selectors';
 import { startNowTicked } from '@/features/changes/application/proposal.slice';
 import { kindOf } from '@/features/changes/domain/change.rules';
-import type { Line } from '@/features/changes/domain/review.rules';
+import type { ReviewLine } from '@/features/changes/domain/review.rules';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space } from '@/theme/scales';
 
@@ -22,7 +22,7 @@ import { useSpendText } from './useSpendText';
 const SHORT_SUBJECT = 64;
 
 /** The confirm sheet for a single change of any kind. */
-export function OneReview({ review, line }: { review: Review; line: Line }): ReactElement {
+export function OneReview({ review, line }: { review: Review; line: ReviewLine }): ReactElement {
   const dispatch = useAppDispatch();
   const { change, obstacle } = line;
   const kind = kindOf(change);

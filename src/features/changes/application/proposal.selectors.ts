@@ -15,7 +15,7 @@ import { selectPremium } from '@/features/premium/application/premium.selectors'
 import type { Change } from '../domain/change.types';
 import { writeAccess, type WriteAccess } from '../domain/gate.rules';
 import type { World } from '../domain/kind.types';
-import { reviewChange, termsOf, type History, type Line } from '../domain/review.rules';
+import { reviewChange, termsOf, type History, type ReviewLine } from '../domain/review.rules';
 import { itemsBySubject, selectBatch, selectOpenResumes, selectUnsettled } from './activity.selectors';
 import type { Proposal } from './proposal.slice';
 
@@ -23,9 +23,9 @@ import type { Proposal } from './proposal.slice';
 export interface Review {
   proposal: Proposal;
   world: World;
-  lines: Line[];
+  lines: ReviewLine[];
   /** The lines that a Confirm would send. */
-  going: Line[];
+  going: ReviewLine[];
   terms: string;
 }
 

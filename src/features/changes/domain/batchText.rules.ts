@@ -6,7 +6,7 @@ import type { Batch, Item, Outcome } from './activity.types';
 import { kindOf } from './change.rules';
 import type { Change } from './change.types';
 import { stepsLeft } from './creation.rules';
-import type { Summary } from './kind.types';
+import type { ChangeSummary } from './kind.types';
 import { STATUS_VERBS } from './kinds/status.kind';
 
 export type BatchStanding = Outcome | 'partly-applied';
@@ -62,7 +62,7 @@ function tallyText(items: readonly Item[], done: string): string {
     .join(', ');
 }
 
-export function batchSummary(batch: Batch): Summary {
+export function batchSummary(batch: Batch): ChangeSummary {
   const { items } = batch;
   const first = items[0]?.change;
   if (batch.pauseAll || !first) {

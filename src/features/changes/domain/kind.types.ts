@@ -52,7 +52,7 @@ export interface Description {
 }
 
 /** What the activity log and toasts say. It needs no object, so it can be read offline. */
-export interface Summary {
+export interface ChangeSummary {
   icon: 'pause' | 'play' | 'options-outline' | 'create-outline' | 'add' | 'ban-outline' | 'trash-outline';
   title: string;
   detail: string;
@@ -83,7 +83,7 @@ export interface ChangeKind<C> {
   /** Finds the object that would show the change, after that read. */
   locate(change: C, objects: ObjectView): AdObject | undefined;
   verify(change: C, object: AdObject | undefined): Verdict;
-  summarize(change: C): Summary;
+  summarize(change: C): ChangeSummary;
   /** Changes for which this holds are sent together, in bulk calls. */
   isBulk?(change: C): boolean;
   /** Resolves with one reply for each change, in order. */

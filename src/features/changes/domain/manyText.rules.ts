@@ -6,14 +6,14 @@ import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import { manyTitle, PAUSE_ALL_TITLE } from './batchText.rules';
 import { isPause, kindOf } from './change.rules';
 import type { Change } from './change.types';
-import type { Description, Shift, Summary, World } from './kind.types';
+import type { Description, Shift, ChangeSummary, World } from './kind.types';
 import { SERVING_LAG, stakeOf } from './resume.rules';
-import type { Line } from './review.rules';
+import type { ReviewLine } from './review.rules';
 import { shiftOf, shiftSentence } from './shift.rules';
 
 interface Many {
-  lines: readonly Line[];
-  going: readonly Line[];
+  lines: readonly ReviewLine[];
+  going: readonly ReviewLine[];
   orgName: string;
   pauseAll?: unknown;
   partialList?: boolean;
@@ -21,7 +21,7 @@ interface Many {
 }
 
 type ManyDescription = Pick<Description, 'title' | 'subject' | 'sentence' | 'warnings'> &
-  Pick<Summary, 'icon'> & { shift: Shift; note: string };
+  Pick<ChangeSummary, 'icon'> & { shift: Shift; note: string };
 
 function subjectText({ going, orgName, pauseAll }: Many): string {
   if (!pauseAll) return `In ${orgName}`;

@@ -3,7 +3,7 @@ import { isPause, kindOf, subjectOf } from './change.rules';
 import type { ProposableChange } from './change.types';
 import type { Reviewed, World } from './kind.types';
 
-export interface Line extends Reviewed<ProposableChange> {
+export interface ReviewLine extends Reviewed<ProposableChange> {
   subject: string;
 }
 
@@ -19,7 +19,7 @@ export interface History {
 const EARLIER_CHANGE = 'An earlier change to it is not confirmed yet. That takes two minutes at most.';
 const EARLIER_RESUME = 'It counts as running, because an earlier resume may still reach Apple.';
 
-export function reviewChange(proposed: ProposableChange, world: World, history: History): Line {
+export function reviewChange(proposed: ProposableChange, world: World, history: History): ReviewLine {
   const subject = subjectOf(proposed);
   const kind = kindOf(proposed);
 
@@ -41,7 +41,7 @@ export function reviewChange(proposed: ProposableChange, world: World, history: 
 }
 
 /** What the user agrees to. A Confirm holds only while this stays the same. */
-export function termsOf(lines: readonly Line[], world: World): string {
+export function termsOf(lines: readonly ReviewLine[], world: World): string {
   return lines
     .map(({ change, warning = '' }) => `${kindOf(change).describe(change, world).sentence} ${warning}`)
     .join('\n');
