@@ -11,9 +11,11 @@ import {
   scopesOf,
   sent,
   settled,
+  shownMetrics,
   visit,
 } from '../../../../test/support/monitoring';
 import { CACHE_LIMIT, ENTRY_LIMIT } from '../domain/cache.rules';
+import { datesCaption } from '../domain/captions.rules';
 import { CAMPAIGNS, listPart } from '../domain/parts.rules';
 import { openStored } from './cache.thunks';
 import { selectObjects } from './objects.selectors';
@@ -75,6 +77,44 @@ test('offline the next day, saved levels show under their own dates, others say 
   app.dispatch(connectionChanged(true));
   await settled(app);
   expect(look(app, unsaved)).toMatchObject({ reading: { day: '2027-03-11' }, standing: { lacking: false } });
+});
+
+describe('offline, with only the level above read since midnight', () => {
+  test('a campaign shows whole under the dates of its saved ad groups, until Apple is back', async () => {
+    const app = await startApp({ now: NOON });
+    const { campaign } = scopesOf(app);
+    const before = await load(app, campaign);
+    app.clock.jump(20 * HOUR);
+    await load(app);
+    await restartOffline(app);
+
+    const after = await visit(app, campaign);
+    expect(datesCaption(after.reading, 'UTC')).toMatch(/^Mar 4 – Mar 10 .*Today not included$/);
+    expect(after.lines).toEqual(before.lines);
+    expect([after.summary, ...after.summary.series].map(shownMetrics)).toEqual(
+      [before.summary, ...before.summary.series].map(shownMetrics),
+    );
+    expect(after.standing).toMatchObject({ lacking: false, loading: false });
+    expect(after.standing.age).toBeLessThan(NOON + HOUR);
+    expect(look(app).reading.day).toBe('2027-03-11');
+
+    app.dispatch(connectionChanged(true));
+    expect(look(app, campaign).summary.series.at(-1).at).toBe('2027-03-11');
+  });
+
+  test('a keyword shows its saved terms, and not its newer totals under their dates', async () => {
+    const app = await startApp({ now: NOON });
+    const keyword = scopesOf(app).keyword('budget planner');
+    const before = await load(app, keyword);
+    app.clock.jump(20 * HOUR);
+    await visit(app);
+    await restartOffline(app);
+
+    const { reading, lines, summary, standing } = await visit(app, keyword);
+    expect([reading.day, lines]).toEqual(['2027-03-10', before.lines]);
+    expect(summary).toMatchObject({ metrics: null, series: before.summary.series });
+    expect(standing.lacking).toBe(true);
+  });
 });
 
 test('All keywords and what needs attention are there offline', async () => {

@@ -24,6 +24,7 @@ export function selectReading(state: RootState, orgId: number, scope: Scope, per
     selectHoldings(state, orgId),
     scope,
     scope.of === 'attention' ? ATTENTION_PERIOD : period,
+    selectReachable(state),
   );
 }
 

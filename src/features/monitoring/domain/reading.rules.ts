@@ -2,7 +2,7 @@ import type { Keyword } from '@/features/ads/domain/object.types';
 import { PERIODS, type Period } from '@/features/ads/domain/period.types';
 import type { ReportRow, ReportScope } from '@/features/ads/domain/report.types';
 
-import type { Holdings, Report } from './holdings.types';
+import type { Holdings, Report, ReportPart } from './holdings.types';
 import {
   deletedLines,
   joinLines,
@@ -14,30 +14,51 @@ import {
 } from './lines.rules';
 import { CAMPAIGNS, keywordsOf, partKey, reportPart, reportUpTo } from './parts.rules';
 import { shownParts } from './plan.rules';
-import { findRow, oncePerReport } from './reports.rules';
+import { findRow, oncePerReport, sumOfRows } from './reports.rules';
 import type { Scope } from './scope.types';
 import { activeCampaigns } from './sweep.rules';
+
+const LEVEL_BELOW = { campaign: 'adGroup', adGroup: 'keyword', keyword: 'searchTerm' } as const;
 
 /** What is held, seen through one screen's label. A report for any other dates counts as not loaded. */
 export interface Reading {
   holdings: Holdings;
   scope: Scope;
   period: Period;
-  /** The last day of the dates shown: today, unless all that is held is from an earlier day. */
+  /** The last day of the dates shown: today, unless the figures are from an earlier day. */
   day: string;
 }
 
-export function readingOf(holdings: Holdings, scope: Scope, period: Period): Reading {
+/** The report behind the rows of a screen that also shows another's figures. */
+function listedLevel(scope: Scope): ReportScope | undefined {
+  if (scope.of !== 'campaign' && scope.of !== 'adGroup' && scope.of !== 'keyword') return undefined;
+  return { level: LEVEL_BELOW[scope.of], campaignId: scope.campaignId };
+}
+
+/** The newest dates held win. Offline the list's do, since it cannot catch up with the totals above it. */
+export function readingOf(holdings: Holdings, scope: Scope, period: Period, reachable = true): Reading {
   const { today, reports } = holdings;
+  const endOf = (part: ReportPart): string | undefined => reports[partKey(part)]?.range.end;
   const ends = shownParts(holdings, scope, period)
-    .flatMap((part) => (part.kind === 'report' && reports[partKey(part)]?.range.end) || [])
+    .flatMap((part) => (part.kind === 'report' && endOf(part)) || [])
     .sort();
-  const current = scope.of === 'attention' || ends.includes(today);
-  return { holdings, scope, period, day: current ? today : (ends.at(-1) ?? today) };
+  const newest = scope.of === 'attention' || ends.includes(today) ? today : (ends.at(-1) ?? today);
+  const saved = reachable ? undefined : listedLevel(scope);
+  return { holdings, scope, period, day: (saved && endOf(reportPart(saved, period))) ?? newest };
 }
 
 export function reportIn({ holdings, period, day }: Reading, scope: ReportScope): Report | undefined {
   return reportUpTo(holdings, reportPart(scope, period), day);
+}
+
+/** Stands in on a campaign's screen for its own report, once that has moved on to later dates. */
+export function summedCampaign(reading: Reading): Report | undefined {
+  const { scope, day, holdings } = reading;
+  if (scope.of !== 'campaign' || day === holdings.today) return undefined;
+  const adGroups = reportIn(reading, { level: 'adGroup', campaignId: scope.campaignId });
+  if (!adGroups?.complete) return undefined;
+  const sum = sumOfRows(adGroups);
+  return { ...adGroups, rows: sum ? [{ ...sum, key: String(scope.campaignId) }] : [] };
 }
 
 function childLines(reading: Reading, scope: ChildScope): Line[] {

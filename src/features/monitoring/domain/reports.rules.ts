@@ -64,6 +64,8 @@ export function oncePerReport<Result>(work: (report: Report) => Result): (report
   };
 }
 
+export const sumOfRows = oncePerReport(({ rows }) => sumRows(rows));
+
 const indexesOf = oncePerReport(({ rows }) => new Map(rows.map((row, index) => [row.key, index])));
 
 export function indexOfRow(report: Report | undefined, key: string): number | undefined {

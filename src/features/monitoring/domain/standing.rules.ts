@@ -4,7 +4,7 @@ import { campaignRef } from '@/features/ads/domain/object.rules';
 import type { Part, Stamp } from './holdings.types';
 import { keywordReportPart, stampOf } from './parts.rules';
 import { shownParts, type ScreenPart } from './plan.rules';
-import type { Reading } from './reading.rules';
+import { summedCampaign, type Reading } from './reading.rules';
 import { isSwept, sweepOf, wavesOf } from './sweep.rules';
 
 /** What has become of the latest try to get a part, from Apple or from storage. */
@@ -54,7 +54,8 @@ export function standingOf(
 ): Standing {
   const { holdings, scope, period, day } = reading;
   const inspect = (part: ScreenPart): Attempt & { part: ScreenPart; stamp?: Stamp } => {
-    const stamp = stampOf(holdings, part, day);
+    const stamp =
+      stampOf(holdings, part, day) ?? (part.kind === 'report' ? summedCampaign(reading) : undefined);
     const { underWay, failure } = attemptOf(part);
     // What is missing and has not failed is about to be asked for.
     const due = reachable && !failure && (!stamp || stamp.cut === true);

@@ -8,7 +8,7 @@ import type { Metrics } from '@/features/ads/domain/report.types';
 import type { FiguresPart } from './holdings.types';
 import { CAMPAIGNS, reportUpTo } from './parts.rules';
 import { levelSeriesPart, seriesPart, subjectRowOf } from './plan.rules';
-import { reportIn, type Reading } from './reading.rules';
+import { reportIn, summedCampaign, type Reading } from './reading.rules';
 import { findRow, metricsAt, metricsOf, currenciesIn, totalOf, type Series } from './reports.rules';
 import { denseSeries } from './series.rules';
 
@@ -29,11 +29,11 @@ export function summaryOf(reading: Reading, timeZone: string): Summary | null {
   if (!subject || !campaign) return null;
 
   const currency = currencyOf(campaign);
-  const report = reportIn(reading, subject.scope);
+  const report = reportIn(reading, subject.scope) ?? summedCampaign(reading);
   const metrics = metricsOf(report, subject.rowKey, currency);
   const source = seriesPart(subject, period);
   const idle = report?.complete && !findRow(report, subject.rowKey);
-  const charted = source && (idle ? report : reportUpTo(holdings, source, day));
+  const charted = source && (idle || source.kind === 'report' ? report : reportUpTo(holdings, source, day));
   if (!charted) return { metrics, source, series: null, missed: false };
 
   const points = idle ? [] : findRow(charted, subject.rowKey)?.series;
