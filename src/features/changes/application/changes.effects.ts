@@ -1,8 +1,14 @@
 import type { AppThunk, StartListening } from '@/bootstrap/store.types';
 import { wait } from '@/core/time/clock';
 import { selectForeground } from '@/features/account/application/account.selectors';
+import type { ObjectView } from '@/features/ads/domain/object.types';
+import { parentsOf } from '@/features/ads/domain/parents.rules';
+import { selectObjects } from '@/features/monitoring/application/objects.selectors';
+import { waitsForAdGroups } from '@/features/monitoring/domain/serving.rules';
 
-import { checkLookups, isProposable } from '../domain/change.rules';
+import type { Batch } from '../domain/activity.types';
+import { checkLookups, isPause, isProposable, kindOf } from '../domain/change.rules';
+import type { Lookup } from '../domain/kind.types';
 import { selectBatch } from './activity.selectors';
 import { batchClosed, batchEnded, batchesDismissed, enabledSeen, itemsAnswered } from './activity.slice';
 import { restoreLog, storeBatch } from './activity.thunks';
@@ -54,26 +60,44 @@ function keepLogStored(startListening: StartListening): void {
   });
 }
 
-export function addChangesEffects(startListening: StartListening): void {
-  keepLogStored(startListening);
-  repeatChecks(startListening);
-  addReadBackEffects(startListening);
-  addPauseAllEffects(startListening);
+/** A refusal often means that our copy is out of date: deleted, say, or under another bid strategy. */
+function refusedLookups({ items }: Batch): Lookup[] {
+  return items
+    .filter(({ outcome, unsent }) => outcome === 'not-applied' && !unsent)
+    .map(({ change }) => change)
+    .filter(isProposable)
+    .flatMap(checkLookups);
+}
 
-  // A refusal often means that our copy is out of date: deleted, say, or under another bid strategy.
+/** A change below a campaign that waits for its ad groups can start it, which no reply shows. */
+function startedLookups({ items }: Batch, objects: ObjectView): Lookup[] {
+  return items.flatMap(({ change, outcome }) => {
+    if (outcome !== 'applied' || isPause(change)) return [];
+    const changed = kindOf(change).locate(change, objects);
+    const [campaign] = changed ? parentsOf(changed, objects) : [];
+    return campaign?.level === 'campaign' && waitsForAdGroups(campaign) ? { object: campaign } : [];
+  });
+}
+
+function readAfterBatches(startListening: StartListening): void {
   startListening({
     actionCreator: batchEnded,
     async effect({ payload: id }, { dispatch, getState }) {
       const batch = selectBatch(getState(), id);
       if (!batch) return;
-      const refused = batch.items.filter(({ outcome, unsent }) => outcome === 'not-applied' && !unsent);
-      const lookups = refused
-        .map(({ change }) => change)
-        .filter(isProposable)
-        .flatMap(checkLookups);
+      const objects = selectObjects(getState(), batch.orgId);
+      const lookups = [...refusedLookups(batch), ...startedLookups(batch, objects)];
       await dispatch(runLookups(batch.orgId, lookups)).catch(() => undefined);
     },
   });
+}
+
+export function addChangesEffects(startListening: StartListening): void {
+  keepLogStored(startListening);
+  repeatChecks(startListening);
+  addReadBackEffects(startListening);
+  addPauseAllEffects(startListening);
+  readAfterBatches(startListening);
 }
 
 export function restoreChanges(): AppThunk<Promise<void>> {

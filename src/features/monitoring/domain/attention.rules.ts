@@ -2,9 +2,11 @@ import { countOf } from '@/core/format/numbers';
 import { averageMoney, compareMoney, exceeds, multiplyMoney } from '@/features/ads/domain/money.rules';
 import type { Money } from '@/features/ads/domain/money.types';
 import { moneyText } from '@/features/ads/domain/moneyDisplay.rules';
+import type { Campaign, ObjectView } from '@/features/ads/domain/object.types';
 import type { Metrics } from '@/features/ads/domain/report.types';
 
-import { servingRemark, type Serving } from './serving.rules';
+import { reasonsText, type Reason } from './reasons.rules';
+import { servingOf, servingRemark, waitsFor, type Serving } from './serving.rules';
 
 /** The rules judge these dates, whatever the period switch says. */
 export const ATTENTION_PERIOD = '7D';
@@ -22,10 +24,28 @@ export interface Yardsticks {
   usualCpa: Money | null;
 }
 
+function faultsOf({ state, reasons }: Serving): Reason[] {
+  return state === 'held' ? reasons.filter(({ cause }) => cause === 'fault') : [];
+}
+
 /** Enabled but not serving, for a reason that the user did not choose and that waiting will not cure. */
-export function stallEvidence({ state, reasons }: Serving): string | null {
-  const faults = reasons.filter((reason) => reason.cause === 'fault');
-  return state === 'held' ? servingRemark({ state, reasons: faults }) : null;
+export function stallEvidence(serving: Serving): string | null {
+  return servingRemark({ ...serving, reasons: faultsOf(serving) });
+}
+
+function willServeUnaided({ state, reasons }: Serving): boolean {
+  return state === 'held' ? reasons.every(({ cause }) => cause === 'passing') : state !== 'paused';
+}
+
+/** The same rule for a campaign that waits for its ad groups: one is at fault, and no other will start it. */
+export function adGroupStallEvidence(campaign: Campaign, objects: ObjectView): string | null {
+  const awaited = objects
+    .list({ level: 'adGroup', campaignId: campaign.id })
+    .filter((adGroup) => waitsFor(campaign, adGroup))
+    .map((adGroup) => ({ name: adGroup.name, ...servingOf(adGroup, objects) }));
+  const culprit = awaited.find((adGroup) => faultsOf(adGroup).length > 0);
+  if (!culprit || awaited.some(willServeUnaided)) return null;
+  return `Not running. Its ad group ${culprit.name} is on hold. ${reasonsText(faultsOf(culprit))}.`;
 }
 
 /** Whether any yardstick could flag these figures. Only such keywords are worth reading from Apple. */

@@ -1,7 +1,13 @@
 import { adGroupRef, objectKey } from '@/features/ads/domain/object.rules';
 import type { Campaign, Keyword } from '@/features/ads/domain/object.types';
 
-import { ATTENTION_PERIOD, stallEvidence, wasteEvidence, type Yardsticks } from './attention.rules';
+import {
+  adGroupStallEvidence,
+  ATTENTION_PERIOD,
+  stallEvidence,
+  wasteEvidence,
+  type Yardsticks,
+} from './attention.rules';
 import type { Holdings } from './holdings.types';
 import { objectLine, type Line } from './lines.rules';
 import { CAMPAIGNS, keywordReportPart, reportPart, reportUpTo, stampOf } from './parts.rules';
@@ -34,7 +40,8 @@ function campaignFindings(holdings: Holdings, campaign: Campaign): Finding[] {
   const week = findRow(reportUpTo(holdings, reportPart(CAMPAIGNS, ATTENTION_PERIOD)), String(campaign.id));
   const evidence = isServing(campaign, holdings.objects)
     ? week && wasteEvidence(week.metrics, yardsticksOf(holdings, campaign))
-    : stallEvidence(servingOf(campaign, holdings.objects));
+    : (stallEvidence(servingOf(campaign, holdings.objects)) ??
+      adGroupStallEvidence(campaign, holdings.objects));
   return evidence ? [{ object: campaign, evidence }] : [];
 }
 

@@ -3,6 +3,7 @@ import type { AdGroup } from '@/features/ads/domain/object.types';
 import { PERIODS, type Period } from '@/features/ads/domain/period.types';
 import type { ReportScope } from '@/features/ads/domain/report.types';
 
+import { UNASKED_CHECK } from './attention.rules';
 import type { ChartPart, FiguresPart, Holdings, ListPart } from './holdings.types';
 import {
   CAMPAIGNS,
@@ -17,6 +18,7 @@ import {
 import { findRow } from './reports.rules';
 import { comesWithDays } from './requests.rules';
 import type { Scope } from './scope.types';
+import { waitsForAdGroups } from './serving.rules';
 
 export type ScreenPart = ListPart | FiguresPart;
 
@@ -73,9 +75,24 @@ export function loneAdGroup(adGroups: readonly AdGroup[]): AdGroup | undefined {
   return ordinary.length === 1 ? ordinary[0] : undefined;
 }
 
-function accountParts(scope: Scope, period: Period): ScreenPart[] {
+/** Only the ad groups themselves tell whether the campaign that waits for them needs attention. */
+function awaitedAdGroups({ objects }: Holdings): ListPart[] {
+  return objects
+    .list(CAMPAIGNS)
+    .filter(waitsForAdGroups)
+    .map(({ campaignId }) => listPart({ level: 'adGroup', campaignId }));
+}
+
+function accountParts(holdings: Holdings, scope: Scope, period: Period): ScreenPart[] {
   const campaigns = listPart(CAMPAIGNS);
-  if (scope.of === 'attention') return [campaigns, reportPart(CAMPAIGNS, '7D'), reportPart(CAMPAIGNS, '30D')];
+  if (scope.of === 'attention') {
+    return [
+      campaigns,
+      reportPart(CAMPAIGNS, '7D'),
+      reportPart(CAMPAIGNS, '30D'),
+      ...awaitedAdGroups(holdings),
+    ];
+  }
   const parts = [campaigns, reportPart(CAMPAIGNS, period)];
   return scope.of === 'account' && period === 'TODAY'
     ? [...parts, levelSeriesPart(CAMPAIGNS, period)]
@@ -84,7 +101,7 @@ function accountParts(scope: Scope, period: Period): ScreenPart[] {
 
 /** What a screen shows, most wanted first. Reading these can reveal more. */
 export function shownParts(holdings: Holdings, scope: Scope, period: Period): ScreenPart[] {
-  if (!('campaignId' in scope)) return accountParts(scope, period);
+  if (!('campaignId' in scope)) return accountParts(holdings, scope, period);
   const { campaignId } = scope;
   const campaign = holdings.objects.find(campaignRef(campaignId));
   if (!campaign || campaign.deleted) return [listPart(CAMPAIGNS)];
@@ -127,10 +144,18 @@ function nextLevelParts({ objects }: Holdings, scope: Scope, period: Period): Sc
   return [listPart(keywordsOf(campaignId)), keywordReportPart(campaignId, period), terms];
 }
 
+/** The campaigns have just been read, so their stamp tells the time. */
+function adGroupsToCheck(holdings: Holdings): ListPart[] {
+  const readAt = (part: ListPart): number => stampOf(holdings, part)?.fetchedAt ?? 0;
+  const now = readAt(listPart(CAMPAIGNS));
+  return awaitedAdGroups(holdings).filter((part) => Math.abs(now - readAt(part)) >= UNASKED_CHECK.everyMs);
+}
+
 /** What the user may want next: the level below, then the other periods. One row's chart is too big to guess. */
 export function guessedParts(holdings: Holdings, scope: Scope, period: Period): ScreenPart[] {
   const otherPeriods = PERIODS.filter((other) => other !== period)
     .flatMap((other) => shownParts(holdings, scope, other))
     .filter((part) => part.kind !== 'list' && !isRowChart(part));
+  if (!('campaignId' in scope)) return [...otherPeriods, ...adGroupsToCheck(holdings)];
   return [...nextLevelParts(holdings, scope, period), ...otherPeriods];
 }

@@ -4,14 +4,17 @@ import { codeAsWords } from '@/features/ads/domain/object.rules';
  * - `chosen`: the user set it up that way.
  * - `passing`: waiting cures it.
  * - `account`: it holds every campaign alike.
+ * - `adGroups`: the campaign waits for its ad groups, whose own reasons tell the rest.
  * - `fault`: someone has to act on this object.
  */
-type Cause = 'chosen' | 'passing' | 'account' | 'fault';
+type Cause = 'chosen' | 'passing' | 'account' | 'adGroups' | 'fault';
 
 export interface Reason {
   cause: Cause;
   text: string;
 }
+
+export const AUTOMATED_GROUP_HELD = 'AUTOMATED_KEYWORDS_REQUIRED_AD_GROUP_NOT_RUNNING';
 
 const NO_PAYMENT_METHOD = 'The account has no payment method';
 const DECLINED = 'The account’s card was declined';
@@ -24,8 +27,10 @@ const TEXTS: Record<Cause, Record<string, string>> = {
     DELETED_BY_USER: 'It was deleted',
     SCHEDULE_EXPIRED: 'Its end date has passed',
     LIFETIME_BUDGET_EXHAUSTED: 'Its lifetime budget is spent',
+  },
+  adGroups: {
     AD_GROUPS_NOT_RUNNING: 'None of its ad groups is running',
-    AUTOMATED_KEYWORDS_REQUIRED_AD_GROUP_NOT_RUNNING: 'Its automated ad group is not running',
+    [AUTOMATED_GROUP_HELD]: 'Its automated ad group is not running',
   },
   passing: {
     PROCESSING: 'Apple is still setting it up',

@@ -1,9 +1,9 @@
 import { levelNoun, statusLabel } from '@/features/ads/domain/object.rules';
-import type { Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import type { AdGroup, Campaign, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import type { Org } from '@/features/ads/domain/org.types';
 import { parentsOf } from '@/features/ads/domain/parents.rules';
 
-import { reasonFor, reasonsText, type Reason } from './reasons.rules';
+import { AUTOMATED_GROUP_HELD, reasonFor, reasonsText, type Reason } from './reasons.rules';
 
 export interface Serving {
   state: 'running' | 'limited' | 'held' | 'paused';
@@ -40,11 +40,26 @@ function ownServing(object: Pausable): Serving {
   return { state: 'running', label, reasons: [] };
 }
 
+/** Nothing but its ad groups keeps this campaign from serving. */
+export function waitsForAdGroups(campaign: Campaign): boolean {
+  const { state, reasons } = ownServing(campaign);
+  return state === 'held' && reasons.every(({ cause }) => cause === 'adGroups');
+}
+
+/** The campaign would serve if this ad group did. */
+export function waitsFor(campaign: Campaign, { automated }: AdGroup): boolean {
+  return waitsForAdGroups(campaign) && (automated || !campaign.servingReasons.includes(AUTOMATED_GROUP_HELD));
+}
+
 /** Whether an object's ads can show, and why not. "Paused" comes from its own switch alone. */
 export function servingOf(object: Pausable, objects: ObjectView): Serving {
   const own = ownServing(object);
   if (own.state === 'paused') return own;
-  for (const parent of parentsOf(object, objects)) {
+  const parents = parentsOf(object, objects);
+  const adGroup = [object, ...parents].find((each) => each.level === 'adGroup');
+  for (const parent of parents) {
+    // Each would otherwise give the other as its reason.
+    if (parent.level === 'campaign' && adGroup && waitsFor(parent, adGroup)) continue;
     const { state } = ownServing(parent);
     if (state !== 'paused' && state !== 'held') continue;
     const text = `Its ${levelNoun(parent.level)} is ${state === 'paused' ? 'paused' : 'not running'}`;
