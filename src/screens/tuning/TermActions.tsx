@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/feedback/Badge';
 import { Button } from '@/components/inputs/Button';
+import { dotted } from '@/core/text/words';
 import type { ReportRow } from '@/features/ads/domain/report.types';
 import { useGate } from '@/features/changes/application/useGate';
+import type { Mark } from '@/features/changes/domain/mark.rules';
 import { useTermMarks } from '@/features/tuning/application/useTermMarks';
 import type { Term } from '@/features/tuning/domain/term.types';
 import { space } from '@/theme/scales';
@@ -35,17 +37,23 @@ export function TermActions({ campaignId, row }: { campaignId: number; row: Repo
   );
 }
 
+function OpenChange({ what, mark: { label, busy } }: { what: string; mark: Mark }): ReactElement {
+  return <Badge busy={busy} tone={busy ? 'info' : 'warning'} label={dotted(what, label)} />;
+}
+
 function TermControls({ term, onOpen }: { term: Term; onOpen: (sheet: OpenSheet) => void }): ReactElement {
-  const { isKeyword, isExcluded } = useTermMarks(term);
+  const { isKeyword, isExcluded, adding, excluding } = useTermMarks(term);
   const add = useGate('addKeyword', () => onOpen({ kind: 'addKeyword', term }));
   const exclude = useGate('addNegative', () => onOpen({ kind: 'addNegative', term }));
   const look = { compact: true, variant: 'secondary', hint: term.text, style: styles.button } as const;
   return (
     <View style={styles.controls}>
-      {(isKeyword || isExcluded) && (
+      {(isKeyword || isExcluded || adding || excluding) && (
         <View style={styles.row}>
           {isKeyword && <Badge tone="info" label="Already a keyword" />}
           {isExcluded && <Badge tone="neutral" label="Already excluded" />}
+          {adding && <OpenChange what="New keyword" mark={adding} />}
+          {excluding && <OpenChange what="Exclusion" mark={excluding} />}
         </View>
       )}
       <View style={styles.row}>

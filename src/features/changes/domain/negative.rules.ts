@@ -16,7 +16,7 @@ export const negativeEntries = {
 };
 
 /** A campaign's negatives hold in every one of its ad groups. */
-export function appliesIn(negative: Negative, adGroupId: number | undefined): boolean {
+export function appliesIn(negative: NegativeDraft, adGroupId: number | undefined): boolean {
   return negative.adGroupId === null || negative.adGroupId === adGroupId;
 }
 

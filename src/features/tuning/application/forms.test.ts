@@ -255,4 +255,36 @@ describe('keywords and negatives', () => {
     expect(terms.filter((text) => marksOf(text).isKeyword)).toEqual(["kid's budget"]);
     expect(terms.filter((text) => marksOf(text).isExcluded)).toEqual(['everywhere', 'here']);
   });
+
+  test.each([
+    ['adding', (form) => form.addKeyword({ text: 'Fern Care' }).change, ['fern care']],
+    [
+      'excluding',
+      (form) => form.addNegative({ text: 'fern', matchType: 'BROAD' }).value,
+      ['fern care', 'fern'],
+    ],
+  ])('a term is marked while %s it is under way or not confirmed', async (mark, changeIn, touched) => {
+    const form = await open();
+    const { app, campaign, adGroup } = form;
+    const place = { campaignId: campaign.id, adGroupId: adGroup.id };
+    const labels = (where = place) =>
+      ['fern care', 'fern', 'moss'].flatMap(
+        (text) => selectTermMarks(app.getState(), app.orgId, { ...where, text })[mark]?.label ?? [],
+      );
+    const late = app.standIn.inject({ match: { where: ({ isWrite }) => isWrite }, fault: { type: 'late' } });
+
+    const outcome = form.confirm(submitChange(changeIn(form)));
+    await app.until((state) => selectUnsettled(state, app.orgId).size > 0);
+    expect(labels()).toEqual(touched.map(() => 'Saving…'));
+
+    await outcome;
+    expect(labels()).toEqual(touched.map(() => 'Not confirmed'));
+    expect(labels({ campaignId: 1, adGroupId: 1 })).toEqual([]);
+
+    late.release();
+    app.clock.jump(120_000);
+    await app.restart();
+    await app.until((state) => selectUnsettled(state, app.orgId).size === 0);
+    expect(labels()).toEqual([]);
+  });
 });

@@ -2,8 +2,11 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/bootstrap/store.types';
 import type { Keyword } from '@/features/ads/domain/object.types';
-import { foldKeywordText } from '@/features/ads/domain/text.rules';
-import { blockerOf } from '@/features/changes/domain/negative.rules';
+import { blocks, foldKeywordText } from '@/features/ads/domain/text.rules';
+import { selectUnsettled } from '@/features/changes/application/activity.selectors';
+import type { Item } from '@/features/changes/domain/activity.types';
+import { markOf } from '@/features/changes/domain/mark.rules';
+import { appliesIn, blockerOf } from '@/features/changes/domain/negative.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
 
 import type { Term, TermMarks } from '../domain/term.types';
@@ -14,6 +17,13 @@ const textsOf = weakMapMemoize(
 );
 
 const sameBlocker = weakMapMemoize(blockerOf);
+const openAdditions = weakMapMemoize((unsettled: ReadonlyMap<string, Item>, campaignId: number) =>
+  [...unsettled.values()].flatMap((item) => {
+    const { change } = item;
+    const adds = change.kind === 'addKeyword' || change.kind === 'addNegative';
+    return adds && change.campaignId === campaignId ? { ...change, mark: markOf(item) } : [];
+  }),
+);
 
 export function selectTermMarks(
   state: RootState,
@@ -22,8 +32,14 @@ export function selectTermMarks(
 ): TermMarks {
   const objects = selectObjects(state, orgId);
   const keywords = objects.list({ level: 'keyword', campaignId });
+  const open = openAdditions(selectUnsettled(state, orgId), campaignId);
+  const folded = foldKeywordText(text);
   return {
-    isKeyword: textsOf(keywords).has(foldKeywordText(text)),
+    isKeyword: textsOf(keywords).has(folded),
     isExcluded: sameBlocker(objects.list({ level: 'negative', campaignId }), adGroupId, text) !== undefined,
+    adding: open.find((each) => each.kind === 'addKeyword' && foldKeywordText(each.text) === folded)?.mark,
+    excluding: open.find(
+      (each) => each.kind === 'addNegative' && appliesIn(each, adGroupId) && blocks(each, text),
+    )?.mark,
   };
 }
