@@ -4,8 +4,10 @@ import type { Setback } from '../domain/billing.types';
 
 export interface PremiumState {
   owned: boolean;
-  /** A purchase waits for its payment to be approved. */
+  /** The store lists a purchase that waits for its payment to be approved. */
   pending: boolean;
+  /** When a purchase was left pending that the store has not listed. StoreKit never lists one. */
+  requestedAt: number | undefined;
   prompting: boolean;
   /** Undefined until the store has been asked, and null when it did not answer. */
   price: string | null | undefined;
@@ -16,6 +18,7 @@ export interface PremiumState {
 const initialState: PremiumState = {
   owned: false,
   pending: false,
+  requestedAt: undefined,
   prompting: false,
   price: undefined,
   busy: null,
@@ -26,20 +29,34 @@ const premiumSlice = createSlice({
   name: 'premium',
   initialState,
   reducers: {
-    premiumGranted: (state) => ({ ...state, owned: true, prompting: false, setback: null }),
+    premiumGranted: (state) => ({
+      ...state,
+      owned: true,
+      requestedAt: undefined,
+      prompting: false,
+      setback: null,
+    }),
     premiumEnded(state) {
       state.owned = false;
       state.setback = 'refunded';
     },
-    promptOpened: (state) => ({
+    promptOpened: (state, { payload }: PayloadAction<{ pending: boolean }>) => ({
       ...state,
       prompting: true,
-      setback: state.pending ? 'pending' : null,
+      setback: payload.pending ? 'pending' : null,
       price: state.price ?? undefined,
     }),
     promptDismissed: (state) => ({ ...state, prompting: false, setback: null }),
     setbackShown: (state) => ({ ...state, setback: null }),
-    pendingRead: (state, { payload: pending }: PayloadAction<boolean>) => ({ ...state, pending }),
+    approvalRequested: (state, { payload: requestedAt }: PayloadAction<number>) => ({
+      ...state,
+      requestedAt,
+    }),
+    pendingRead(state, { payload: pending }: PayloadAction<boolean>) {
+      state.pending = pending;
+      // A store that lists the purchase also tells when it is declined.
+      if (pending) state.requestedAt = undefined;
+    },
     priceRead: (state, { payload: price }: PayloadAction<string | null>) => ({ ...state, price }),
     storeAsked: (state, { payload: busy }: PayloadAction<'buying' | 'restoring'>) => ({
       ...state,
@@ -49,7 +66,6 @@ const premiumSlice = createSlice({
     storeAnswered: (state, { payload: setback }: PayloadAction<Setback | null>) => ({
       ...state,
       busy: null,
-      pending: state.pending || setback === 'pending',
       setback,
     }),
   },
@@ -63,6 +79,7 @@ export const {
   promptOpened,
   promptDismissed,
   setbackShown,
+  approvalRequested,
   pendingRead,
   priceRead,
   storeAsked,

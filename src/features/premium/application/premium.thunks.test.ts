@@ -91,6 +91,41 @@ test('the prompt mentions a pending purchase after a restart, for as long as the
   expect(stateOf(app).setback).toBeNull();
 });
 
+describe('a pending purchase that the store does not list, as on iOS,', () => {
+  const HOUR = 3_600_000;
+
+  async function askToBuy() {
+    const app = await startWithStore({ nextPurchase: 'pending' });
+    await app.dispatch(buyPremium());
+    app.device.sync.setItem(BILLING_KEY, '{}');
+    return app;
+  }
+
+  async function setbackAfter(app, milliseconds) {
+    await app.restart(() => app.clock.jump(milliseconds));
+    await settle();
+    void app.dispatch(requirePremium());
+    return stateOf(app).setback;
+  }
+
+  test('is mentioned after a restart, until the request lapses a day later', async () => {
+    const app = await askToBuy();
+    expect(await setbackAfter(app, 23 * HOUR)).toBe('pending');
+    await app.dispatch(restorePurchase());
+    expect(stateOf(app)).toMatchObject({ owned: false, setback: 'pending' });
+    expect(await setbackAfter(app, HOUR)).toBeNull();
+  });
+
+  test('is not mentioned once it has been approved and refunded', async () => {
+    const app = await askToBuy();
+    for (const owned of [true, false]) {
+      app.billingFake.announce({ owned });
+      await app.until((state) => selectPremium(state) === owned);
+    }
+    expect(await setbackAfter(app, HOUR)).toBeNull();
+  });
+});
+
 test('a double tap makes one purchase', async () => {
   const app = await startWithStore({});
   const purchase = jest.spyOn(app.billingFake, 'purchase');

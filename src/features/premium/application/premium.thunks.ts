@@ -3,6 +3,7 @@ import type { AppThunk } from '@/bootstrap/store.types';
 import { selectReachable } from '@/features/account/application/account.selectors';
 
 import {
+  approvalRequested,
   pendingRead,
   premiumEnded,
   premiumGranted,
@@ -11,7 +12,7 @@ import {
   storeAnswered,
   storeAsked,
 } from './premium.reducer';
-import { selectPremium } from './premium.selectors';
+import { selectPending, selectPremium } from './premium.selectors';
 
 const RESTORE_SETBACKS = {
   yes: null,
@@ -29,9 +30,9 @@ function readPrice(): AppThunk<Promise<void>> {
 
 /** True at once with premium. Otherwise opens the prompt, and resolves with the tier when that closes. */
 export function requirePremium(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     if (selectPremium(getState())) return true;
-    dispatch(promptOpened());
+    dispatch(promptOpened({ pending: selectPending(getState(), clock.now()) }));
     void dispatch(readPrice());
     await dispatch(until((state) => !state.premium.prompting));
     return selectPremium(getState());
@@ -56,23 +57,26 @@ export function checkOwnership(): AppThunk<Promise<void>> {
 }
 
 export function buyPremium(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, getState, { billing, clock }) => {
     if (getState().premium.busy) return;
     dispatch(storeAsked('buying'));
     const outcome = await billing.purchase();
     if (outcome === 'purchased') dispatch(premiumGranted());
+    if (outcome === 'pending') dispatch(approvalRequested(clock.now()));
     dispatch(storeAnswered(outcome === 'purchased' ? null : outcome));
   };
 }
 
 /** Resolves with whether the store found the purchase. */
 export function restorePurchase(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, getState, { billing, clock }) => {
     if (getState().premium.busy) return false;
     dispatch(storeAsked('restoring'));
     const outcome = await billing.restore();
     if (outcome === 'yes') dispatch(premiumGranted());
-    dispatch(storeAnswered(RESTORE_SETBACKS[outcome]));
+    if (outcome === 'pending' || outcome === 'no') dispatch(pendingRead(outcome === 'pending'));
+    const awaited = outcome === 'no' && selectPending(getState(), clock.now());
+    dispatch(storeAnswered(awaited ? 'pending' : RESTORE_SETBACKS[outcome]));
     if (outcome === 'no') await dispatch(checkOwnership());
     return outcome === 'yes';
   };
