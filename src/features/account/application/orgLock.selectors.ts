@@ -4,7 +4,7 @@ import { CAMPAIGNS } from '@/features/monitoring/domain/parts.rules';
 import { selectPremium } from '@/features/premium/application/premium.selectors';
 
 import { isPickFree } from '../domain/orgs.rules';
-import { selectActiveOrg, selectOrg } from './account.selectors';
+import { selectOrg } from './account.selectors';
 
 function selectKnownEmpty(state: RootState, orgId: number): boolean {
   const listed = selectListState(state, orgId, CAMPAIGNS)?.complete ?? false;
@@ -13,8 +13,9 @@ function selectKnownEmpty(state: RootState, orgId: number): boolean {
 
 /** Whether premium is what stands between the user and this organization. */
 export function selectOrgLocked(state: RootState, orgId: number): boolean {
-  const active = selectActiveOrg(state);
+  const { activeOrgId, keptOrgId = null, pickOwed } = state.account.orgs;
+  const active = selectOrg(state, activeOrgId ?? keptOrgId);
   if (selectPremium(state) || orgId === active?.orgId || !selectOrg(state, orgId)) return false;
   const empty = active !== undefined && selectKnownEmpty(state, active.orgId);
-  return !isPickFree({ active, empty, pickOwed: state.account.orgs.pickOwed });
+  return !isPickFree({ active, empty, pickOwed });
 }

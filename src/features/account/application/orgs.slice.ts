@@ -29,11 +29,16 @@ export const orgsSlice = createSlice({
       .addCase(orgChosen, (state, { payload: orgId }) => {
         state.activeOrgId = orgId;
         state.pickOwed = false;
+        delete state.keptOrgId;
       })
       .addCase(premiumEnded, (state) => {
         state.pickOwed = true;
       })
-      .addCase(connected, () => initialState)
+      .addCase(connected, (state, { payload: { same } }) =>
+        same
+          ? { ...state, activeOrgId: null, keptOrgId: state.activeOrgId ?? state.keptOrgId }
+          : initialState,
+      )
       .addCase(accountWiped, () => initialState),
 });
 

@@ -42,6 +42,15 @@ describe('switching', () => {
     expect(activeId(app)).toBe(ACCOUNTS.typical);
   });
 
+  test('is not made free by entering the same credentials again, however often', async () => {
+    const app = await startApp();
+    for (let time = 0; time < 2; time++) await app.dispatch(connect(app.standIn.sampleLogin));
+    await app.restart();
+
+    expect(selectOrgLocked(app.getState(), ACCOUNTS.yen)).toBe(true);
+    expect(await app.dispatch(chooseOrg(ACCOUNTS.typical))).toBe(true);
+  });
+
   async function refundAndRestart(app) {
     app.billingFake.announce({ owned: false });
     await app.until((state) => !selectPremium(state));

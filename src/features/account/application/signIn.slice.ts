@@ -9,8 +9,8 @@ export const signInSlice = createSlice({
   name: 'signIn',
   initialState: (): SignIn => ({ status: 'none' }),
   reducers: {
-    /** New credentials have been tested and stored. */
-    connected: (): SignIn => ({ status: 'stored' }),
+    /** Credentials have been tested and stored. `same` means that they have the ids of those before. */
+    connected: (_state, _action: PayloadAction<{ same: boolean }>): SignIn => ({ status: 'stored' }),
     /** The credentials that were already stored are in use again. */
     resumed: (): SignIn => ({ status: 'stored' }),
     keychainLocked: (): SignIn => ({ status: 'locked' }),

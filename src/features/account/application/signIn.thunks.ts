@@ -3,6 +3,7 @@ import type { AppThunk } from '@/bootstrap/store.types';
 import type { CredentialIds, Credentials } from '@/core/auth/credentials.types';
 import { readsApi } from '@/features/ads/application/reads.api';
 
+import { ID_FIELDS } from '../domain/credentialsForm.rules';
 import { accountWiped, orgsListed } from './account.actions';
 import { INSTALL_RECORD } from './account.records';
 import { connected, keychainLocked, resumed } from './signIn.slice';
@@ -12,8 +13,9 @@ import { connected, keychainLocked, resumed } from './signIn.slice';
 /** Rejects with an `ApiError`, and then whatever was stored before is still in use. */
 export function connect(credentials: Credentials): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ads, records }) => {
+    const before = await ads.storedIds().catch(() => null);
     const orgs = await ads.connect(credentials);
-    dispatch(connected());
+    dispatch(connected({ same: ID_FIELDS.every((field) => before?.[field] === credentials[field]) }));
     dispatch(orgsListed(orgs));
     dispatch(readsApi.util.resetApiState());
     // Launch has written it, unless it failed then. At worst the next launch asks to connect again.
