@@ -20,17 +20,24 @@ const BATCH_RECORD: RecordFormat<PackedBatch> = {
 
 const bytesOf = weakMapMemoize((batch: Batch) => storedBytes(packBatch(batch)));
 
-/** Writes a batch as it stands now. Resolves with whether that worked. */
+/** Each version of a batch that is stored, or on its way to storage. */
+const writes = new WeakMap<Batch, Promise<boolean>>();
+
+/** Writes a batch as it stands now, once however many ask. Resolves with whether that worked. */
 export function storeBatch(id: string): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { records }) => {
     const batch = selectBatch(getState(), id);
     if (!batch) return false;
-    try {
-      await records.write(BATCH_RECORD, packBatch(batch), id);
-    } catch {
-      return false;
-    }
-    return true;
+    const write =
+      writes.get(batch) ??
+      records.write(BATCH_RECORD, packBatch(batch), id).then(
+        () => true,
+        () => false,
+      );
+    writes.set(batch, write);
+    const stored = await write;
+    if (!stored) writes.delete(batch);
+    return stored;
   };
 }
 

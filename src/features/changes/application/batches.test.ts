@@ -76,3 +76,31 @@ test('a batch of 5,001 is refused; one of 5,000 is sent, and its record fits wha
   await app.restart();
   expect(selectLog(app.getState())).toEqual([batch]);
 }, 120_000);
+
+describe('the stored log', () => {
+  async function pauseAndWait(intercept = (_count) => {}) {
+    const { app, keywords, make } = await start(1);
+    const { records } = app.services;
+    const { write } = records;
+    const stored = [];
+    records.write = async (format, data, id) => {
+      if (format.name === 'activity') intercept(stored.push(data.patterns[0].outcome));
+      return write(format, data, id);
+    };
+    await make(proposeStatus(keywords, 'PAUSED'));
+    app.clock.jump(1000);
+    await new Promise((resolve) => app.clock.after(1, resolve));
+    return stored;
+  }
+
+  test('gets a batch once before it is sent, and once after', async () => {
+    expect(await pauseAndWait()).toEqual(['sending', 'applied']);
+  });
+
+  test('gets it again when that write failed', async () => {
+    const failSecond = (count) => {
+      if (count === 2) throw new Error('Disk full');
+    };
+    expect(await pauseAndWait(failSecond)).toEqual(['sending', 'applied', 'applied']);
+  });
+});
