@@ -25,7 +25,12 @@ export interface Http {
 
 /** `onOutcome` hears of every try whether a reply came. */
 export function createHttp(clock: Clock, onOutcome: (replied: boolean) => void): Http {
-  const instance = axios.create({ withCredentials: false, headers: { 'Cache-Control': 'no-store' } });
+  const instance = axios.create({
+    withCredentials: false,
+    // In a browser, looking for that cookie would hold each request until the screen had been drawn.
+    withXSRFToken: false,
+    headers: { 'Cache-Control': 'no-store' },
+  });
   const platformAdapter = axios.getAdapter(instance.defaults.adapter);
 
   axiosRetry(instance, {
