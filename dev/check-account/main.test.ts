@@ -8,6 +8,9 @@ let standIn;
 let folder;
 beforeEach(async () => {
   standIn = await startStandIn();
+  // Figures grow on the hour, and must not do so between two reports. The script signs by the real time.
+  const now = Date.now() + 600_000;
+  standIn.setClock(() => now);
   folder = mkdtempSync(path.join(tmpdir(), 'check-account-'));
 });
 afterEach(() => {
@@ -19,14 +22,18 @@ const asPasted = ({ clientId, teamId, keyId, privateKeyPem }) =>
   `clientId ${clientId}\nteamId ${teamId}\nkeyId ${keyId}\n${privateKeyPem}`;
 const loginTo = (...accountIds) => standIn.addLogin({ accountIds });
 
-function check(text, origin = standIn.url) {
-  writeFileSync(path.join(folder, 'credentials.txt'), text);
-  const command = ['--import', 'tsx', path.join(__dirname, 'main.ts'), 'credentials.txt', '--origin', origin];
+function checkFile(file, origin = standIn.url) {
+  const command = ['--import', 'tsx', path.join(__dirname, 'main.ts'), file, '--origin', origin];
   return new Promise((resolve) => {
     execFile(process.execPath, command, { env: { ...process.env, INIT_CWD: folder } }, (error, out, err) =>
       resolve({ status: error?.code ?? 0, output: out + err }),
     );
   });
+}
+
+function check(text, origin?) {
+  writeFileSync(path.join(folder, 'credentials.txt'), text);
+  return checkFile('credentials.txt', origin);
 }
 
 test('every read passes, nothing is written, and the output gives nothing away', async () => {
@@ -73,6 +80,21 @@ test('an unusable file or origin is refused before any request', async () => {
     refusal('HTTPS'),
   );
   expect(standIn.requests).toEqual([]);
+});
+
+test.each([
+  ['missing', () => checkFile('nowhere.txt'), /^Cannot read .*nowhere\.txt: there is no such file\.\n$/],
+  ['a folder', () => checkFile('.'), /^Cannot read .*: it is a folder\.\n$/],
+  ['empty', () => check('\r\n'), /^The file is empty\./],
+  ['in UTF-16', () => check(Buffer.from(asPasted(standIn.sampleLogin), 'utf16le')), /as UTF-8/],
+])('a file that is %s is refused with the cause', async (_case, run, cause) => {
+  expect(await run()).toEqual({ status: 2, output: expect.stringMatching(cause) });
+});
+
+test('a file saved on Windows, with a byte order mark and CRLF, is read', async () => {
+  const text = `\uFEFF${asPasted(loginTo(ACCOUNTS.empty)).replace(/\n/g, '\r\n')}`;
+
+  expect((await check(text)).status).toBe(0);
 });
 
 test('credentials that reach nothing to check do not pass', async () => {

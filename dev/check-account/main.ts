@@ -17,9 +17,28 @@ Runs the app's reads, and no writes, on each ad account that the credentials rea
 FILE holds the clientId, teamId and keyId lines of Apple's API page, and the private key.
 --origin sends every request there, in place of Apple's hosts.`;
 
+const READ_PROBLEMS: Partial<Record<string, string>> = {
+  ENOENT: 'there is no such file',
+  ENOTDIR: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'you do not have permission',
+};
+
+function readText(file: string): string {
+  try {
+    return readFileSync(file, 'utf8');
+  } catch (error) {
+    const { code = '', message } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot read ${file}: ${READ_PROBLEMS[code] ?? message}.`);
+  }
+}
+
 function readCredentials(file: string): Credentials {
   // npm runs scripts in the project's root, wherever it was called from.
-  const text = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file), 'utf8');
+  const text = readText(path.resolve(process.env.INIT_CWD ?? '', file));
+  if (text.trim() === '') throw new Error(`The file is empty.\n\n${USAGE}`);
+  // Windows PowerShell writes UTF-16.
+  if (text.includes('\0')) throw new Error('The file is UTF-16, or not text at all. Save it as UTF-8.');
   const { clientId, teamId, keyId } = parsePastedIds(text);
   if (!clientId || !teamId || !keyId) {
     throw new Error("The file needs one clientId, one teamId and one keyId, as Apple's API page shows them.");
@@ -51,8 +70,9 @@ function memoryKeychain(): Keychain {
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { origin: { type: 'string' } },
+    options: { origin: { type: 'string' }, help: { type: 'boolean', short: 'h' } },
   });
+  if (values.help) return console.log(USAGE);
   const [file, ...extra] = positionals;
   if (!file || extra.length > 0) throw new Error(USAGE);
 
