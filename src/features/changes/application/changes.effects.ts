@@ -4,7 +4,7 @@ import { selectForeground } from '@/features/account/application/account.selecto
 import type { ObjectView } from '@/features/ads/domain/object.types';
 import { parentsOf } from '@/features/ads/domain/parents.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
-import { waitsForAdGroups } from '@/features/monitoring/domain/serving.rules';
+import { waitsForChildren } from '@/features/monitoring/domain/serving.rules';
 
 import type { Batch } from '../domain/activity.types';
 import { checkLookups, isPause, isProposable, kindOf } from '../domain/change.rules';
@@ -69,13 +69,13 @@ function refusedLookups({ items }: Batch): Lookup[] {
     .flatMap(checkLookups);
 }
 
-/** A change below a campaign that waits for its ad groups can start it, which no reply shows. */
+/** A first keyword, or a resumed ad group, can start its parents, which no reply shows. */
 function startedLookups({ items }: Batch, objects: ObjectView): Lookup[] {
   return items.flatMap(({ change, outcome }) => {
     if (outcome !== 'applied' || isPause(change)) return [];
     const changed = kindOf(change).locate(change, objects);
-    const [campaign] = changed ? parentsOf(changed, objects) : [];
-    return campaign?.level === 'campaign' && waitsForAdGroups(campaign) ? { object: campaign } : [];
+    const parents = changed ? parentsOf(changed, objects) : [];
+    return parents.filter(waitsForChildren).map((object) => ({ object }));
   });
 }
 

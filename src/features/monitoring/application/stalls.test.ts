@@ -1,5 +1,5 @@
 import { campaignRef } from '@/features/ads/domain/object.rules';
-import { proposeStatus } from '@/features/changes/application/proposal.thunks';
+import { proposeStatus, submitChange } from '@/features/changes/application/proposal.thunks';
 
 import { until } from '../../../../test/support/adsRig';
 import { startApp } from '../../../../test/support/appHarness';
@@ -20,6 +20,7 @@ const heldFor = (...holdReasons) => ({ searchMatch: true, holdReasons });
 function startHeld(holdReasons, adGroups) {
   return startApp({
     now: NOON,
+    premium: true,
     prepare(standIn) {
       const account = standIn.addAccount();
       const campaignId = account.addCampaign({ name: 'Spring', holdReasons }).id;
@@ -92,4 +93,16 @@ test('once its only ad group is resumed, neither goes on showing as on hold', as
 
   expect(labelOf(ref)).toBe('Enabled');
   await until(() => labelOf(campaignRef(ref.campaignId)) === 'Enabled');
+});
+
+test('an ad group stops saying that it has no keywords once one is added', async () => {
+  const app = await startHeld([], [{}]);
+  const { make, held } = changeSteps(app);
+  const [{ ref }] = (await load(app, scopesOf(app, 'Spring', 'Group 1').campaign)).lines;
+  expect(held(ref).servingReasons).toEqual(['KEYWORDS_MISSING']);
+
+  const place = { campaignId: ref.campaignId, adGroupId: ref.id };
+  await make(submitChange({ kind: 'addKeyword', ...place, text: 'fern', matchType: 'EXACT', bid: null }));
+
+  await until(() => held(ref).servingReasons.length === 0);
 });

@@ -46,6 +46,13 @@ export function waitsForAdGroups(campaign: Campaign): boolean {
   return state === 'held' && reasons.every(({ cause }) => cause === 'adGroups');
 }
 
+/** It is held for a reason that a change below it can cure. */
+export function waitsForChildren(parent: Campaign | AdGroup): boolean {
+  return parent.level === 'campaign'
+    ? waitsForAdGroups(parent)
+    : parent.servingReasons.includes('KEYWORDS_MISSING');
+}
+
 /** The campaign would serve if this ad group did. */
 export function waitsFor(campaign: Campaign, { automated }: AdGroup): boolean {
   return waitsForAdGroups(campaign) && (automated || !campaign.servingReasons.includes(AUTOMATED_GROUP_HELD));
