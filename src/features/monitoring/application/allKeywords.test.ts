@@ -2,6 +2,8 @@ import { sumMetrics } from '@/features/ads/domain/metrics.rules';
 
 import { startApp } from '../../../../test/support/appHarness';
 import { ACCOUNT, load, look, reportPath, shownMetrics } from '../../../../test/support/monitoring';
+import { keywordReportPart } from '../domain/parts.rules';
+import { loadParts } from './parts.thunks';
 import { periodChosen } from './view.slice';
 
 const NOON = Date.parse('2027-03-10T20:05:00Z');
@@ -66,4 +68,16 @@ test('nor is what keywords have spent since they were read', async () => {
     ['fern', '3.00 EUR'],
     ['Search Match', '5.00 EUR'],
   ]);
+});
+
+test('keywords read long after the totals do not hide their campaign’s share of Search Match', async () => {
+  const { app, spendMore } = await startMixed(['EUR', 'EUR']);
+  const [{ ref }] = (await load(app, ALL_KEYWORDS)).lines;
+  app.clock.jump(10 * 60_000);
+  ['4.00', '3.00'].forEach(spendMore);
+
+  const demand = { orgId: app.orgId, lane: 'screen', maxAge: 0 };
+  await app.dispatch(loadParts([keywordReportPart(ref.campaignId, '7D')], demand));
+
+  expect(look(app, ALL_KEYWORDS).line('Search Match').metrics).toBeNull();
 });

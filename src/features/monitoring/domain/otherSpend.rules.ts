@@ -22,8 +22,9 @@ function searchMatchAcross(campaigns: Report, keywordReports: KeywordReports): L
     if (!report) continue;
     const { currency } = whole.spend;
     const keywords = sumOfRows(report)?.metrics ?? idleMetrics(currency);
-    if (keywords.impressions >= whole.impressions) continue;
     const together = Math.abs(campaigns.fetchedAt - report.fetchedAt) < READ_TOGETHER_MS;
+    const unmatched = whole.impressions - keywords.impressions;
+    if (unmatched === 0 || (unmatched < 0 && together)) continue;
     (shares[currency] ??= []).push(together ? metricsWithout(whole, keywords) : null);
   }
   return Object.entries(shares).map(([currency, parts]) => ({
