@@ -5,7 +5,7 @@ import { isProposable, kindOf } from './change.rules';
 import type { Change, ProposableChange } from './change.types';
 import type { CreateCampaign } from './kinds/createCampaign.kind';
 
-export const LARGEST_LOG_BYTES = 1_000_000;
+const LARGEST_LOG_BYTES = 1_000_000;
 
 export function isUnconfirmed({ outcome }: Pick<Item, 'outcome'>): boolean {
   return outcome === 'not-confirmed';
@@ -48,7 +48,7 @@ export function overflowOf(log: readonly Batch[], bytesOf: (batch: Batch) => num
   const overflow: Batch[] = [];
   for (const batch of log.slice(0, -1)) {
     if (excess <= 0) break;
-    if (batch.unfinished || batch.items.some(isUnsettled)) continue;
+    if (batch.unfinished || batch.items.some((item) => isUnsettled(item) || isBeingReadBack(item))) continue;
     overflow.push(batch);
     excess -= bytesOf(batch);
   }
