@@ -15,6 +15,7 @@ import { BILLING_KEY } from '../../dev/app/billingFake';
 import { startApp } from '../support/appHarness';
 import { load } from '../support/monitoring';
 import { searchSource } from '../support/sourceSearch';
+import { TEST_START } from '../support/testClock';
 import { KEYCHAIN_PREFIX, linesOf, readFixtures } from './fixtures';
 
 const fixtures = readFixtures();
@@ -27,7 +28,7 @@ function secretsFrom({ sampleLogin, tokens }) {
     ...sampleLogin,
     madeWith: digest.digest('hex'),
     value: tokens[0],
-    expiresAt: Date.now() + 600_000,
+    expiresAt: TEST_START + 600_000,
   };
 }
 

@@ -12,7 +12,7 @@ import { createStoreBilling } from '@/features/premium/infrastructure/storeBilli
 import { BILLING_KEY, createBillingFake } from '../../dev/app/billingFake';
 import { createKeychainFake } from '../../dev/app/keychainFake';
 import { ACCOUNTS, startStandIn } from '../../dev/stand-in/standIn';
-import { createTestClock } from './testClock';
+import { createTestClock, TEST_START } from './testClock';
 
 const cleanUps: (() => unknown)[] = [];
 afterEach(async () => {
@@ -95,7 +95,7 @@ export async function startApp({
   orgId = ACCOUNTS.typical as number | null,
   signedIn = true,
   premium = false,
-  now = Date.now(),
+  now = TEST_START,
   seed = 1,
   /** Runs before sign-in. An account that it returns is the one to open. */
   prepare = (_standIn): { id: number } | void => {},

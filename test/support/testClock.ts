@@ -1,5 +1,8 @@
+/** Far from any account's midnight, and from the turn of the hour, at which the sample figures grow. */
+export const TEST_START = Date.parse('2027-03-10T20:05:00Z');
+
 /** Real time that a test can also jump forward. Timers that a jump passes run at once. */
-export function createTestClock(start = Date.now()) {
+export function createTestClock(start = TEST_START) {
   let offset = start - Date.now();
   const timers = new Set<{ due: number; task: () => void; handle?: NodeJS.Timeout }>();
   const now = () => Date.now() + offset;

@@ -1,6 +1,6 @@
 import { idleMetrics } from '@/features/ads/domain/metrics.rules';
 
-import { CACHE_LIMIT, cardFor, ENTRY_LIMIT, entryFor, evictions } from './cache.rules';
+import { cardFor, ENTRY_LIMIT, entryFor, evictions } from './cache.rules';
 import { keywordReportPart, partKey } from './parts.rules';
 import { surplusReports } from './reports.rules';
 
@@ -33,7 +33,7 @@ describe('the cache', () => {
     { id: 'old campaigns', bytes: 100, vital: true },
     { id: 'old', bytes: 100, vital: false },
     { id: 'new', bytes: 100, vital: false },
-    { id: 'new campaigns', bytes: CACHE_LIMIT - 300 + excess, vital: true },
+    { id: 'new campaigns', bytes: 4_000_000 - 300 + excess, vital: true },
   ];
 
   test.each([

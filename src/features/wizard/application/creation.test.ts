@@ -84,7 +84,7 @@ describe('creating', () => {
   });
 
   test('the France answer, the invoice details and both dates reach Apple', async () => {
-    const year = new Date().getFullYear() + 2;
+    const year = 2029;
     const invoice = {
       buyerName: 'Ana Ruiz',
       buyerEmail: ' ana@example.com',
@@ -118,7 +118,7 @@ describe('creating', () => {
   });
 
   test('the sheet names a later start', async () => {
-    const year = new Date().getFullYear() + 2;
+    const year = 2029;
     const { app, submitting } = await startWizard({ startDay: `${year}-02-01`, startNow: true });
     const { lines, world } = await changeSteps(app).open(submitting());
     expect(createCampaignKind.describe(lines[0].change, world).warnings[0]).toMatch(
