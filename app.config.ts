@@ -74,6 +74,7 @@ const config: ExpoConfig = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     [

@@ -26,7 +26,14 @@ const project = (platform, files) => ({
   modulePathIgnorePatterns: ['<rootDir>/.build/'],
   setupFiles: ['./test/jest/setup.ts'],
   setupFilesAfterEnv: ['./test/jest/eachTest.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // The source goes through React Compiler here too, as it does in every build.
+    '<rootDir>/src/.*(?<!\\.test)\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${esm.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
