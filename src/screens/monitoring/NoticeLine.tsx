@@ -20,7 +20,6 @@ type Entry = ComponentProps<typeof Notice> & { key: string };
 
 function useOwnNotices({ org, reading, attention }: ScopeView): Entry[] {
   const { navigate } = useNavigation();
-  const settled = useAppSelector((state) => state.monitoring.view.stage === 'settled');
   const notices: Entry[] = [];
 
   const problem = accountProblem(org, reading.holdings.objects.list(CAMPAIGNS));
@@ -28,7 +27,11 @@ function useOwnNotices({ org, reading, attention }: ScopeView): Entry[] {
 
   const { findings, checked, total, thorough } = attention;
   // A check that is still under way is not worth a line by itself.
-  const stoppedShort = settled ? !thorough : checked < total && checked >= UNASKED_CHECK.campaigns;
+  const stoppedShort = useAppSelector((state) =>
+    state.monitoring.view.stage === 'settled'
+      ? !thorough
+      : checked < total && checked >= UNASKED_CHECK.campaigns,
+  );
   if (findings.length > 0 || stoppedShort) {
     notices.push({
       key: 'attention',

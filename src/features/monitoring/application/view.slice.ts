@@ -1,4 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isSameMinute } from 'date-fns/isSameMinute';
 
 import { accountWiped } from '@/features/account/application/account.actions';
 import type { Period } from '@/features/ads/domain/period.types';
@@ -36,7 +37,8 @@ export const viewSlice = createSlice({
       if (state.shown?.screenKey === screenKey) state.shown = null;
     },
     clockRead(state, { payload }: PayloadAction<number>) {
-      state.now = payload;
+      // Every screen reads this, covered ones too, and none needs the seconds.
+      if (!isSameMinute(payload, state.now)) state.now = payload;
     },
     refreshAsked(state) {
       state.stage = 'refreshing';
