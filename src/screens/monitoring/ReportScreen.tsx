@@ -26,6 +26,7 @@ import { Absence, LoadNotice } from './LoadState';
 import { PeriodBar } from './PeriodBar';
 import { SelectAllButton, SelectionActions, selectionCaption } from './SelectionControls';
 import { useArrangedLines } from './useArrangedLines';
+import { useDrawDistance } from './useDrawDistance';
 import type { ScopeView } from './useScope';
 import { useSelecting } from './useSelecting';
 import { useStillness } from './useStillness';
@@ -52,8 +53,6 @@ interface ReportScreenProps {
 
 const NO_LINES: readonly Line[] = [];
 const HALF_GAP = 5;
-/** FlashList's default on a phone. In a browser it would build twice as far past the screen. */
-const DRAW_AHEAD = 250;
 
 /** The frame of every monitoring screen: the period switch over one list, with its tools and states. */
 export function ReportScreen({ view, header, list, children }: ReportScreenProps): ReactElement {
@@ -75,6 +74,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
     still: stillness.still || selecting.active,
     choice: `${reading.period}:${list?.filter}`,
   });
+  const drawDistance = useDrawDistance(lines.length > 0);
   const selection = selecting.among(shown);
   const explained = list && lines.length === 0 && (standing.lacking || standing.shortfall);
   const mayBeMore = list?.level ? standing.partial : standing.shortfall !== null;
@@ -158,7 +158,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
         getItemType={(line) => line.kind}
         renderItem={renderLine}
         CellRendererComponent={ListCell}
-        drawDistance={DRAW_AHEAD}
+        drawDistance={drawDistance}
         ListHeaderComponent={top}
         ListEmptyComponent={
           list && (
