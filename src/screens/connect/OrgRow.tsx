@@ -8,6 +8,7 @@ import { AppText } from '@/components/layout/AppText';
 import { cardSurface } from '@/components/layout/Card';
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { IconTile } from '@/components/layout/IconTile';
+import { zoneName } from '@/core/format/zones';
 import { selectOrgLocked } from '@/features/account/application/orgLock.selectors';
 import { readOrg } from '@/features/account/application/orgs.thunks';
 import { orgCaveat } from '@/features/account/domain/orgs.rules';
@@ -40,7 +41,9 @@ export function OrgRow({ org, active, onChoose }: OrgRowProps): ReactElement {
 
   const unread = org.access === 'unread';
   const unsupported = org.access === 'unsupported';
-  const facts = unread ? [`ID ${org.orgId}`] : [`ID ${org.orgId}`, org.currency];
+  const facts = [`ID ${org.orgId}`];
+  if (!unread) facts.push(org.currency);
+  if (org.access === 'open') facts.push(`${zoneName(org.timeZone)} time`);
   const caveat = orgCaveat(unread && failure ? { ...org, reason: failure.message } : org);
   const spoken = [org.name, ...facts, active && 'in use', caveat].filter(Boolean).join(', ');
   const standing = locked ? 'locked' : org.access;
