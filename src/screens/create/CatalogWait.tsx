@@ -24,7 +24,7 @@ export function CatalogWait({ what, query: { isFetching, error, refetch } }: Cat
     wasReachable.current = reachable;
   }, [reachable, refetch]);
 
-  if (isFetching || !error) return <SkeletonCards count={1} />;
+  if (isFetching || !error) return <SkeletonCards rows={1} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -11,7 +11,7 @@ import type { ScopeView } from './useScope';
 export function Absence({ view, children }: { view: ScopeView; children: ReactNode }): ReactNode {
   const { lacking, loading, failure, shortfall } = view.standing;
   if (!lacking && !shortfall) return children;
-  if (loading) return <SkeletonCards />;
+  if (loading) return <SkeletonCards wide={view.reading.scope.of !== 'negatives'} />;
   if (!view.reachable) {
     return (
       <EmptyState
