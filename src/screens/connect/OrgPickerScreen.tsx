@@ -40,6 +40,13 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
     if (listOnOpen) refresh();
   }, [listOnOpen, refresh]);
 
+  const openable = orgs.filter((org) => org.access === 'open');
+  // With only one to pick, its figures can be on their way before the tap.
+  const certainPick = first && openable.length === 1 ? openable[0]?.orgId : undefined;
+  useEffect(() => {
+    if (certainPick !== undefined) void dispatch(headStart({ of: 'account' }, certainPick));
+  }, [certainPick, dispatch]);
+
   async function choose(orgId: number): Promise<void> {
     if (first || premium) await dispatch(headStart({ of: 'account' }, orgId));
     await dispatch(chooseOrg(orgId));
@@ -53,7 +60,7 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
     />
   );
   const nothingListed = busy ? (
-    <SkeletonCards />
+    <SkeletonCards wide />
   ) : (
     <EmptyState
       icon={failure ? 'warning-outline' : 'business-outline'}
@@ -70,7 +77,7 @@ export function OrgPickerScreen({ navigation, route }: ScreenProps<'FirstOrg' | 
       {orgs.length > 0 && failure && (
         <Notice tone="warning" text="This list may be out of date" detail={failure.message} />
       )}
-      {!premium && orgs.filter((org) => org.access === 'open').length > 1 && (
+      {!premium && openable.length > 1 && (
         <Notice
           tone="neutral"
           text="The free plan includes one organization. Premium switches between them."
