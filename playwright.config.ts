@@ -11,8 +11,8 @@ export default defineConfig({
   outputDir: path.join(buildDir, 'browser-results'),
   reporter: [['list'], ['json', { outputFile: path.join(reportsDir, 'browser.json') }]],
   fullyParallel: true,
-  // Playwright's default counts cores that a container may not be allowed to use.
-  workers: Math.ceil(availableParallelism() / 2),
+  // A test keeps about one core busy. Playwright's default counts cores that a container may not be allowed to use.
+  workers: Math.ceil(availableParallelism() * 0.75),
   retries: 0,
   // Long enough for a busy two-core machine. Only a failing test waits them out.
   timeout: 120_000,

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { setClocks } from '../../test/browser/support/actions';
+import { loaded, setClocks } from '../../test/browser/support/actions';
 import { button } from '../../test/browser/support/controls';
 import type { StandIn } from '../stand-in/standIn';
 import type { Device } from './devices';
@@ -48,9 +48,9 @@ function settle(page: Page): Promise<void> {
 
 /** A list mounts only the rows near the screen. At its end, the search starts again from the top. */
 async function find(page: Page, target: Locator): Promise<Locator> {
-  for (let scrolls = 0; scrolls < MOST_SCROLLS; scrolls++) {
-    await settle(page);
-    if ((await target.count()) > 0) break;
+  await settle(page);
+  if ((await target.count()) === 0) await loaded(page);
+  for (let scrolls = 0; scrolls < MOST_SCROLLS && (await target.count()) === 0; scrolls++) {
     await page.evaluate(() => {
       const list = document
         .elementsFromPoint(innerWidth / 2, innerHeight / 2)
@@ -59,6 +59,7 @@ async function find(page: Page, target: Locator): Promise<Locator> {
       const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
       list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight / 2;
     });
+    await settle(page);
   }
   return target.first();
 }
@@ -85,6 +86,8 @@ export async function takeWalk(walk: Walk, { page, standIn, device, schemes, loo
       await found.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     },
     async stop(name, sign) {
+      // The screen that the last tap is leaving may have the same sign.
+      await settle(page);
       await sign.first().waitFor();
       for (const colorScheme of schemes) {
         await page.emulateMedia({ colorScheme });

@@ -1,12 +1,12 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { confirm, drill, openOrg, openPath, press } from './support/actions';
-import { button, field, row, said, sentence, sheet } from './support/controls';
-import { writtenBodies } from './support/requests';
+import { button, field, heading, row, said, sentence, sheet, shown } from './support/controls';
+import { doubleTap } from './support/gestures';
+import { ANY_WRITE, writtenBodies } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
 
 const keywordOf = (standIn, text, id = ACCOUNTS.typical) => standIn.account(id).keywords.find({ text });
-const anyWrite = { where: ({ isWrite }) => isWrite };
 
 test('Acceptance check 6: Bid preset', async ({ page, standIn }) => {
   await openPath(page, standIn, CAMPAIGN, AD_GROUP, 'expense tracker');
@@ -24,8 +24,8 @@ test('Acceptance check 6: Bid preset', async ({ page, standIn }) => {
 
 test('Acceptance check 7: Bid hidden for automated bidding', async ({ page, standIn }) => {
   await openPath(page, standIn, 'Pennywell Discovery', 'Savings Themes', 'savings goals');
-  await expect(page.getByRole('heading', { name: 'savings goals' })).toBeVisible();
-  await expect(page.getByText('Target CPA 2.50 USD').filter({ visible: true })).toBeVisible();
+  await expect(heading(page, 'savings goals')).toBeVisible();
+  await expect(shown(page, 'Target CPA 2.50 USD')).toBeVisible();
   await expect(page.getByRole('slider', { name: 'Bid' })).toHaveCount(0);
   await expect(field(page, 'New bid')).toHaveCount(0);
 });
@@ -36,8 +36,8 @@ test('a double tap on Apply confirms nothing, and Cancel keeps the bid that was 
 }) => {
   await openPath(page, standIn, CAMPAIGN, AD_GROUP, 'budget planner');
   await press(page, '+20%');
-  // On the right, where Confirm is about to be.
-  await button(page, 'Apply').dblclick({ position: { x: 280, y: 26 }, delay: 40 });
+  // The second tap lands on Confirm.
+  await doubleTap(page, button(page, 'Apply'));
   await expect(sentence(page, "Keyword 'budget planner' (Exact) bid 1.20 USD → 1.44 USD")).toBeVisible();
   await expect(button(page, 'Confirm')).toBeEnabled();
   await press(page, 'Cancel');
@@ -66,7 +66,7 @@ test('the slider, the presets and the field stay in step, and the chart is one t
   await expect(slider).toHaveAttribute('aria-valuetext', '1.08 USD');
 
   await press(page, 'Chart and search terms');
-  await expect(page.getByRole('heading', { name: 'budget planner' })).toBeVisible();
+  await expect(heading(page, 'budget planner')).toBeVisible();
   await expect(sheet(page)).toBeHidden();
 });
 
@@ -99,7 +99,7 @@ test('a refused bid stays typed, and one that Apple answers with "4" shows as 4.
   standIn,
 }) => {
   await openPath(page, standIn, CAMPAIGN, AD_GROUP, 'budget planner');
-  standIn.inject({ match: anyWrite, fault: { type: 'error', status: 400, message: 'Not today.' } });
+  standIn.inject({ match: ANY_WRITE, fault: { type: 'error', status: 400, message: 'Not today.' } });
   await field(page, 'New bid').fill('4');
   await press(page, 'Apply');
   await expect(said(page, '+233.3%')).toBeVisible();
@@ -129,7 +129,7 @@ test('a bid that was changed elsewhere shows its true old value before it can be
 test('the bid controls go once the campaign turns out to bid automatically', async ({ page, standIn }) => {
   await openPath(page, standIn, CAMPAIGN, AD_GROUP, 'expense tracker');
   await press(page, '+20%');
-  const write = standIn.inject({ match: anyWrite, fault: { type: 'hold-request' } });
+  const write = standIn.inject({ match: ANY_WRITE, fault: { type: 'hold-request' } });
   await press(page, 'Apply');
   await confirm(page);
   await write.reached;

@@ -1,11 +1,15 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { connect, openOrg } from './support/actions';
-import { button, field, row } from './support/controls';
+import { connect, openOrg, phoneTime, press } from './support/actions';
+import { button, field, heading, orgChip, row, toast } from './support/controls';
 import { keychainItems, storedItems } from './support/storage';
 import { expect, test } from './support/test';
 
-const orgPicker = (page) => page.getByRole('heading', { name: 'Choose an organization' });
+const orgPicker = (page) => heading(page, 'Choose an organization');
+
+async function putPhoneAhead(page, standIn, milliseconds) {
+  standIn.setClock((await phoneTime(page)) - milliseconds);
+}
 
 function newKey(namedCurve = 'prime256v1') {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve });
@@ -24,8 +28,10 @@ test('Acceptance check 1: Failed connection', async ({ page, standIn }) => {
   await expect(row(page, 'Kotori Works')).toContainText(`ID ${ACCOUNTS.yen} · JPY`);
   expect(await keychainItems(page)).not.toEqual([]);
 
+  // A new install. The app is closed first, or it could store something more.
+  await page.goto('/dev/sample-login');
   await page.evaluate(() => localStorage.clear());
-  await page.reload();
+  await page.goto('/');
   await connect(page, { ...standIn.sampleLogin, privateKeyPem: newKey().sec1 });
   await expect(page.getByRole('alert')).toContainText('invalid_client');
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
@@ -70,7 +76,7 @@ test('missing ids and unusable keys are explained before any request', async ({ 
     [newKey().sec1.slice(0, 120), /cut off/],
   ]) {
     await connect(page, { ...standIn.sampleLogin, privateKeyPem });
-    await expect(page.getByRole('alert')).toHaveText(reason);
+    await expect(page.getByRole('alert')).toHaveText([reason]);
   }
   expect(standIn.requests).toEqual([]);
   expect(await keychainItems(page)).toEqual([]);
@@ -106,7 +112,7 @@ test('the set-up steps have commands to copy, and leave the form as it was', asy
   await field(page, 'Team ID').fill('SEARCHADS.half');
   await button(page, 'Where do I get these?').click();
   await button(page, 'Copy the private key command').click();
-  await expect(page.getByText('Copied')).toBeVisible();
+  await expect(toast(page, /Copied/)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'openssl ecparam -genkey -name prime256v1 -noout -out private-key.pem',
   );
@@ -118,27 +124,27 @@ test('a clock 5 minutes fast is refused and named, and one 30 seconds fast conne
   page,
   standIn,
 }) => {
-  standIn.setClock(() => Date.now() - 300_000);
   await page.goto('/');
+  await putPhoneAhead(page, standIn, 300_000);
   await connect(page, standIn.sampleLogin);
   await expect(page.getByRole('alert')).toContainText(/invalid_client.*clock/s);
 
-  standIn.setClock(() => Date.now() - 30_000);
+  await putPhoneAhead(page, standIn, 30_000);
   await button(page, 'Connect').click();
   await expect(orgPicker(page)).toBeVisible();
 });
 
 test('the sample login connects in one tap, and a reload waits for no reply', async ({ page, standIn }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: /sample/i }).click();
+  await button(page, /sample/i).click();
   await expect(orgPicker(page)).toBeVisible();
   await expect(button(page, 'Back')).toBeHidden();
   await row(page, 'Fernleaf Europe').click();
-  await expect(button(page, 'Fernleaf Europe, switch organization')).toBeVisible();
+  await expect(orgChip(page, 'Fernleaf Europe')).toBeVisible();
 
   standIn.inject({ match: {}, times: Infinity, fault: { type: 'hold-reply' } });
   await page.reload();
-  await expect(button(page, 'Fernleaf Europe, switch organization')).toBeVisible();
+  await expect(orgChip(page, 'Fernleaf Europe')).toBeVisible();
 });
 
 test('a Basic account is disabled with its reason, and one that did not load can be retried', async ({
@@ -157,15 +163,15 @@ test('a Basic account is disabled with its reason, and one that did not load can
   await row(page, 'Fernleaf Europe').click();
   await expect(row(page, 'Fernleaf Europe')).toContainText('· EUR');
   await row(page, 'Fernleaf Europe').click();
-  await expect(button(page, 'Fernleaf Europe, switch organization')).toBeVisible();
+  await expect(orgChip(page, 'Fernleaf Europe')).toBeVisible();
 });
 
 test('credentials that reach no organization are no dead end', async ({ page, standIn }) => {
   await page.goto('/');
   await connect(page, standIn.addLogin({ accountIds: [] }));
-  await expect(page.getByRole('heading', { name: 'No organizations' })).toBeVisible();
+  await expect(heading(page, 'No organizations')).toBeVisible();
   await button(page, 'Use other credentials').click();
-  await button(page.getByRole('dialog'), 'Delete').click();
+  await press(page, 'Delete');
   await connect(page, standIn.sampleLogin);
   await expect(row(page, 'Fernleaf Apps')).toBeVisible();
 });
@@ -175,9 +181,9 @@ test('stored credentials that Apple refuses are kept, and Try again goes back to
   standIn,
 }) => {
   await openOrg(page, standIn, 'Blank Slate');
-  await button(page, 'Blank Slate, switch organization').click();
+  await Promise.all([page.waitForResponse('**/v1/acls'), orgChip(page, 'Blank Slate').click()]);
   await expect(button(page, 'Refresh')).toBeEnabled();
-  standIn.setClock(() => Date.now() - 300_000);
+  await putPhoneAhead(page, standIn, 300_000);
   standIn.inject({ match: { path: '/acls' }, fault: { type: 'error', status: 401 } });
   await button(page, 'Refresh').click();
 
@@ -185,7 +191,7 @@ test('stored credentials that Apple refuses are kept, and Try again goes back to
   await expect(button(page, 'Connect')).toBeVisible();
   expect(await keychainItems(page)).not.toEqual([]);
 
-  standIn.setClock(() => Date.now());
+  await putPhoneAhead(page, standIn, 0);
   await button(page, 'Try again').click();
-  await expect(button(page, 'Blank Slate, switch organization')).toBeVisible();
+  await expect(orgChip(page, 'Blank Slate')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { confirm, drill, openOrg, openPath, press } from './support/actions';
-import { button, field, picker, said, sentence, sheet } from './support/controls';
-import { writtenBodies } from './support/requests';
+import { button, field, heading, picker, radio, said, sentence, sheet } from './support/controls';
+import { PUT, writtenBodies } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
 
@@ -23,7 +23,7 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
   await button(page, 'Save').click();
   await press(page, 'Cancel');
 
-  standIn.inject({ match: { method: 'PUT' }, fault: { type: 'error', status: 400, message: 'Not today.' } });
+  standIn.inject({ match: PUT, fault: { type: 'error', status: 400, message: 'Not today.' } });
   await button(page, 'Save').click();
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
@@ -31,7 +31,7 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
 
   await button(page, 'Save').click();
   await confirm(page);
-  await expect(page.getByRole('heading', { name: 'Pennywell Core' })).toBeVisible();
+  await expect(heading(page, 'Pennywell Core')).toBeVisible();
   await expect(sheet(page)).toBeHidden();
   const body = { name: 'Pennywell Core', dailyBudget: { value: usd('80.60') } };
   expect(writtenBodies(standIn)).toEqual([body, body]);
@@ -39,14 +39,14 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
 
 test('a form closes once the toast’s Retry has saved it', async ({ page, standIn }) => {
   await openEdit(page, standIn, CAMPAIGN);
-  standIn.inject({ match: { method: 'PUT' }, fault: { type: 'error', status: 400 } });
+  standIn.inject({ match: PUT, fault: { type: 'error', status: 400 } });
   await field(page, 'Name').fill('Pennywell Core');
   await button(page, 'Save').click();
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
   await button(page, 'Retry').click();
   await confirm(page);
-  await expect(page.getByRole('heading', { name: 'Pennywell Core' })).toBeVisible();
+  await expect(heading(page, 'Pennywell Core')).toBeVisible();
 });
 
 test('a total budget becomes an end date, and the sheet says when a new daily budget moves it', async ({
@@ -75,9 +75,9 @@ test('a target CPA can be changed, and undone', async ({ page, standIn }) => {
   await button(page, 'Save').click();
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
-  expect(campaigns.find({ name: 'Pennywell Discovery' }).targetCpa).toBe('3.00');
 
   await button(page, 'Undo').click();
+  expect(campaigns.find({ name: 'Pennywell Discovery' }).targetCpa).toBe('3.00');
   await expect(sentence(page, "Campaign 'Pennywell Discovery' target CPA 3.00 USD → 2.50 USD")).toBeVisible();
 });
 
@@ -98,21 +98,21 @@ test('a problem shows beside its field, and Back asks before dropping the form',
   await expect(field(page, 'Daily budget')).toHaveValue('0.95');
   await button(page, 'Back').click();
   await press(page, 'Discard');
-  await expect(page.getByRole('heading', { name: CAMPAIGN })).toBeVisible();
+  await expect(heading(page, CAMPAIGN)).toBeVisible();
   expect(writtenBodies(standIn)).toEqual([]);
 });
 
 test('an ad group’s form saves its five fields in one request', async ({ page, standIn }) => {
   await openEdit(page, standIn, CAMPAIGN, AD_GROUP);
   await field(page, 'Name').fill('Core');
-  await page.getByRole('radio', { name: 'Paused' }).click();
+  await radio(page, 'Paused').click();
   await page.getByRole('switch', { name: 'Search Match' }).click();
   await field(page, 'Default bid').fill('1.1');
   await field(page, 'CPA goal').fill('4');
   await button(page, 'Save').click();
   await confirm(page);
 
-  await expect(page.getByRole('heading', { name: 'Core', exact: true })).toBeVisible();
+  await expect(heading(page, 'Core')).toBeVisible();
   expect(writtenBodies(standIn)).toHaveLength(1);
   expect(standIn.account(ACCOUNTS.typical).adGroups.find({ name: 'Core' })).toMatchObject({
     status: 'PAUSED',

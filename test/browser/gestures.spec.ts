@@ -1,5 +1,5 @@
-import { confirm, press } from './support/actions';
-import { button, row, tab, toast } from './support/controls';
+import { confirm, drill, press } from './support/actions';
+import { button, sheet, tab, toast } from './support/controls';
 import { doubleTap, drag } from './support/gestures';
 import { writes } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
@@ -8,25 +8,26 @@ import { expect } from './support/test';
 
 test('a sheet closes on a long drag or a tap outside, and stays after a short drag', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  const pause = page.getByRole('button', { name: `Pause ${CAMPAIGN}` });
-  const sheet = page.getByRole('dialog');
+  const pause = button(page, `Pause ${CAMPAIGN}`);
+  const title = sheet(page).getByRole('heading');
 
   await pause.click();
-  await drag(page, sheet.getByRole('heading'), { x: 0, y: 30 });
-  await expect(sheet).toBeVisible();
-  await drag(page, sheet.getByRole('heading'), { x: 0, y: 120 });
-  await expect(sheet).toBeHidden();
+  await drag(page, title, { x: 0, y: 30 });
+  await expect(sheet(page)).toBeVisible();
+  await drag(page, title, { x: 0, y: 120 });
+  await expect(sheet(page)).toBeHidden();
 
   await pause.click();
-  await expect(sheet).toBeVisible();
+  await expect(sheet(page)).toBeVisible();
+  // The scrim ignores what could be the end of a double tap.
   await expect(async () => {
     await page.mouse.click(20, 20);
-    expect(await sheet.count()).toBe(0);
+    expect(await sheet(page).count()).toBe(0);
   }).toPass();
 });
 
 test('a drag across a chart reads an earlier day', async ({ page }) => {
-  await row(page, CAMPAIGN).click();
+  await drill(page, [CAMPAIGN]);
   const earlierDay = page.getByText(/^\w{3}, \w{3} \d+$/);
   const chart = page.getByRole('img', { name: /^Daily spend chart, 7 days/ });
   await expect(chart).toBeVisible();
@@ -54,9 +55,10 @@ test('a double tap on Pause leaves its sheet open, and one on Confirm presses no
 test('the toast of a pause leaves Back, the period switch and everything under them free', async ({
   page,
 }) => {
-  await row(page, CAMPAIGN).click();
+  await drill(page, [CAMPAIGN]);
   await button(page, `Pause ${AD_GROUP}`).click();
   await confirm(page);
+  await expect(sheet(page)).toBeHidden();
   await button(page, 'Undo').hover();
 
   const message = await toast(page, 'Paused').boundingBox();
@@ -74,6 +76,8 @@ for (const [reducedMotion, moves] of [
     page,
   }) => {
     await page.emulateMedia({ reducedMotion });
+    // The app hears of it before the next frame, and puts rows that are still rising in their places.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     const movement = await page.evaluateHandle(() => {
       const seen = { moved: false };
       const transforms = new WeakMap();
@@ -87,7 +91,7 @@ for (const [reducedMotion, moves] of [
       return seen;
     });
 
-    await row(page, CAMPAIGN).click();
+    await drill(page, [CAMPAIGN]);
     await button(page, `Pause ${CAMPAIGN}`).click();
     await press(page, 'Cancel');
     await button(page, 'Negatives').click();

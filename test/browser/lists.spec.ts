@@ -1,6 +1,15 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { confirm, openOrg } from './support/actions';
-import { button, row } from './support/controls';
+import {
+  confirm,
+  drill,
+  loaded,
+  openOrg,
+  openScreen,
+  pauseShown,
+  search,
+  stopTimers,
+} from './support/actions';
+import { button, field, group, heading, row, sheet, shown, tab } from './support/controls';
 import { rowNames } from './support/figures';
 import { expect, test } from './support/test';
 
@@ -33,8 +42,8 @@ test('all 120 campaigns are listed, idle ones too, about a screenful at a time',
       .map(({ name }) => name),
   );
   await openOrg(page, standIn, 'Northlight Studio');
-  await expect(page.getByRole('heading', { name: '120 campaigns' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /10 of 113 checked/ })).toBeVisible();
+  await expect(heading(page, '120 campaigns')).toBeVisible();
+  await expect(button(page, /10 of 113 checked/)).toBeVisible();
 
   let mostMounted = 0;
   const lookFurther = async () => {
@@ -49,7 +58,7 @@ test('all 120 campaigns are listed, idle ones too, about a screenful at a time',
   await expect.poll(lookFurther, { intervals: [20], timeout: 90_000 }).toBe(0);
 
   expect(mostMounted).toBeLessThan(20);
-  await expect(page.getByRole('group', { name: 'Spend, 0.00 USD' }).first()).toBeVisible();
+  await expect(group(page, 'Spend, 0.00 USD').first()).toBeVisible();
 });
 
 test('a list can be searched, sorted and filtered, and Select all takes what is shown', async ({
@@ -67,15 +76,15 @@ test('a list can be searched, sorted and filtered, and Select all takes what is 
   await expect.poll(() => rowNames(page)).toEqual(['Moss', 'Cafe Süd', 'Café Nord', 'Café Ost']);
 
   await button(page, 'Search').click();
-  await page.getByRole('textbox', { name: 'Search by name' }).pressSequentially('CAFÉ');
+  await field(page, 'Search by name').pressSequentially('CAFÉ');
   await button(page, 'Sort and filter').click();
   for (const name of ['Lowest first', 'Enabled']) await page.getByRole('radio', { name }).click();
   await button(page, 'Done').click();
-  await expect(page.getByRole('heading', { name: '2 of 4 campaigns' })).toBeVisible();
+  await expect(heading(page, '2 of 4 campaigns')).toBeVisible();
   await expect.poll(() => rowNames(page)).toEqual(['Café Nord', 'Cafe Süd']);
 
   await button(page, 'Select').click();
-  await expect(page.getByRole('tab', { name: /^Settings/ })).toBeHidden();
+  await expect(tab(page, /^Settings/)).toBeHidden();
   await button(page, 'Select all').click();
   await button(page, 'Pause selected').click();
   await confirm(page);
@@ -83,13 +92,13 @@ test('a list can be searched, sorted and filtered, and Select all takes what is 
   await expect
     .poll(() => account.campaigns.list({ status: 'ENABLED' }).map(({ name }) => name))
     .toEqual(['Moss']);
-  await expect(page.getByRole('tab', { name: /^Settings/ })).toBeVisible();
+  await expect(tab(page, /^Settings/)).toBeVisible();
 });
 
 test('new figures do not move rows while the list is scrolled down', async ({ page, standIn }) => {
   const { spendMore } = addGarden(standIn, { Ash: '40', Birch: '30', Cedar: '20', Elm: '10' });
   await openOrg(page, standIn, 'Garden');
-  await expect(page.getByRole('group', { name: 'Total spend, 100.00 EUR' })).toBeVisible();
+  await expect(group(page, 'Total spend, 100.00 EUR')).toBeVisible();
 
   const slow = standIn.inject({
     match: { path: '/reports/apps/campaigns/query' },
@@ -98,12 +107,12 @@ test('new figures do not move rows while the list is scrolled down', async ({ pa
   });
   await button(page, 'Refresh').click();
   await scrollBy(page, 250);
-  await expect(page.getByRole('group', { name: /^Total spend/ })).not.toBeInViewport();
+  await expect(group(page, /^Total spend/)).not.toBeInViewport();
   await slow.reached;
   spendMore('Cedar', '70');
   standIn.clearFaults();
 
-  await expect(page.getByRole('group', { name: 'Spend, 90.00 EUR' })).toBeVisible();
+  await expect(group(page, 'Spend, 90.00 EUR')).toBeVisible();
   expect(await rowNames(page)).toEqual(['Ash', 'Birch', 'Cedar', 'Elm']);
 
   await scrollBy(page, -250);
@@ -112,16 +121,15 @@ test('new figures do not move rows while the list is scrolled down', async ({ pa
 
 test('Search Match has a row among the keywords, which opens its terms', async ({ page, standIn }) => {
   await openOrg(page, standIn);
-  await row(page, 'Pennywell Discovery').click();
+  await drill(page, ['Pennywell Discovery']);
   await expect(page.getByText('savings goals', { exact: true })).toBeVisible();
-  await row(page, 'Automated').click();
+  await drill(page, ['Automated']);
 
   await row(page, 'Search Match').click();
-  await page.getByRole('heading', { name: /^\d+ search terms$/ }).waitFor();
-  await button(page, 'Search').click();
-  await page.getByRole('textbox', { name: 'Search by name' }).fill('low-volume');
+  await heading(page, /^\d+ search terms$/).waitFor();
+  await search(page, 'low-volume');
 
-  await expect(page.getByRole('heading', { name: /^1 of \d+ search terms$/ })).toBeVisible();
+  await expect(heading(page, /^1 of \d+ search terms$/)).toBeVisible();
   await expect(button(page, 'Low-volume terms, Automatic · Search Match')).toBeVisible();
   await expect(button(page, 'Exclude')).toBeHidden();
 });
@@ -143,22 +151,22 @@ test('All keywords shows its progress, and names a campaign that failed', async 
   await expect(page.getByRole('alert')).toContainText('Could not load Pennywell Brand');
   await expect(page.getByRole('progressbar', { name: '8 of 9 campaigns' })).toBeVisible();
   await expect(button(page, 'Pause budget planner')).toBeVisible();
-  await expect(page.getByText('Pennywell US Generic › Budgeting Core').first()).toBeVisible();
+  await expect(shown(page, 'Pennywell US Generic › Budgeting Core').first()).toBeVisible();
 });
 
 test('findings of both levels can be paused together', async ({ page, standIn }) => {
   await openOrg(page, standIn);
-  await button(page, '4 need attention').click();
+  await openScreen(page, '4 need attention', 'Needs attention');
 
-  for (const name of ['Select', 'Select all', 'Pause selected']) await button(page, name).click();
+  await pauseShown(page);
   await confirm(page);
 
-  await expect(page.getByRole('heading', { name: 'Nothing needs attention' })).toBeVisible();
+  await expect(heading(page, 'Nothing needs attention')).toBeVisible();
 });
 
 test('an organization with no campaigns offers Create', async ({ page, standIn }) => {
   await openOrg(page, standIn, 'Blank Slate', { premium: true });
-  await expect(page.getByRole('heading', { name: 'No campaigns yet' })).toBeVisible();
+  await expect(heading(page, 'No campaigns yet')).toBeVisible();
 
   await button(page, 'Create').click();
 
@@ -169,13 +177,13 @@ test('an idle ad group has no search terms for the period', async ({ page, stand
   const { account } = addGarden(standIn, {});
   account.addAdGroup({ campaignId: account.addCampaign({ name: 'Spring' }).id, name: 'Main' });
   await openOrg(page, standIn, 'Garden');
-  await row(page, 'Spring').click();
-  await expect(page.getByText('Not running. It has no keywords, and Search Match is off.')).toBeVisible();
+  await drill(page, ['Spring']);
+  await expect(shown(page, 'Not running. It has no keywords, and Search Match is off.')).toBeVisible();
 
-  await row(page, 'Main').click();
+  await drill(page, ['Main']);
   await button(page, 'Search terms').click();
 
-  await expect(page.getByRole('heading', { name: 'No search terms for this period' })).toBeVisible();
+  await expect(heading(page, 'No search terms for this period')).toBeVisible();
 });
 
 test('a search typed while the list is still measuring its rows throws nothing', async ({
@@ -184,25 +192,25 @@ test('a search typed while the list is still measuring its rows throws nothing',
 }) => {
   addGarden(standIn, { Ash: '40', Birch: '30' });
   await openOrg(page, standIn, 'Garden');
+  await loaded(page);
 
-  await button(page, 'Search').click();
-  const search = page.getByRole('textbox', { name: 'Search by name' });
-  await search.fill('Oak');
+  await search(page, 'Oak');
   // A browser reports a new row's size from a timer. Held back, it comes after the search has moved the row.
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await search.fill('h');
+  await stopTimers(page);
+  await field(page, 'Search by name').fill('h');
   await page.screenshot();
-  await search.fill('ch');
+  await field(page, 'Search by name').fill('ch');
   await page.clock.runFor(100);
   await page.clock.resume();
   await row(page, 'Birch').click();
 
-  await expect(page.getByRole('heading', { name: 'Birch' })).toBeVisible();
+  await expect(heading(page, 'Birch')).toBeVisible();
 });
 
 test('a swipe that is taken back uncovers Pause, and proposes nothing', async ({ page, standIn }) => {
   addGarden(standIn, { Ash: '40' });
   await openOrg(page, standIn, 'Garden');
+  await loaded(page);
   const tile = page.getByText('Pause', { exact: true });
   await row(page, 'Ash').hover();
   const { y } = await row(page, 'Ash').boundingBox();
@@ -215,5 +223,5 @@ test('a swipe that is taken back uncovers Pause, and proposes nothing', async ({
   await page.mouse.up();
 
   await expect(tile).toBeHidden();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
 });

@@ -1,17 +1,19 @@
-import { confirm } from './support/actions';
-import { button, row, toast } from './support/controls';
+import { ACCOUNTS } from '../../dev/stand-in/standIn';
+import { confirm, drill, openAllKeywords, openScreen, press, search } from './support/actions';
+import { button, row, sentence, sheet, toast } from './support/controls';
 import { countTaps, swipe } from './support/gestures';
 import { PUT, writes } from './support/requests';
 import { CAMPAIGN } from './support/samples';
 import { test } from './support/signedIn';
 import { expect } from './support/test';
 
+const CAMPAIGN_LIST = { path: '/campaigns/query', where: ({ accountId }) => accountId === ACCOUNTS.typical };
+
 test('Acceptance check 5: Pause confirmation', async ({ page, standIn, account }) => {
-  const sheet = page.getByRole('dialog');
   await swipe(page, row(page, CAMPAIGN));
-  await expect(sheet.getByLabel(`Campaign '${CAMPAIGN}' status Enabled → Paused`)).toBeVisible();
-  await button(sheet, 'Cancel').click();
-  await expect(sheet).toBeHidden();
+  await expect(sentence(page, `Campaign '${CAMPAIGN}' status Enabled → Paused`)).toBeVisible();
+  await press(page, 'Cancel');
+  await expect(sheet(page)).toBeHidden();
   await expect(button(page, `Pause ${CAMPAIGN}`)).toBeVisible();
   expect(writes(standIn)).toEqual([]);
 
@@ -19,6 +21,7 @@ test('Acceptance check 5: Pause confirmation', async ({ page, standIn, account }
   await confirm(page);
   await expect(toast(page, `Paused ${CAMPAIGN}`)).toBeVisible();
   await Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Refresh').click()]);
+  await expect(button(page, 'Refresh')).toBeEnabled();
   await expect(button(page, `Resume ${CAMPAIGN}`)).toBeVisible();
   expect(account.campaigns.find({ name: CAMPAIGN }).status).toBe('PAUSED');
 });
@@ -39,19 +42,17 @@ for (const [level, name, path, find] of [
   ],
 ] as const) {
   test(`${level} is paused in 2 taps, and resumed in 2`, async ({ page, account }) => {
-    for (const parent of path) await row(page, parent).click();
+    await drill(page, path);
     const taps = await countTaps(page);
 
     await button(page, `Pause ${name}`).click();
-    await expect(page.getByRole('dialog')).toContainText(/Spent[\d.]+ USD in 7d.*some hours to stop serving/);
+    await expect(sheet(page)).toContainText(/Spent[\d.]+ USD in 7d.*some hours to stop serving/);
     await confirm(page);
     await expect(button(page, `Resume ${name}`)).toBeVisible();
     expect([find(account).status, await taps()]).toEqual(['PAUSED', 2]);
 
     await button(page, `Resume ${name}`).click();
-    await expect(page.getByRole('dialog')).toContainText(
-      /(Daily budget60\.00|Default bid1\.00|Bid1\.20) USD/,
-    );
+    await expect(sheet(page)).toContainText(/(Daily budget60\.00|Default bid1\.00|Bid1\.20) USD/);
     await confirm(page);
     await expect(toast(page, 'Resumed')).toBeVisible();
     expect([find(account).status, await taps()]).toEqual(['ENABLED', 4]);
@@ -62,9 +63,9 @@ test('from launch, the top-spending keyword is paused in 3 taps', async ({ page,
   await page.reload();
   const taps = await countTaps(page);
 
-  await button(page, 'All keywords').click();
-  await expect(button(page, 'Pause budget planner').first()).toBeInViewport();
-  await button(page, 'Pause budget planner').first().click();
+  await openAllKeywords(page);
+  await expect(button(page, 'Pause budget planner')).toBeInViewport();
+  await button(page, 'Pause budget planner').click();
   await confirm(page);
   await expect(toast(page, 'Paused ‘budget planner’')).toBeVisible();
   expect([account.keywords.find({ text: 'budget planner' }).status, await taps()]).toEqual(['PAUSED', 3]);
@@ -88,8 +89,8 @@ test('a reply lost after Apple applied it is "Not confirmed" until a read shows 
 }) => {
   standIn.inject({ match: PUT, fault: { type: 'lost', applied: true } });
   const reads = standIn.inject({
-    match: { path: '/campaigns/query' },
-    times: 2,
+    match: CAMPAIGN_LIST,
+    times: Infinity,
     fault: { type: 'hold-reply' },
   });
   await button(page, `Pause ${CAMPAIGN}`).click();
@@ -99,7 +100,7 @@ test('a reply lost after Apple applied it is "Not confirmed" until a read shows 
   await expect(button(page, `Pause ${CAMPAIGN}`)).toBeVisible();
   reads.release();
   await expect(toast(page, `Paused ${CAMPAIGN}`)).toBeVisible();
-  await expect(page.getByText(/not confirmed/i)).toBeHidden();
+  await expect(page.getByText(/not confirmed/i)).toHaveCount(0);
   expect(writes(standIn)).toHaveLength(1);
 });
 
@@ -119,7 +120,7 @@ test('a 200 that changed nothing is told as not paused, and can be tried again',
 });
 
 test('a slow list read that lands after the pause does not undo it on screen', async ({ page, standIn }) => {
-  const slow = standIn.inject({ match: { path: '/campaigns/query' }, fault: { type: 'hold-reply' } });
+  const slow = standIn.inject({ match: CAMPAIGN_LIST, fault: { type: 'hold-reply' } });
   await button(page, 'Refresh').click();
   await slow.reached;
   await button(page, `Pause ${CAMPAIGN}`).click();
@@ -136,18 +137,15 @@ test('a swiped row that the list recycles acts on the object that it shows now',
   page,
   account,
 }) => {
-  await button(page, 'All keywords').click();
-  await swipe(page, row(page, 'budget planner').first());
-  await button(page, 'Cancel').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await openAllKeywords(page);
+  await swipe(page, row(page, 'budget planner'));
+  await press(page, 'Cancel');
+  await expect(sheet(page)).toBeHidden();
 
-  await button(page, 'Search').click();
-  await page.getByRole('textbox', { name: 'Search by name' }).fill('money manager');
+  await search(page, 'money manager');
   await expect(row(page, 'budget planner')).toHaveCount(0);
-  await expect
-    .poll(async () => (await row(page, 'money manager').first().boundingBox()).x)
-    .toBeGreaterThan(0);
-  await swipe(page, row(page, 'money manager').first());
+  await expect.poll(async () => (await row(page, 'money manager').boundingBox()).x).toBeGreaterThan(0);
+  await swipe(page, row(page, 'money manager'));
   await confirm(page);
 
   await expect(toast(page, 'Paused ‘money manager’')).toBeVisible();
@@ -158,16 +156,16 @@ test('the sheet says when someone else has paused it already', async ({ page, ac
   account.campaigns.edit(account.campaigns.find({ name: CAMPAIGN }).id, { status: 'PAUSED' });
   await button(page, `Pause ${CAMPAIGN}`).click();
 
-  await expect(page.getByRole('dialog')).toContainText('It is already paused.');
+  await expect(sheet(page)).toContainText('It is already paused.');
   await expect(button(page, 'Confirm')).toBeDisabled();
 });
 
 test('the control of an automated ad group says why it cannot be paused', async ({ page, standIn }) => {
-  await row(page, 'Pennywell Discovery').click();
+  await drill(page, ['Pennywell Discovery']);
   await button(page, 'Pause Automated').click();
 
   await expect(toast(page, 'only its name can change')).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
   expect(writes(standIn)).toEqual([]);
 });
 
@@ -182,7 +180,7 @@ test('Undo goes through the sheet, from the toast and from Activity, which reads
   await confirm(page);
   await expect(toast(page, `Resumed ${CAMPAIGN}`)).toBeVisible();
 
-  await button(page, 'Activity').click();
+  await openScreen(page, 'Activity');
   await button(page, `Undo: Resume ${CAMPAIGN}`).click();
   await confirm(page);
   await expect(toast(page, `Paused ${CAMPAIGN}`)).toBeVisible();
@@ -191,7 +189,7 @@ test('Undo goes through the sheet, from the toast and from Activity, which reads
   standIn.inject({ fault: { type: 'unreachable' } });
   await page.reload();
   await button(page, 'Refresh').click();
-  await button(page, 'Activity').click();
+  await openScreen(page, 'Activity');
   await expect(page.getByText('Campaign · Enabled → Paused')).toHaveCount(2);
   await expect(button(page, `Undo: Resume ${CAMPAIGN}`)).toBeDisabled();
 });

@@ -1,25 +1,24 @@
-import { confirm, press } from './support/actions';
-import { button, checkbox, heading, row, toast } from './support/controls';
+import { confirm, drill, openAllKeywords, pauseShown, press, search } from './support/actions';
+import { button, checkbox, heading, radio, row, sheet, toast } from './support/controls';
 import { countTaps } from './support/gestures';
 import { PUT, writes } from './support/requests';
-import { CAMPAIGN } from './support/samples';
+import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { test } from './support/signedIn';
 import { expect } from './support/test';
 
 const BULK = { path: '/keywords/bulk-update' };
 const enabled = (account) => account.campaigns.list({ status: 'ENABLED' }).map(({ name }) => name);
 
-async function pauseAllShown(page) {
-  for (const name of ['Select', 'Select all', 'Pause selected']) await button(page, name).click();
+/** Waits for the sheet's check too. What is paused before it starts unticked in the set to resume. */
+function proposePauseAll(page) {
+  return Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Pause all').click()]);
 }
 
 test('everything is paused in 2 taps, and restored in 2 after a restart', async ({ page, account }) => {
   const before = enabled(account);
   let taps = await countTaps(page);
-  await Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Pause all').click()]);
-  await expect(page.getByRole('dialog')).toContainText(
-    'These 11, and any other enabled campaign in Fernleaf Apps',
-  );
+  await proposePauseAll(page);
+  await expect(sheet(page)).toContainText('These 11, and any other enabled campaign in Fernleaf Apps');
   await confirm(page);
   await expect(toast(page, 'All paused')).toBeVisible();
   expect([enabled(account), await taps()]).toEqual([[], 2]);
@@ -35,9 +34,9 @@ test('everything is paused in 2 taps, and restored in 2 after a restart', async 
 
 test('every flagged keyword is paused in 6 taps', async ({ page, standIn, account }) => {
   const taps = await countTaps(page);
-  await button(page, 'All keywords').click();
-  await page.getByRole('radio', { name: 'Needs attention 3' }).click();
-  await pauseAllShown(page);
+  await openAllKeywords(page);
+  await radio(page, 'Needs attention 3').click();
+  await pauseShown(page);
   await confirm(page);
 
   await expect(toast(page, '3 paused')).toBeVisible();
@@ -59,9 +58,9 @@ test('after a reload in the middle of Pause all, it says what may still run and 
 }) => {
   const before = enabled(account);
   const stuck = standIn.inject({ match: PUT, skip: 7, times: 4, fault: { type: 'hold-request' } });
-  await Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Pause all').click()]);
+  await proposePauseAll(page);
   await confirm(page);
-  await expect(page.getByRole('dialog')).toContainText('7 paused, 4 to go');
+  await expect(sheet(page)).toContainText('7 paused, 4 to go');
   await expect.poll(() => writes(standIn).length).toBe(11);
 
   await page.reload();
@@ -70,6 +69,7 @@ test('after a reload in the middle of Pause all, it says what may still run and 
   await expect(page.getByText('All paused')).toBeHidden();
   await button(page, 'Pause the rest').click();
   await confirm(page);
+  await expect(sheet(page)).toBeHidden();
   await expect(button(page, 'Resume these')).toBeVisible();
   expect(enabled(account)).toEqual([]);
 
@@ -80,8 +80,9 @@ test('after a reload in the middle of Pause all, it says what may still run and 
 });
 
 test('the set to resume can be cleared and ticked again as a whole', async ({ page, account }) => {
-  await button(page, 'Pause all').click();
+  await proposePauseAll(page);
   await confirm(page);
+  await expect(toast(page, 'All paused')).toBeVisible();
   await button(page, 'Resume these').click();
   await checkbox(page, CAMPAIGN).uncheck();
   await press(page, 'Select all');
@@ -94,7 +95,7 @@ test('the set to resume can be cleared and ticked again as a whole', async ({ pa
 });
 
 test('the set to resume can be dismissed for good', async ({ page }) => {
-  await button(page, 'Pause all').click();
+  await proposePauseAll(page);
   await confirm(page);
   await expect(toast(page, 'All paused')).toBeVisible();
 
@@ -110,7 +111,7 @@ test('a token that expires in the middle of a batch is renewed once, and nothing
   account,
 }) => {
   const firstRound = standIn.inject({ match: PUT, times: 6, fault: { type: 'hold-reply' } });
-  await button(page, 'Pause all').click();
+  await proposePauseAll(page);
   await confirm(page);
   await expect.poll(() => writes(standIn).length).toBe(6);
   standIn.expireTokens();
@@ -126,10 +127,8 @@ test('a batch is told by item under its toast, and only the failures are tried a
   standIn,
 }) => {
   standIn.inject({ match: BULK, fault: { type: 'partial', failed: [0, 1], message: 'Under review' } });
-  await row(page, CAMPAIGN).click();
-  await row(page, 'Budgeting Core').click();
-  await row(page, 'budget planner').waitFor();
-  await pauseAllShown(page);
+  await drill(page, [CAMPAIGN, AD_GROUP]);
+  await pauseShown(page);
   await confirm(page);
 
   await expect(toast(page, /\d+ paused, 2 refused/)).toBeInViewport({ ratio: 1 });
@@ -142,10 +141,9 @@ test('a batch is told by item under its toast, and only the failures are tried a
 
 test('"Select all" takes only what the search shows', async ({ page, account }) => {
   const others = enabled(account).filter((name) => !name.startsWith('Sproutly'));
-  await button(page, 'Search').click();
-  await page.getByRole('textbox', { name: 'Search by name' }).fill('sproutly');
+  await search(page, 'sproutly');
   await expect(row(page, CAMPAIGN)).toBeHidden();
-  await pauseAllShown(page);
+  await pauseShown(page);
   await confirm(page);
 
   await expect(toast(page, '4 paused')).toBeVisible();

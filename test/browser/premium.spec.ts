@@ -1,11 +1,10 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { openOrg, openTab } from './support/actions';
-import { button, row } from './support/controls';
+import { dismissToast, loaded, openOrg, openTab } from './support/actions';
+import { button, orgChip, row } from './support/controls';
 import { setStore } from './support/storage';
 import { expect, test } from './support/test';
 
 const prompt = (page) => page.getByRole('dialog', { name: 'Adtiller Premium' });
-const chip = (page, name) => button(page, `${name}, switch organization`);
 
 test('each purchase that does not unlock says why, and one that does outlasts a restart', async ({
   page,
@@ -63,7 +62,7 @@ test('on the free tier a switch asks for premium, and a purchase carries it out'
   standIn,
 }) => {
   await openOrg(page, standIn);
-  await chip(page, 'Fernleaf Apps').click();
+  await orgChip(page, 'Fernleaf Apps').click();
   await expect(row(page, 'Kotori Works')).toHaveAccessibleName(/needs Premium$/);
   await row(page, 'Kotori Works').click();
   await button(prompt(page), 'Close').click();
@@ -71,7 +70,7 @@ test('on the free tier a switch asks for premium, and a purchase carries it out'
 
   await row(page, 'Kotori Works').click();
   await button(page, /^Unlock/).click();
-  await expect(chip(page, 'Kotori Works')).toBeVisible();
+  await expect(orgChip(page, 'Kotori Works')).toBeVisible();
 });
 
 test('with premium, a switch to an account under the same parent shows nothing of the first', async ({
@@ -81,13 +80,14 @@ test('with premium, a switch to an account under the same parent shows nothing o
   await openOrg(page, standIn, 'Fernleaf Apps', { premium: true });
   await expect(row(page, 'Pennywell US Generic')).toBeVisible();
   await openTab(page, 'Settings');
-  await chip(page, 'Fernleaf Apps').click();
+  await orgChip(page, 'Fernleaf Apps').click();
   await row(page, 'Fernleaf Europe').click();
   await expect(row(page, 'Pennywell DE Generic')).toBeVisible();
   await expect(page.getByText(/Pennywell US Generic|USD/)).toHaveCount(0);
 
   await page.reload();
-  await expect(chip(page, 'Fernleaf Europe')).toBeVisible();
+  await expect(orgChip(page, 'Fernleaf Europe')).toBeVisible();
+  await loaded(page);
   standIn.clearRequests();
   await button(page, 'Refresh').click();
   await expect.poll(() => standIn.requests.length).toBeGreaterThan(1);
@@ -102,9 +102,10 @@ test('a refund is announced, and leaves one free pick of the organization to kee
   await setStore(page, { owned: false });
   await page.reload();
   await expect(page.getByRole('alert')).toContainText(/Premium has ended.*refunded/);
+  await dismissToast(page);
 
-  await chip(page, 'Fernleaf Apps').click();
+  await orgChip(page, 'Fernleaf Apps').click();
   await row(page, 'Kotori Works').click();
-  await chip(page, 'Kotori Works').click();
+  await orgChip(page, 'Kotori Works').click();
   await expect(row(page, 'Fernleaf Apps')).toHaveAccessibleName(/needs Premium$/);
 });

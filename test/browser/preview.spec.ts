@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { projectDir } from '../../dev/scripts/paths';
-import { row } from './support/controls';
+import { button, row } from './support/controls';
 import { expect, test } from './support/test';
 
 let server;
@@ -16,6 +16,7 @@ function serve(port) {
   return () => printed;
 }
 
+test.use({ startAt: null });
 test.afterEach(() => server.kill());
 
 test('the preview prints its address, where the sample login is one tap', async ({ page }) => {
@@ -24,7 +25,7 @@ test('the preview prints its address, where the sample login is one tap', async 
   await expect.poll(printed, { timeout: 60_000 }).toMatch(address);
 
   await page.goto(address.exec(printed())[0]);
-  await page.getByRole('button', { name: 'Use the sample login' }).click();
+  await button(page, 'Use the sample login').click();
   await expect(row(page, 'Fernleaf Apps')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
-import { button, field, group, row, sheet, tab, toast } from './support/controls';
+import { loaded } from './support/actions';
+import { button, field, group, heading, row, sheet, tab, toast } from './support/controls';
 import { countTaps } from './support/gestures';
 import { writes } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
@@ -81,12 +82,14 @@ test('the period is switched, and each level paused and resumed, with no pointer
     ]) {
       await activate(page, button(page, `${verb} ${name}`));
       await expect(group(sheet(page), new RegExp(`'${name}'.* status ${shift}`))).toBeVisible();
-      await activate(page, button(page, 'Confirm'));
+      await activate(page, button(sheet(page), 'Confirm'));
       await expect(toast(page, new RegExp(`${verb}d .?${name}`))).toBeVisible();
       await expect(button(page, `${opposite} ${name}`)).toBeFocused();
     }
     if (name === keyword) break;
     await activate(page, row(page, name));
+    await expect(heading(page, name)).toBeVisible();
+    await loaded(page);
     await expect(
       page.getByRole('img', { name: /^Daily spend chart, 30 days.* Highest \S+ USD/ }),
     ).toBeVisible();
@@ -96,7 +99,7 @@ test('the period is switched, and each level paused and resumed, with no pointer
 
 test('a sheet keeps the focus, and Escape hands it back with nothing changed', async ({ page, standIn }) => {
   await activate(page, button(page, 'Pause all'));
-  await expect(button(page, 'Confirm')).toBeVisible();
+  await expect(button(sheet(page), 'Confirm')).toBeVisible();
   for (let step = 0; step < 6; step++) {
     await page.keyboard.press('Tab');
     await expect(sheet(page).locator(':focus')).toHaveCount(1);

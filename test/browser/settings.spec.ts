@@ -1,7 +1,8 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { version } from '../../package.json';
 import { confirm, connect, openOrg, openTab, press } from './support/actions';
-import { button, row, shown } from './support/controls';
+import { button, field, heading, orgChip, row, sheet, shown, tab } from './support/controls';
+import { PUT } from './support/requests';
 import { keychainItems, storedItems } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -16,20 +17,20 @@ test('Acceptance check 11: Delete credentials', async ({ page }) => {
   await expect.poll(() => everythingStored(page)).toContain('Pennywell US Generic');
   await openTab(page, 'Settings');
   await button(page, /^Delete credentials/).click();
-  await button(page.getByRole('dialog'), 'Cancel').click();
+  await press(page, 'Cancel');
   expect(await keychainItems(page)).not.toEqual([]);
 
   await button(page, /^Delete credentials/).click();
-  await button(page.getByRole('dialog'), 'Delete').click();
+  await press(page, 'Delete');
   await expect(button(page, 'Connect')).toBeVisible();
   await expect.poll(async () => Object.keys(await storedItems(page))).toEqual(['device/install/']);
 
   await page.reload();
-  await expect(page.getByRole('textbox', { name: 'Client ID' })).toHaveValue('');
+  await expect(field(page, 'Client ID')).toHaveValue('');
 });
 
 test('deleting or replacing first names a change that is not confirmed', async ({ page, standIn }) => {
-  standIn.inject({ match: { method: 'PUT' }, fault: { type: 'late' } });
+  standIn.inject({ match: PUT, fault: { type: 'late' } });
   await button(page, 'Pause Pennywell US Generic').click();
   await confirm(page);
   await expect(page.getByText('Not confirmed').first()).toBeVisible();
@@ -37,7 +38,7 @@ test('deleting or replacing first names a change that is not confirmed', async (
   await page.reload();
   await openTab(page, 'Settings');
   await button(page, /^Delete credentials/).click();
-  await expect(page.getByRole('dialog')).toContainText(/1 change not confirmed.*Pennywell US Generic/);
+  await expect(sheet(page)).toContainText(/1 change not confirmed.*Pennywell US Generic/);
   await press(page, 'Cancel');
   await button(page, /^Replace credentials/).click();
   await expect(shown(page, '1 change not confirmed. New credentials')).toBeVisible();
@@ -52,10 +53,10 @@ test('a failed replacement keeps the old credentials working', async ({ page, st
   expect((await keychainItems(page)).sort()).toEqual(before.sort());
 
   await button(page, 'Back').click();
-  await button(page.getByRole('dialog'), 'Discard').click();
+  await press(page, 'Discard');
   standIn.expireTokens();
   standIn.addAccount({ name: 'Newly Shared' });
-  await button(page, 'Fernleaf Apps, switch organization').click();
+  await orgChip(page, 'Fernleaf Apps').click();
   await expect(row(page, 'Newly Shared')).toBeVisible();
 });
 
@@ -77,12 +78,11 @@ test('a replacement leaves nothing of what the new credentials cannot reach', as
 });
 
 test('the default period and the appearance outlast a restart', async ({ page }) => {
-  const titleColour = () =>
-    page.getByRole('heading', { name: 'Settings' }).evaluate((title) => getComputedStyle(title).color);
+  const titleColour = () => heading(page, 'Settings').evaluate((title) => getComputedStyle(title).color);
   await openTab(page, 'Settings');
   const inLight = await titleColour();
   await page.getByRole('tablist', { name: 'Default period' }).getByRole('tab', { name: '30d' }).click();
-  await page.getByRole('tab', { name: 'Dark' }).click();
+  await tab(page, 'Dark').click();
   await expect.poll(titleColour).not.toBe(inLight);
 
   await page.reload();

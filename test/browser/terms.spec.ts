@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { confirm, drill, openOrg, openPath, press } from './support/actions';
-import { button, field, picker, row, said, sheet } from './support/controls';
+import { confirm, drill, openOrg, openPath, openScreen, press } from './support/actions';
+import { button, field, orgChip, picker, row, said, sheet } from './support/controls';
 import { writtenBodies } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
@@ -22,7 +22,9 @@ function card(page, term) {
 
 async function openTerms(page, standIn) {
   await openPath(page, standIn, CAMPAIGN, AD_GROUP);
-  await button(page, 'Search terms').click();
+  await openScreen(page, 'Search terms');
+  // The first row's mark can come later, and moves the rows under it.
+  await expect(card(page, 'budget planner')).toContainText('Already a keyword');
 }
 
 test('Acceptance check 8: Exclude a search term', async ({ page, standIn }) => {
@@ -39,7 +41,7 @@ test('Acceptance check 8: Exclude a search term', async ({ page, standIn }) => {
 
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await button(page, 'Negatives').click();
+  await openScreen(page, 'Negatives');
   await expect(entry(page, TERM).locator('..')).toContainText('Exact · Campaign level');
 });
 
@@ -61,7 +63,9 @@ test('a term that is a keyword is marked, cannot be added twice, and warns befor
   await expect(said(page, 'would block your active keyword ‘budget planner’')).toBeVisible();
   expect(writtenBodies(standIn)).toEqual([]);
   // One query for each level, however many rows ask.
-  expect(standIn.requests.filter(({ path }) => path.endsWith(NEGATIVES_QUERY.path))).toHaveLength(2);
+  await expect
+    .poll(() => standIn.requests.filter(({ path }) => path.endsWith(NEGATIVES_QUERY.path)))
+    .toHaveLength(2);
 });
 
 test('after a switch from a USD account, a term is added in EUR to its own ad group', async ({
@@ -69,9 +73,9 @@ test('after a switch from a USD account, a term is added in EUR to its own ad gr
   standIn,
 }) => {
   await openPath(page, standIn);
-  await button(page, 'Fernleaf Apps, switch organization').click();
+  await orgChip(page, 'Fernleaf Apps').click();
   await drill(page, ['Fernleaf Europe', 'Pennywell DE Generic', 'Verträge']);
-  await button(page, 'Search terms').click();
+  await openScreen(page, 'Search terms');
   const text = 'verträge kündigen';
   await button(card(page, text), 'Add as keyword').click();
   await picker(page, 'Match type').selectOption('Broad');
@@ -112,7 +116,7 @@ test('an open sheet stays with its term while the list’s rows are handed to ot
 test('negatives are added and removed at both levels', async ({ page, standIn }) => {
   const { negatives, adGroups } = standIn.account(ACCOUNTS.typical);
   await openPath(page, standIn, CAMPAIGN);
-  await button(page, 'Negatives').click();
+  await openScreen(page, 'Negatives');
   await button(page, 'Remove jobs').click();
   await confirm(page);
   await expect(entry(page, 'jobs')).toHaveCount(0);
@@ -128,16 +132,16 @@ test('negatives are added and removed at both levels', async ({ page, standIn })
   await press(page, 'Apply');
   await confirm(page);
 
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
   await expect(entry(page, 'duck bills').locator('..')).toContainText('Broad · Ad group levelBills');
   expect(negatives.find({ text: 'duck bills' }).adGroupId).toBe(adGroups.find({ name: 'Bills' }).id);
   expect(writtenBodies(standIn)).toHaveLength(2);
 });
 
 test('a failed look-up of negatives is a failure and not an empty list', async ({ page, standIn }) => {
-  await openPath(page, standIn, CAMPAIGN);
   const fault = standIn.inject({ match: NEGATIVES_QUERY, times: Infinity, fault: REFUSAL });
-  await button(page, 'Negatives').click();
+  await openPath(page, standIn, CAMPAIGN);
+  await openScreen(page, 'Negatives');
   await expect(page.getByRole('alert')).toContainText('Not today.');
   await expect(page.getByText('No negative keywords')).toHaveCount(0);
 
@@ -159,7 +163,7 @@ test('negatives can be read on the free tier and offline, but not changed', asyn
 }) => {
   await openOrg(page, standIn);
   await drill(page, [CAMPAIGN, 'Bills']);
-  await button(page, 'Negatives').click();
+  await openScreen(page, 'Negatives');
   await expect(entry(page, 'free')).toBeVisible();
   await expect(entry(page, 'car rental')).toHaveCount(0);
 

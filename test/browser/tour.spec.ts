@@ -18,6 +18,8 @@ const ROUNDS = [
   { claim: 'fits a tablet', walks: ['drillingDown', 'longNames'], device: DEVICES.tablet },
 ];
 
+test.use({ startAt: null });
+
 for (const { claim, walks, device, schemes = ['light'], checks = [layoutFaults] } of ROUNDS) {
   for (const name of walks) {
     test(`the ${name} walk ${claim}`, async ({ page, standIn }) => {

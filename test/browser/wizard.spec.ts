@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { confirm, openOrg, openTab } from './support/actions';
-import { button, checkbox, field, radio, row, shown } from './support/controls';
+import { confirm, openOrg, openTab, press } from './support/actions';
+import { button, checkbox, field, heading, radio, row, sheet, shown, tab } from './support/controls';
 import { writes } from './support/requests';
 import { setStore } from './support/storage';
 import { expect, test } from './support/test';
@@ -50,7 +50,7 @@ async function create(page) {
 }
 
 async function expectDetail(page) {
-  await expect(page.getByRole('heading', { name: NAME, exact: true })).toBeVisible();
+  await expect(heading(page, NAME)).toBeVisible();
   await expect(row(page, 'Main')).toBeVisible();
   for (const text of KEYWORDS) await expect(shown(page, text).first()).toBeVisible();
 }
@@ -66,9 +66,7 @@ test('Acceptance check 9: Wizard, Manage Bids', async ({ page, standIn }) => {
   await next(page);
   await expect(field(page, 'Campaign name')).toHaveValue(NAME);
   await button(page, 'Create campaign').click();
-  await expect(page.getByRole('dialog')).toContainText(
-    /United States, Canada.*20\.00 USD.*savings jar.*created paused/,
-  );
+  await expect(sheet(page)).toContainText(/United States, Canada.*20\.00 USD.*savings jar.*created paused/);
   expect(writes(standIn)).toEqual([]);
   await confirm(page);
 
@@ -170,7 +168,7 @@ test('a list pasted into a row becomes rows, duplicates are named, and a 51st is
   await expect(field(page, 'Keyword 2')).toHaveValue('word 2');
 
   await pasteList(page, list(51));
-  await expect(page.getByRole('dialog')).toContainText('at most 50 keywords. This list would make 51.');
+  await expect(sheet(page)).toContainText('at most 50 keywords. This list would make 51.');
   await expect(field(page, 'Keyword list')).toHaveValue(list(51));
   await field(page, 'Keyword list').fill(list(50));
   await button(page, 'Add keywords').click();
@@ -217,14 +215,14 @@ test('a refused keyword keeps the campaign paused, and it can be finished after 
   await reachReview(page);
   await checkbox(page, 'Start now').click();
   await create(page);
-  await expect(page.getByRole('dialog')).toContainText(/2 of 3 added\.\s‘bill reminder’: Not allowed\./);
-  await expect(button(page.getByRole('dialog'), 'Finish')).toBeVisible();
+  await expect(sheet(page)).toContainText(/2 of 3 added\.\s‘bill reminder’: Not allowed\./);
+  await expect(button(sheet(page), 'Finish')).toBeVisible();
 
   await page.reload();
   await openTab(page, 'Create');
   await expect(shown(page, '2 of 3 added.').first()).toBeVisible();
   await button(page, 'Finish').click();
-  await expect(checkbox(page.getByRole('dialog'), 'Start now')).not.toBeChecked();
+  await expect(checkbox(sheet(page), 'Start now')).not.toBeChecked();
   await confirm(page);
   await expectDetail(page);
   expect(standIn.account(ACCOUNTS.typical).campaigns.list({ name: NAME })).toMatchObject([
@@ -240,7 +238,7 @@ test('a refused ad group is corrected, even after its notice was dismissed', asy
   await openWizard(page, standIn);
   await reachReview(page);
   await create(page);
-  await button(page.getByRole('dialog'), 'Close').click();
+  await press(page, 'Close');
   await openTab(page, 'Campaigns');
   await button(page, 'Dismiss notice').click();
   await expect(shown(page, `${NAME} is not finished`)).toHaveCount(0);
@@ -255,7 +253,7 @@ test('a refused ad group is corrected, even after its notice was dismissed', asy
   await next(page);
   await next(page);
   await button(page, 'Finish').click();
-  await expect(page.getByRole('dialog')).toContainText(/Default bid\s*2\.00 USD/);
+  await expect(sheet(page)).toContainText(/Default bid\s*2\.00 USD/);
   await confirm(page);
   await expectDetail(page);
 });
@@ -276,7 +274,7 @@ test('a creation that ends while the user is elsewhere leaves them there', async
   await reachReview(page);
   await create(page);
   await button(page, 'Hide').click();
-  await page.getByRole('tab', { name: /^Settings/ }).click();
+  await tab(page, /^Settings/).click();
   held.release();
   await expect(page.getByRole('alert')).toContainText(`Created ${NAME}`);
   await expect(page.getByRole('tab', { name: /^Settings/, selected: true })).toBeVisible();
@@ -292,7 +290,7 @@ test('Review refuses a name that is taken, and creates nothing offline', async (
   await field(page, 'Campaign name').fill('pennywell us generic');
   await button(page, 'Create campaign').click();
   await expect(shown(page, 'A campaign named pennywell us generic already exists.').first()).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(sheet(page)).toHaveCount(0);
   await context.setOffline(true);
   await expect(button(page, 'Create campaign')).toBeDisabled();
 });

@@ -23,6 +23,8 @@ export function row(within: Within, name: string) {
   return button(within, new RegExp(`^${literal}(,|$)`));
 }
 
+export const orgChip = (page: Page, name: string) => button(page, `${name}, switch organization`);
+
 export const sheet = (page: Page) => page.getByRole('dialog');
 
 export const readyToConfirm = (page: Page) =>

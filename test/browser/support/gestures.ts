@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { stopTimers } from './actions';
 
 /** Hovering waits until the target is in view, still and uncovered. */
 async function restOn(target: Locator) {
@@ -26,10 +27,13 @@ export async function swipe(page: Page, target: Locator) {
   await dragTo(page, Math.max(right - 188, 0), y);
 }
 
-/** Taps one spot twice, 150 ms apart by the page's clock, however busy the machine is. */
+/** Taps the target's right half twice, 150 ms apart by the page's clock, however busy the machine is. */
 export async function doubleTap(page: Page, target: Locator) {
-  const { x, y } = await restOn(target);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await stopTimers(page);
+  // Whatever was sliding comes to rest.
+  await page.clock.runFor(1000);
+  const { x: middle, right, y } = await restOn(target);
+  const x = (middle + right) / 2;
   await page.mouse.click(x, y);
   // In steps, so that the page draws between them.
   for (let passed = 0; passed < 150; passed += 25) await page.clock.runFor(25);

@@ -2,20 +2,27 @@ import { test as base, expect } from '@playwright/test';
 import { previewDir } from '../../../dev/scripts/paths';
 import { startStandIn, type StandIn } from '../../../dev/stand-in/standIn';
 import { allowLoopbackOnly, isLoopback } from '../../jest/loopbackOnly';
+import { AFTERNOON } from '../../jest/shiftedDate';
+import { setClocks } from './actions';
 
 allowLoopbackOnly();
 
-/** Each test has its own stand-in, which also serves the app. */
-export const test = base.extend<{ seed: number | undefined; standIn: StandIn }>({
-  seed: [undefined, { option: true }],
+/** Each test has its own stand-in, which also serves the app. With `startAt: null` it sets the clocks itself. */
+export const test = base.extend<{ startAt: string | null; standIn: StandIn }>({
+  startAt: [AFTERNOON, { option: true }],
 
-  standIn: async ({ seed }, provide) => {
-    const standIn = await startStandIn({ port: 0, seed, site: previewDir });
+  standIn: async ({}, provide) => {
+    const standIn = await startStandIn({ site: previewDir });
     await provide(standIn);
     await standIn.close();
   },
 
   baseURL: ({ standIn }, provide) => provide(standIn.url),
+
+  page: async ({ page, standIn, startAt }, provide) => {
+    if (startAt) await setClocks(page, standIn, startAt);
+    await provide(page);
+  },
 
   context: async ({ context }, provide) => {
     const faults: string[] = [];
