@@ -15,28 +15,30 @@ import { BILLING_KEY } from '../../dev/app/billingFake';
 import { startApp } from '../support/appHarness';
 import { load } from '../support/monitoring';
 import { searchSource } from '../support/sourceSearch';
-import { TEST_START } from '../support/testClock';
 import { KEYCHAIN_PREFIX, linesOf, readFixtures } from './fixtures';
 
 const fixtures = readFixtures();
 
 /** What goes in the blanks of the keychain's items. The stand-in makes the key as it starts. */
-function secretsFrom({ sampleLogin, tokens }) {
+function secretsFrom({ standIn: { sampleLogin, tokens }, clock }) {
   const { clientId, teamId, keyId, privateKeyPem } = sampleLogin;
   const digest = createHash('sha256').update(JSON.stringify([clientId, teamId, keyId, privateKeyPem]));
   return {
     ...sampleLogin,
     madeWith: digest.digest('hex'),
     value: tokens[0],
-    expiresAt: TEST_START + 600_000,
+    expiresAt: clock.now() + 600_000,
   };
 }
 
 /** Launches on the fixture alone: neither Apple nor the app store answers. */
-async function upgradeFrom({ storage, keychain }) {
-  const app = await startApp({ orgId: null });
+async function upgradeFrom({ storage, keychain, dataOf }) {
+  const app = await startApp({
+    orgId: null,
+    now: Math.max(...dataOf('account/activity').map(({ at }) => at)),
+  });
   const { device, standIn } = app;
-  const secrets = secretsFrom(standIn);
+  const secrets = secretsFrom(app);
   await app.restart(() => {
     device.items.clear();
     device.secrets.clear();
@@ -80,7 +82,6 @@ describe.each(fixtures)('what $file holds', (fixture) => {
     expect([app.getState().monitoring.cache.cards]).toMatchObject(dataOf('account/cache-index'));
     expect(await app.services.records.readAll(ENTRY_FORMAT)).toMatchObject(dataOf('account/cache'));
 
-    app.clock.jump(dataOf('account/activity')[0].at - app.clock.now());
     app.dispatch(periodChosen('7D'));
     const { line } = await load(app);
     expect(line('Frühling').metrics.spend).toEqual({ amount: '24.6912', currency: 'EUR' });

@@ -48,6 +48,18 @@ test('the old value settles it as not applied only after two minutes', async () 
   expect(news.map(({ title }) => title)).toEqual(['Not confirmed', 'Not paused']);
 });
 
+test('a clock that is set back does not leave it unsettled for that long', async () => {
+  const { app, standIn, running, make, pass, markOn, outcomesOf } = await start();
+  standIn.inject({ match: PUT, fault: { type: 'lost', applied: false } });
+  const batch = await make(proposeStatus([running], 'PAUSED'));
+  await app.restart(() => app.clock.jump(-3_600_000));
+
+  await pass(95);
+  expect(markOn(running)).toBe('not-confirmed');
+  for (let steps = 0; steps < 100 && markOn(running); steps++) await pass(5);
+  expect(outcomesOf(batch)).toEqual(['not-applied']);
+});
+
 test('until it is settled, pausing is the only change that the object accepts', async () => {
   const { standIn, paused, make, open } = await start();
   standIn.inject({ match: PUT, fault: { type: 'late' } });

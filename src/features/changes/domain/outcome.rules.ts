@@ -61,12 +61,16 @@ export function readBackResult(item: Item, objects: ObjectView, readAt: number):
     if (item.outcome === 'applied' && !proved) return { outcome: 'applied' };
     return result.outcome === 'not-applied' && !object?.deleted ? LOST : result;
   }
-  if (!proved || item.outcome === 'applied') return null;
+  if (!proved || item.outcome === 'applied') {
+    // After the phone's clock is set back, the window starts again rather than wait for it to catch up.
+    return sentBy > readAt ? { outcome: item.outcome, reason: item.reason, sentBy: readAt } : null;
+  }
   // The read may show someone else's resume. Ours could then still land, and undo a later pause.
   return resumes(change) ? { ...result, sentBy } : result;
 }
 
 export function nextReadBackIn({ sentBy = 0 }: Item, now: number): number {
-  const due = READ_BACKS.find((delay) => sentBy + delay > now);
-  return due === undefined ? OVERDUE_GAP : sentBy + due - now;
+  const waited = Math.max(0, now - sentBy);
+  const due = READ_BACKS.find((delay) => delay > waited);
+  return due === undefined ? OVERDUE_GAP : due - waited;
 }
