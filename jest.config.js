@@ -28,7 +28,7 @@ const project = (platform, files) => ({
   setupFilesAfterEnv: ['./test/jest/eachTest.ts'],
   transform: {
     // The source goes through React Compiler here too, as it does in every build.
-    '<rootDir>/src/.*(?<!\\.test)\\.tsx?$': [
+    '^(?!.*/node_modules/).*/src/.*(?<!\\.test)\\.tsx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
