@@ -58,7 +58,8 @@ export function AllKeywordsScreen({ navigation }: ScreenProps<'AllKeywords'>): R
         noun: 'keyword',
         level: 'keyword',
         empty: EMPTY[filter],
-        filter,
+        filter: { name: filter, clear: () => setFilter('All') },
+        footnote: 'Search Match spend belongs to no keyword. Each ad group shows its own.',
       }}
     >
       <FilterChips

@@ -5,6 +5,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/inputs/IconButton';
+import { AppText } from '@/components/layout/AppText';
 import { useDockClearance } from '@/components/layout/FloatingBar';
 import { InnerHeader } from '@/components/layout/InnerHeader';
 import { ListCell } from '@/components/layout/ListCell';
@@ -38,8 +39,10 @@ export interface ListProps {
   /** Set when the rows are objects of one level, which can be filtered by status. */
   level?: Level;
   empty: ComponentProps<typeof EmptyState>;
-  /** Names the screen's own filter, when it has one. */
-  filter?: string;
+  /** The screen's own filter, when it has one. */
+  filter?: { name: string; clear: () => void };
+  /** Says, under the last row, what the list leaves out. */
+  footnote?: string;
 }
 
 interface ReportScreenProps {
@@ -72,7 +75,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   const lines = !list || awaitsList ? NO_LINES : list.lines;
   const shown = useArrangedLines(lines, arrangement, {
     still: stillness.still || selecting.active,
-    choice: `${reading.period}:${list?.filter}`,
+    choice: `${reading.period}:${list?.filter?.name}`,
   });
   const drawDistance = useDrawDistance(lines.length > 0);
   const selection = selecting.among(shown);
@@ -82,6 +85,11 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
   function arrange(change: Partial<Arrangement>): void {
     if (change.search === '') scroller.current?.scrollToOffset({ offset: 0, animated: false });
     setArrangement({ ...arrangement, ...change });
+  }
+
+  function showAll(): void {
+    arrange({ search: null, status: 'ALL' });
+    list?.filter?.clear();
   }
 
   function renderLine({ item: line, index }: ListRenderItemInfo<Line>): ReactElement {
@@ -134,12 +142,15 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
     <EmptyState
       icon="search-outline"
       title="Nothing matches"
-      action={{
-        label: 'Show all',
-        onPress: () => setArrangement({ ...arrangement, search: null, status: 'ALL' }),
-      }}
+      action={{ label: 'Show all', onPress: showAll }}
     />
   );
+  const footnote =
+    list?.footnote !== undefined && shown.length > 0 ? (
+      <AppText centered muted variant="label" style={styles.footnote}>
+        {list.footnote}
+      </AppText>
+    ) : null;
   const selectingHeader = selection && {
     subtitle: selectionCaption(selection),
     badge: null,
@@ -160,6 +171,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
         CellRendererComponent={ListCell}
         drawDistance={drawDistance}
         ListHeaderComponent={top}
+        ListFooterComponent={footnote}
         ListEmptyComponent={
           list && (
             <View style={styles.cell}>
@@ -190,4 +202,5 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
 const styles = StyleSheet.create({
   top: { gap: 2 * HALF_GAP, padding: HALF_GAP },
   cell: { flexGrow: 1, padding: HALF_GAP },
+  footnote: { padding: space.md },
 });
