@@ -81,8 +81,8 @@ export function loadScope(scope: Scope, options: LoadOptions = {}): AppThunk<Pro
 /** Resolves once a scope's requests have left, so that its screen can be built while Apple answers. */
 export function headStart(scope: Scope, orgId?: number): AppThunk<Promise<void>> {
   return (dispatch) => {
-    void dispatch(loadScope(scope, { orgId }));
-    return new Promise((resolve) => setTimeout(resolve, 0));
+    const nothingToRead = dispatch(loadScope(scope, { orgId }));
+    return Promise.race([nothingToRead, new Promise<void>((resolve) => setTimeout(resolve, 0))]);
   };
 }
 
