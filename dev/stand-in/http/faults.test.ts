@@ -1,3 +1,4 @@
+import { until } from '../../../test/support/adsRig';
 import { bareClient } from '../bareClient';
 import { ACCOUNTS, countRounds, startStandIn } from '../standIn';
 
@@ -88,6 +89,22 @@ test.each([
   expect(standIn.requests[0].finishedAt).toBeNull();
   held.release();
   expect(await slowRead).toBe(expected);
+});
+
+test('a held request is finished once its client gives up', async () => {
+  const held = standIn.inject({ fault: { type: 'hold-request' } });
+  const stop = new AbortController();
+  void held.reached.then(() => stop.abort());
+  await expect(api.get('/acls', { signal: stop.signal })).rejects.toThrow();
+  await until(() => standIn.requests[0].finishedAt !== null);
+  expect(standIn.requests).toMatchObject([{ status: null }]);
+});
+
+test('a request whose handler throws gets a 500 that says why, and is finished', async () => {
+  account.campaigns.edit(id, { dailyBudget: 'plenty' });
+  const { status, data } = await api.get(`/campaigns/${id}`);
+  expect([status, data]).toEqual([500, expect.stringMatching(/^The stand-in failed.*Invalid number/)]);
+  await until(() => standIn.requests[0].finishedAt !== null);
 });
 
 test('a partial bulk failure refuses the chosen items, and reorders the results', async () => {

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { performance } from 'node:perf_hooks';
+import { finished } from 'node:stream';
 // Imported, so that a test's fake timers do not hold replies back.
 import { clearTimeout, setTimeout } from 'node:timers';
 import type { Platform } from '../platform';
@@ -30,6 +31,8 @@ export class Gateway {
     const request = await readRequest(incoming);
     this.faults.runDue();
     this.requests.push(request);
+    // A request also ends when its handler throws, or when the client stops waiting.
+    finished(response, () => (request.finishedAt ??= performance.now()));
     const send = (outcome: Outcome): void => this.send(outcome, request, response);
 
     const overQuota = request.path.startsWith('/v1') ? this.quota.spend() : null;
@@ -44,16 +47,13 @@ export class Gateway {
   private send(outcome: Outcome, request: LoggedRequest, response: ServerResponse): void {
     const deliver = this.prepare(outcome, request, response);
     const finish = (): void => {
-      request.finishedAt = performance.now();
+      request.finishedAt ??= performance.now();
       deliver();
     };
     const wait = request.arrivedAt + this.delayMs - performance.now();
     if (wait <= 0 || response.destroyed) return finish();
     const timer = setTimeout(finish, wait);
-    response.once('close', () => {
-      clearTimeout(timer);
-      request.finishedAt ??= performance.now();
-    });
+    response.once('close', () => clearTimeout(timer));
   }
 
   /** Does the costly part of replying ahead of time, so that it counts towards the delay. */

@@ -20,6 +20,7 @@ export interface LoggedRequest {
   bytes: number;
   /** Real milliseconds from `performance.now()`, whatever the stand-in's clock says. */
   arrivedAt: number;
+  /** Null only while a client is still waiting for it. */
   finishedAt: number | null;
 }
 
