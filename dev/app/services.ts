@@ -10,8 +10,9 @@ import { createStoreBilling } from '@/features/premium/infrastructure/storeBilli
 
 import { createBillingFake } from './billingFake';
 import { createKeychainFake } from './keychainFake';
+import type { SyncStorage } from './syncStorage.types';
 
-declare const localStorage: Parameters<typeof createKeychainFake>[0];
+declare const localStorage: SyncStorage;
 declare const location: { origin: string };
 
 /** What Metro puts in place of src/bootstrap/services.ts in the preview, which shares the stand-in's origin. */

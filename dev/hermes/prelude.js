@@ -3,6 +3,7 @@ import './timers';
 import './text';
 import './network';
 import 'core-js/modules/es.array.at';
+import 'core-js/modules/es.promise.all-settled';
 import 'core-js/modules/es.string.at-alternative';
 import 'core-js/modules/es.typed-array.at';
 import 'core-js/actual/atob';
@@ -12,13 +13,3 @@ import { AbortController, AbortSignal } from 'abort-controller/dist/abort-contro
 import { URL, URLSearchParams } from 'expo/src/winter/url';
 
 Object.assign(globalThis, { AbortController, AbortSignal, URL, URLSearchParams, structuredClone });
-
-Promise.allSettled = (promises) =>
-  Promise.all(
-    Array.from(promises, (promise) =>
-      Promise.resolve(promise).then(
-        (value) => ({ status: 'fulfilled', value }),
-        (reason) => ({ status: 'rejected', reason }),
-      ),
-    ),
-  );

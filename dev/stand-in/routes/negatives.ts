@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { demand } from '../http/reply';
 import type { Negative } from '../state/model';
 import { BY_ID, BY_ONE_ID } from './query';
-import { bulkRoutes, existing, type Resource, resourceRoutes } from './resource';
+import { existing, type Resource, resourceRoutes } from './resource';
 import type { Routes } from './route';
 import { Id, KeywordText, MatchType, parse, Status } from './schemas';
 
@@ -40,4 +40,4 @@ const negatives: Resource<Negative> = {
   toUpdate: (input) => parse(v.pick(Create, ['status']), input),
 };
 
-export const negativeRoutes: Routes = { ...resourceRoutes(negatives), ...bulkRoutes(negatives) };
+export const negativeRoutes: Routes = resourceRoutes(negatives);

@@ -7,7 +7,6 @@ const Filter = v.strictObject({
   field: v.string(),
   operator: v.string(),
   value: v.optional(v.unknown()),
-  ignoreCase: v.optional(v.boolean()),
 });
 type FilterBody = v.InferOutput<typeof Filter>;
 
@@ -70,12 +69,10 @@ export function checkFilters(filters: FilterBody[], { fields, needsOneOf }: Filt
   return checked;
 }
 
-export function passes(actual: unknown, { operator, value, ignoreCase }: FilterBody): boolean {
+export function passes(actual: unknown, { operator, value }: FilterBody): boolean {
   if (operator === 'IS_NULL') return actual === null;
   if (operator === 'IS_NOT_NULL') return actual !== null;
-  const wanted: unknown[] = Array.isArray(value) ? value : [value];
-  if (!ignoreCase) return wanted.includes(actual);
-  return wanted.some((text) => String(text).toLowerCase() === String(actual).toLowerCase());
+  return Array.isArray(value) ? value.includes(actual) : value === actual;
 }
 
 export function sortRows<T>(

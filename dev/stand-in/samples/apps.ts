@@ -7,35 +7,15 @@ export interface App {
 }
 
 /** The countries where the stand-in's Apple Ads runs. */
-export const COUNTRY_NAMES = {
-  US: 'United States',
-  CA: 'Canada',
-  MX: 'Mexico',
-  BR: 'Brazil',
-  GB: 'United Kingdom',
-  IE: 'Ireland',
-  DE: 'Germany',
-  AT: 'Austria',
-  CH: 'Switzerland',
-  FR: 'France',
-  BE: 'Belgium',
-  NL: 'Netherlands',
-  ES: 'Spain',
-  IT: 'Italy',
-  SE: 'Sweden',
-  PL: 'Poland',
-  KZ: 'Kazakhstan',
-  JP: 'Japan',
-  KR: 'South Korea',
-  ID: 'Indonesia',
-  IN: 'India',
-  AU: 'Australia',
-  CN: 'China mainland',
-};
-export const COUNTRIES = Object.keys(COUNTRY_NAMES);
+export const COUNTRIES = 'US CA MX BR GB IE DE AT CH FR BE NL ES IT SE PL KZ JP KR ID IN AU CN'.split(' ');
 
-function app(adamId: number, appName: string, notIn: string[], developerName = 'Fernleaf Apps'): App {
-  return { adamId, appName, developerName, countries: COUNTRIES.filter((code) => !notIn.includes(code)) };
+function app(adamId: number, appName: string, notIn: string[]): App {
+  return {
+    adamId,
+    appName,
+    developerName: 'Fernleaf Apps',
+    countries: COUNTRIES.filter((code) => !notIn.includes(code)),
+  };
 }
 
 /** Every account owns these. */
@@ -45,9 +25,6 @@ export const APPS = {
   sproutly: app(6_470_558_129, 'Sproutly', ['CN', 'BR']),
   watering: app(6_482_014_906, 'Полив растений', ['CN', 'BR', 'KR']),
 };
-
-/** Found by a search of the whole store, and owned by no account. */
-export const OTHER_APPS = [app(6_409_773_018, 'Penny Jar', [], 'Tin Roof Software')];
 
 export const PRODUCT_PAGES = [
   {
