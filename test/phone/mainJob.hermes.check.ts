@@ -1,11 +1,13 @@
 import { relayTo } from '../../dev/hermes/relay';
 import { runOnHermesOnline } from '../../dev/hermes/runOnHermes';
 import { ACCOUNTS, startStandIn } from '../../dev/stand-in/standIn';
+import { AFTERNOON } from '../jest/shiftedDate';
 
 let standIn, account, ids, result;
 
 beforeAll(async () => {
   standIn = await startStandIn();
+  standIn.setClock(AFTERNOON);
   account = standIn.account(ACCOUNTS.typical);
   // With no Intl the app counts days in UTC.
   account.profile.timezone = 'UTC';
@@ -17,7 +19,13 @@ beforeAll(async () => {
     { of: 'campaign', campaignId },
     { of: 'adGroup', campaignId, adGroupId },
   ];
-  const input = { origin: standIn.url, orgId: account.id, login: standIn.sampleLogin, scopes };
+  const input = {
+    origin: standIn.url,
+    orgId: account.id,
+    login: standIn.sampleLogin,
+    scopes,
+    now: AFTERNOON,
+  };
   result = await runOnHermesOnline(require.resolve('./programs/mainJob'), input, relayTo(standIn.url));
 });
 

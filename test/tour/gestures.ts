@@ -21,26 +21,31 @@ function withScreenText(error) {
   return new Error(`${missed}\nOn screen: ${shown.map((words) => words.join('')).join(' | ')}`);
 }
 
-export async function eventually(look) {
-  const found = await waitFor(look, { ...PATIENCE, onTimeout: withScreenText });
-  for (const watcher of watchers) watcher();
-  return found;
+/** `touch` gets what was found in the same tick, before a reply can disable it or hand its row to another. */
+export function eventually(look, touch?) {
+  const attempt = () => {
+    const found = look();
+    for (const watcher of watchers) watcher();
+    touch?.(found);
+    return found;
+  };
+  return waitFor(attempt, { ...PATIENCE, onTimeout: withScreenText });
 }
 
 export const see = (text) => eventually(() => screen.getAllByText(text)[0]);
 
-export const labelled = (label) => eventually(() => front().getAllByLabelText(label)[0]);
+export const labelled = (label, touch?) => eventually(() => front().getAllByLabelText(label)[0], touch);
 
 export const sheetClosed = () => eventually(() => expect(front() === screen).toBe(true));
 
 export async function press(name, role = 'button') {
-  fireEvent.press(await eventually(() => front().getAllByRole(role, { name, disabled: false })[0]));
+  await eventually(() => front().getAllByRole(role, { name, disabled: false })[0], fireEvent.press);
   // A row opens its screen on the next tick.
   await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 export async function enter(label, text) {
-  fireEvent.changeText(await labelled(label), text);
+  await labelled(label, (field) => fireEvent.changeText(field, text));
 }
 
 export async function confirm() {

@@ -4,12 +4,11 @@ import { fireEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
+import { ANY_WRITE } from '../browser/support/requests';
+import { CAMPAIGN } from '../browser/support/samples';
 import { nativeModules } from '../jest/fakes/nativeModules';
 import { keychain } from '../jest/fakes/secureStore';
 import { confirm, emit, enter, eventually, labelled, press, see, sheetClosed } from './gestures';
-
-const CAMPAIGN = 'Pennywell US Generic';
-const WRITE = { where: ({ isWrite }) => isWrite };
 
 async function connect(standIn) {
   const { clientId, teamId, keyId, privateKeyPem } = standIn.sampleLogin;
@@ -30,12 +29,12 @@ async function connect(standIn) {
 async function pauseAndResume(standIn) {
   const { campaigns } = standIn.account(ACCOUNTS.typical);
   const message = `Refused for Bearer ${standIn.tokens.at(-1)}`;
-  standIn.inject({ match: WRITE, fault: { type: 'error', status: 400, message } });
+  standIn.inject({ match: ANY_WRITE, fault: { type: 'error', status: 400, message } });
   await press(`Pause ${CAMPAIGN}`);
   await confirm();
   await see(/Refused for Bearer/);
 
-  standIn.inject({ match: WRITE, fault: { type: 'lost', applied: true } });
+  standIn.inject({ match: ANY_WRITE, fault: { type: 'lost', applied: true } });
   await press(`Pause ${CAMPAIGN}`);
   await confirm();
   await labelled(`Resume ${CAMPAIGN}`);
@@ -44,7 +43,8 @@ async function pauseAndResume(standIn) {
   standIn.expireTokens();
   await press(`Resume ${CAMPAIGN}`);
   await confirm();
-  await eventually(() => expect(campaigns.find({ name: CAMPAIGN }).status).toBe('ENABLED'));
+  await labelled(`Pause ${CAMPAIGN}`);
+  expect(campaigns.find({ name: CAMPAIGN }).status).toBe('ENABLED');
 }
 
 async function lookAround() {
@@ -69,7 +69,11 @@ async function lookAround() {
 }
 
 async function openCampaign(standIn) {
-  standIn.inject({ match: { path: '/reports/apps/adgroups/query' }, times: 9, fault: { type: 'html' } });
+  standIn.inject({
+    match: { path: '/reports/apps/adgroups/query' },
+    times: Infinity,
+    fault: { type: 'html' },
+  });
   await press(new RegExp(`^${CAMPAIGN},`));
   await see(/HTTP 503/);
   standIn.clearFaults();

@@ -3,6 +3,7 @@ import { startStandIn } from '../../dev/stand-in/standIn';
 import { storage } from '../jest/fakes/asyncStorage';
 import { network } from '../jest/fakes/networking';
 import { keychain } from '../jest/fakes/secureStore';
+import { AFTERNOON, shiftDate } from '../jest/shiftedDate';
 import { searchSource } from '../support/sourceSearch';
 import { launchApp } from './launchApp';
 import { LEGS } from './legs';
@@ -12,6 +13,7 @@ import { witness } from './witness';
 let standIn, app, seen, secrets, leftBehind;
 
 beforeAll(async () => {
+  shiftDate(Date.parse(AFTERNOON) - Date.now());
   standIn = await startStandIn();
   app = launchApp({ origin: standIn.url, answer: relayTo(standIn.url) });
   seen = witness(app);

@@ -14,6 +14,7 @@ import { selectLog } from '@/features/changes/application/activity.selectors';
 import { proposeStatus } from '@/features/changes/application/proposal.thunks';
 import { createStoreBilling } from '@/features/premium/infrastructure/storeBilling';
 
+import { shiftDate } from '../../jest/shiftedDate';
 import { changeSteps } from '../../support/changeSteps';
 import { load, look } from '../../support/monitoring';
 
@@ -34,7 +35,8 @@ async function launchApp({ origin, orgId }) {
 const rowsOf = ({ lines }) =>
   lines.map(({ name, object, metrics }) => ({ name, status: object?.status, spend: metrics?.spend }));
 
-export async function run({ login, scopes, ...where }) {
+export async function run({ login, scopes, now, ...where }) {
+  shiftDate(Date.parse(now) - Date.now());
   const app = await launchApp(where);
   await app.dispatch(connect(login));
   app.dispatch(orgChosen(app.orgId));
