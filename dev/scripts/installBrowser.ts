@@ -5,9 +5,9 @@ import { succeeds } from './shell';
 
 function installDebianPackage(): boolean {
   if (!existsSync('/etc/debian_version') || process.getuid?.() !== 0) return false;
-  return succeeds(
-    'apt-get update && DEBIAN_FRONTEND=noninteractive apt-get install -y --no-install-recommends chromium',
-  );
+  // This fails if any one source cannot be reached, even one that Chromium does not come from.
+  succeeds('apt-get update');
+  return succeeds('DEBIAN_FRONTEND=noninteractive apt-get install -y --no-install-recommends chromium');
 }
 
 const ready =

@@ -10,8 +10,8 @@ module.exports = {
   testPathIgnorePatterns: hermesRuns ? [] : ['\\.hermes\\.check\\.ts$'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['<rootDir>/test/phone/setup.ts'],
-  // Metro uses every core by itself.
-  maxWorkers: 1,
+  // One exports the bundles, for which Metro starts workers of its own, and one does the rest.
+  maxWorkers: 2,
   testTimeout: 900_000,
   verbose: true,
 };
