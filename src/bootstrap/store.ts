@@ -13,7 +13,7 @@ import { addWizardEffects, restoreWizard } from '@/features/wizard/application/w
 
 import { rootReducer } from './rootReducer';
 import type { Services } from './services.types';
-import { BURST, drawOncePerBurst } from './store.batching';
+import { drawOncePerBurst, redrawDelay } from './store.batching';
 import type { AppDispatch, AppThunk, RootState } from './store.types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -30,7 +30,9 @@ export function createAppStore(services: Services): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
   for (const addEffects of EFFECTS) addEffects(listeners.startListening);
 
-  return configureStore({
+  const queueNotification = (notify: () => void): void =>
+    void setTimeout(notify, redrawDelay(store.getState()));
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     devTools: false,
     middleware: (defaults) =>
@@ -38,8 +40,9 @@ export function createAppStore(services: Services): AppStore {
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(readsApi.middleware, drawOncePerBurst),
-    enhancers: (defaults) => defaults({ autoBatch: BURST }),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'callback', queueNotification } }),
   });
+  return store;
 }
 
 /** Reads what is stored on the device. It never waits for the network. */
