@@ -1,6 +1,6 @@
 import { formatNumber } from '@/core/format/numbers';
 
-import { averageMoney, exceeds, multiplyMoney, sumMoney, zeroMoney } from './money.rules';
+import { averageMoney, sumMoney, zeroMoney } from './money.rules';
 import type { Figure } from './money.types';
 import { moneyFigure } from './moneyDisplay.rules';
 import type { MetricName, Metrics } from './report.types';
@@ -31,30 +31,19 @@ export function idleMetrics(currency: string): Metrics {
   return withAverages({ spend: zeroMoney(currency), impressions: 0, taps: 0, installs: 0, tapInstalls: 0 });
 }
 
-function countsBy(valueOf: (count: Count) => number): Record<Count, number> {
-  return {
-    impressions: valueOf('impressions'),
-    taps: valueOf('taps'),
-    installs: valueOf('installs'),
-    tapInstalls: valueOf('tapInstalls'),
-  };
-}
-
 /** There is no total for an empty list, or across currencies. */
 export function sumMetrics(parts: readonly Metrics[]): Metrics | null {
   if (parts.length <= 1) return parts[0] ?? null;
   const spend = sumMoney(parts.map((part) => part.spend));
   if (!spend) return null;
   const total = (count: Count): number => parts.reduce((sum, part) => sum + part[count], 0);
-  return withAverages({ spend, ...countsBy(total) });
-}
-
-/** What is left of a whole without a part of it. Null where the part does not fit in it. */
-export function metricsWithout(whole: Metrics, part: Metrics): Metrics | null {
-  const spend = sumMoney([whole.spend, multiplyMoney(part.spend, -1)]);
-  const counts = countsBy((count) => whole[count] - part[count]);
-  const fits = !exceeds(part.spend, whole.spend) && Object.values(counts).every((count) => count >= 0);
-  return spend && fits ? withAverages({ spend, ...counts }) : null;
+  return withAverages({
+    spend,
+    impressions: total('impressions'),
+    taps: total('taps'),
+    installs: total('installs'),
+    tapInstalls: total('tapInstalls'),
+  });
 }
 
 export function metricFigure(metrics: Metrics, name: MetricName): Figure {

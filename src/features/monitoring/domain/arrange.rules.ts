@@ -16,7 +16,7 @@ export const BY_SPEND: Arrangement = { search: null, sortBy: 'spend', descending
 
 interface SortKey {
   line: Line;
-  /** Values come first, then "—", then rows with no figures, then the sums that open nothing. */
+  /** Values come first, then "—", then rows with no figures, then what was deleted. */
   tier: number;
   /** Two currencies have no order, so money sorts within each. */
   currency: string;
@@ -27,9 +27,7 @@ interface SortKey {
 function sortKey(line: Line, sortBy: Arrangement['sortBy']): SortKey {
   const name = foldForSearch(line.name);
   const figure = sortBy === 'name' ? name : line.metrics?.[sortBy];
-  if (line.kind === 'searchMatch' && !line.place)
-    return { line, name, tier: 3, currency: line.key, value: 0 };
-  if (line.kind === 'deleted') return { line, name, tier: 4, currency: line.key, value: 0 };
+  if (line.kind === 'deleted') return { line, name, tier: 3, currency: line.key, value: 0 };
   if (figure === undefined) return { line, name, tier: 2, currency: '', value: 0 };
   if (figure === null) return { line, name, tier: 1, currency: '', value: 0 };
   if (typeof figure !== 'object') return { line, name, tier: 0, currency: '', value: figure };

@@ -1,13 +1,11 @@
 import { idleMetrics, sumMetrics } from '@/features/ads/domain/metrics.rules';
 import { campaignRef, currencyOf, levelNoun, nameOf, objectKey } from '@/features/ads/domain/object.rules';
-import type { InAdGroup, ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
+import type { ObjectRef, ObjectView, Pausable } from '@/features/ads/domain/object.types';
 import type { Metrics, ReportRow } from '@/features/ads/domain/report.types';
 
 import type { Report } from './holdings.types';
 import { metricsOf, sumBy } from './reports.rules';
 import type { ScopeOf } from './scope.types';
-
-export const SEARCH_MATCH = 'Search Match';
 
 interface Figures {
   key: string;
@@ -30,8 +28,9 @@ interface TermLine extends Figures {
   row: ReportRow;
 }
 
-/** Spend that belongs to no object in the list. Search Match across the account has no `place`. */
-type RemainderLine = Figures & ({ kind: 'deleted' } | { kind: 'searchMatch'; place?: InAdGroup });
+/** Spend that belongs to no object in the list. */
+type RemainderLine = Figures &
+  ({ kind: 'deleted' } | { kind: 'searchMatch'; campaignId: number; adGroupId: number });
 
 /** One row of any list. */
 export type Line = ObjectLine | TermLine | RemainderLine;
@@ -80,18 +79,15 @@ export function reportedLines(
   return { live, deleted };
 }
 
-/** Rows that a list leaves out still count in the totals, so they get a line: one for each currency. */
-export function unlistedLines(name: string, rows: readonly ReportRow[]): Line[] {
+/** Deleted objects' spend counts in the totals, so it gets a line: one for each currency. */
+export function deletedLines(level: Pausable['level'], rows: readonly ReportRow[]): Line[] {
+  const name = `Deleted ${levelNoun(level)}s`;
   return sumBy(rows, (row) => row.metrics.spend.currency).map(([currency, metrics]) => ({
     kind: 'deleted',
-    key: `${name}:${currency}`,
+    key: `deleted:${currency}`,
     name,
     metrics,
   }));
-}
-
-export function deletedLines(level: Pausable['level'], rows: readonly ReportRow[]): Line[] {
-  return unlistedLines(`Deleted ${levelNoun(level)}s`, rows);
 }
 
 /** Joins a list of objects with their report, by id. */
@@ -138,15 +134,7 @@ export function searchMatchLines(
   const metrics = terms?.complete
     ? (sumMetrics(rows.map((row) => row.metrics)) ?? idleMetrics(currency))
     : null;
-  return [
-    {
-      kind: 'searchMatch',
-      key: 'searchMatch',
-      name: SEARCH_MATCH,
-      metrics,
-      place: { campaignId, adGroupId },
-    },
-  ];
+  return [{ kind: 'searchMatch', key: 'searchMatch', name: 'Search Match', metrics, campaignId, adGroupId }];
 }
 
 export function objectOf(line: Line): Pausable | undefined {
@@ -156,11 +144,11 @@ export function objectOf(line: Line): Pausable | undefined {
 /** What a row's own screen is about. */
 export function scopeBelow(line: Line): ScopeOf<Pausable['level'] | 'terms' | 'term'> | null {
   if (line.kind === 'deleted') return null;
-  if (line.kind === 'searchMatch') {
-    return line.place ? { of: 'terms', ...line.place, searchMatchOnly: true } : null;
-  }
-  if (line.kind === 'term') {
-    return { of: 'term', campaignId: line.campaignId, adGroupId: line.adGroupId, termKey: line.key };
+  if (line.kind !== 'object') {
+    const ids = { campaignId: line.campaignId, adGroupId: line.adGroupId };
+    return line.kind === 'term'
+      ? { of: 'term', ...ids, termKey: line.key }
+      : { of: 'terms', ...ids, searchMatchOnly: true };
   }
   const { level, id, campaignId, adGroupId } = line.ref;
   if (level === 'campaign') return { of: level, campaignId };

@@ -12,7 +12,6 @@ import {
   type ChildScope,
   type Line,
 } from './lines.rules';
-import { otherSpendLines } from './otherSpend.rules';
 import { CAMPAIGNS, keywordsOf, partKey, reportPart, reportUpTo } from './parts.rules';
 import { shownParts } from './plan.rules';
 import { findRow, oncePerReport, sumOfRows } from './reports.rules';
@@ -84,15 +83,11 @@ function reportedKeywords(reading: Reading, campaignId: number): Reported | unde
 
 function activeKeywordLines(reading: Reading): Line[] {
   const { holdings, period, day } = reading;
-  const active = activeCampaigns(holdings, period, day);
-  const campaigns = active.flatMap(({ id }) => reportedKeywords(reading, id) ?? []);
-  const reports = new Map(active.map(({ id }) => [id, reportIn(reading, keywordsOf(id))]));
+  const campaigns = activeCampaigns(holdings, period, day).flatMap(
+    ({ id }) => reportedKeywords(reading, id) ?? [],
+  );
   const deleted = campaigns.flatMap((lines) => lines.deleted);
-  return [
-    ...campaigns.flatMap((lines) => lines.live),
-    ...deletedLines('keyword', deleted),
-    ...otherSpendLines(holdings.objects, reportIn(reading, CAMPAIGNS), reports),
-  ];
+  return [...campaigns.flatMap((lines) => lines.live), ...deletedLines('keyword', deleted)];
 }
 
 /** The list on a screen, in no particular order. */
