@@ -3,7 +3,11 @@ import Big from 'big.js';
 import type { Money } from './money.types';
 
 const WHOLE_UNIT_CURRENCIES = ['JPY', 'IDR'];
-const REPORTED_DIGITS = 4;
+
+/** Stops dividing at the four decimals that Apple reports. */
+const Average = Big();
+Average.DP = 4;
+Average.RM = Big.roundDown;
 
 export function currencyDigits(currency: string): number {
   return WHOLE_UNIT_CURRENCIES.includes(currency) ? 0 : 2;
@@ -50,7 +54,7 @@ export function roundMoney({ amount, currency }: Money): Money {
 /** Cut rather than rounded, so that the one rounding for display is the only one. */
 export function averageMoney({ amount, currency }: Money, count: number): Money | null {
   if (count === 0) return null;
-  return { amount: Big(amount).div(count).round(REPORTED_DIGITS, Big.roundDown).toFixed(), currency };
+  return { amount: Average(amount).div(count).toFixed(), currency };
 }
 
 /** How far an amount moves, in percent to one decimal. There is none from zero, or across currencies. */

@@ -28,8 +28,12 @@ export function parseName(text: string): Parsed<string> {
   return parseLine(text, 'name', LONGEST_NAME);
 }
 
+/** Most text has only its case to fold. Normalizing it would be a native call on a phone. */
+const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/;
+
 /** The form in which keyword texts are compared. iOS types curly quotes where a desktop types straight ones. */
 export function foldKeywordText(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return visibleText(text)
     .normalize('NFC')
     .replace(/[\u2018\u2019]/g, "'")
@@ -65,8 +69,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** Text without case or accents. */
 export function foldForSearch(text: string): string {
-  // Normalizing is a native call on a phone, and most names need none.
-  if (/^[!-~]+( [!-~]+)*$/.test(text)) return text.toLowerCase();
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return foldKeywordText(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
