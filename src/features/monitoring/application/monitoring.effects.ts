@@ -1,4 +1,5 @@
 import type { AppThunk, RootState, StartListening } from '@/bootstrap/store.types';
+import { wait } from '@/core/time/clock';
 import {
   selectActiveOrg,
   selectDefaultPeriod,
@@ -19,6 +20,8 @@ import { selectPeriod } from './spend.selectors';
 import { catchUpAsked, clockRead, periodChosen, refreshAsked, stageReached } from './view.slice';
 
 const MINUTE_MS = 60_000;
+/** What has just loaded reaches the screen before any work is spent on guesses. */
+const DRAW_FIRST_MS = 20;
 /** What Pause all needs of the quota, beyond one request for each campaign. */
 const SPARE_REQUESTS = 20;
 
@@ -55,6 +58,7 @@ function keepScreenLoaded(startListening: StartListening): void {
       if (!scope) return;
       await pause(dispatch(loadScope(scope, { force, catchUp, signal })));
       if (!catchUp) dispatch(stageReached('guessing'));
+      await pause(wait(clock, DRAW_FIRST_MS));
       await pause(dispatch(guessAhead(scope, { force, signal })));
       dispatch(stageReached('settled'));
       callOffCatchUp = clock.after(MINUTE_MS, () => dispatch(catchUpAsked()));
