@@ -154,6 +154,19 @@ test('the quota counts down, refuses, and comes back', async () => {
   expect(await read()).toBe('ENABLED');
 });
 
+test('requests sent together are one round, even when the machine stalls for longer than the delay', async () => {
+  const readTwo = () => Promise.all([read(), read()]);
+  // This opens the connections.
+  await readTwo();
+  standIn.clearRequests();
+  standIn.setDelay(10);
+  const stall = () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 30) !== 'timed-out';
+  standIn.inject({ match: { where: stall }, fault: { type: 'html' } });
+
+  await readTwo();
+  expect(standIn.countRounds()).toBe(1);
+});
+
 test('rounds are the longest chain of requests that wait for one another', () => {
   const span = (arrivedAt, finishedAt) => ({ arrivedAt, finishedAt });
   expect(countRounds([])).toBe(0);

@@ -3,7 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { performance } from 'node:perf_hooks';
 import { finished } from 'node:stream';
 // Imported, so that a test's fake timers do not hold replies back.
-import { clearTimeout, setTimeout } from 'node:timers';
+import { clearTimeout, setImmediate, setTimeout } from 'node:timers';
 import type { Platform } from '../platform';
 import { type Faults, injectedError, type Strike } from './faults';
 import type { Quota } from './quota';
@@ -50,9 +50,10 @@ export class Gateway {
       request.finishedAt ??= performance.now();
       deliver();
     };
-    const wait = request.arrivedAt + this.delayMs - performance.now();
-    if (wait <= 0 || response.destroyed) return finish();
-    const timer = setTimeout(finish, wait);
+    if (this.delayMs === 0 || response.destroyed) return finish();
+    const wait = Math.max(0, request.arrivedAt + this.delayMs - performance.now());
+    // After a stall, requests that were sent with this one are still unread. They must arrive before it ends.
+    const timer = setTimeout(() => setImmediate(finish), wait);
     response.once('close', () => clearTimeout(timer));
   }
 
