@@ -42,4 +42,4 @@ test("a store build addresses Apple's two hosts and no other, and NetInfo asks n
   } finally {
     await quit();
   }
-}, 600_000);
+});

@@ -5,6 +5,9 @@ import { Provider } from 'react-redux';
 
 import { network } from '../jest/fakes/networking';
 
+// With a cold cache, the launch also compiles the app and much of React Native.
+jest.setTimeout(900_000);
+
 // The build that Metro gives a phone. It cannot use Node's sockets.
 jest.mock('axios', () => require('axios/dist/browser/axios.cjs'));
 

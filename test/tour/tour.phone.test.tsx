@@ -28,7 +28,7 @@ beforeAll(async () => {
   const stored = require('@/core/auth/privateKey').parsePrivateKey(pasted).value.pem;
   secrets = [...formsOfKey(pasted, stored), ...standIn.jwts, ...standIn.tokens];
   leftBehind = [...keychain.items.keys(), ...storage.items.keys()];
-}, 900_000);
+});
 
 describe('the tour', () => {
   test('visits every route that a navigator registers', () => {
