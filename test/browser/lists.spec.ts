@@ -3,13 +3,14 @@ import {
   confirm,
   drill,
   loaded,
+  openAllKeywords,
   openOrg,
   openScreen,
   pauseShown,
   search,
   stopTimers,
 } from './support/actions';
-import { button, field, group, heading, row, sheet, shown, tab } from './support/controls';
+import { button, field, group, heading, radio, row, sheet, shown, tab } from './support/controls';
 import { rowNames } from './support/figures';
 import { expect, test } from './support/test';
 
@@ -152,6 +153,20 @@ test('All keywords shows its progress, and names a campaign that failed', async 
   await expect(page.getByRole('progressbar', { name: '8 of 9 campaigns' })).toBeVisible();
   await expect(button(page, 'Pause budget planner')).toBeVisible();
   await expect(shown(page, 'Pennywell US Generic › Budgeting Core').first()).toBeVisible();
+});
+
+test('on All keywords, Show all clears both the search and the filter', async ({ page, standIn }) => {
+  await openOrg(page, standIn);
+  await openAllKeywords(page);
+  await radio(page, /^Paused/).click();
+  await expect(row(page, 'debt payoff')).toBeVisible();
+  await search(page, 'knitting');
+
+  await button(page, 'Show all').click();
+
+  await expect(field(page, 'Search by name')).toBeHidden();
+  await expect(radio(page, /^All/)).toBeChecked();
+  await expect(row(page, 'budget planner')).toBeVisible();
 });
 
 test('findings of both levels can be paused together', async ({ page, standIn }) => {
