@@ -36,6 +36,8 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Jest's module factories and resets need require.
   { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads what a fixture needs from its pattern, even when that is nothing.
+  { files: tests, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 
   forSource(onPhone, {
     'no-console': 'error',
