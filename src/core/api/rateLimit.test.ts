@@ -72,10 +72,10 @@ test.each([
 });
 
 test('reads that wait to be retried keep no slot from writes', async () => {
-  const { read, pause, sent, writes, standIn, clock } = await startRig();
+  const { read, pause, sent, writes, standIn, clock, events } = await startRig();
   standIn.inject({ times: 5, fault: tooMany(30) });
   const calls = times(5, () => read());
-  await until(() => standIn.requests.length === 5);
+  await until(() => standIn.requests.length === 5 && events.length > 0);
   await settle();
   const held = standIn.inject({ times: 6, fault: { type: 'hold-reply' } });
   calls.push(...times(6, () => pause()));
