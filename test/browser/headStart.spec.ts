@@ -1,13 +1,12 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { connect, openOrg } from './support/actions';
 import { button, heading, row } from './support/controls';
+import { CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
-
-const CAMPAIGN = 'Pennywell US Generic';
 
 test('a screen’s requests leave before the screen is built', async ({ page, standIn }) => {
   await openOrg(page, standIn);
-  await button(page, /need attention$/).waitFor();
+  await button(page, '4 need attention').waitFor();
   const screenWasUp = await page.evaluateHandle(() => {
     const atEachSend: boolean[] = [];
     const { send } = XMLHttpRequest.prototype;
@@ -21,7 +20,7 @@ test('a screen’s requests leave before the screen is built', async ({ page, st
 
   await row(page, CAMPAIGN).click();
   await expect(heading(page, /^\d+ ad groups$/)).toBeVisible();
-  expect((await screenWasUp.jsonValue()).slice(0, 2)).toEqual([false, false]);
+  await expect.poll(async () => (await screenWasUp.jsonValue()).slice(0, 2)).toEqual([false, false]);
 });
 
 test('the only organization is read while the picker shows', async ({ page, standIn }) => {
