@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { loaded, setClocks } from '../../test/browser/support/actions';
 import { button } from '../../test/browser/support/controls';
+import { scrollOn } from '../../test/browser/support/gestures';
 import type { StandIn } from '../stand-in/standIn';
 import type { Device } from './devices';
 import { scaleText } from './textScale';
@@ -8,6 +9,8 @@ import { scaleText } from './textScale';
 /** 9:41 in Los Angeles. The sample figures follow the date, so every tour sees the same ones. */
 const START = '2027-03-10T17:41:00Z';
 const MOST_SCROLLS = 100;
+/** The browser's list reports that it has stopped after 100 ms, and FlashList forgets its speed 100 ms later. */
+const FRAMES_AFTER_FLING = 15;
 
 export const SCHEMES = ['light', 'dark'] as const;
 export type Scheme = (typeof SCHEMES)[number];
@@ -36,14 +39,15 @@ interface Outing {
 }
 
 /** Waits for the page to stop changing. What pulses never stops, so the wait also ends by itself. */
-function settle(page: Page): Promise<void> {
-  return page.evaluate(async () => {
+function settle(page: Page, frames = 5): Promise<void> {
+  return page.evaluate(async (enough) => {
     let quietFrames = 0;
     const observer = new MutationObserver(() => (quietFrames = 0));
     observer.observe(document, { attributes: true, characterData: true, childList: true, subtree: true });
-    for (let frame = 0; frame < 60 && quietFrames++ < 5; frame++) await new Promise(requestAnimationFrame);
+    for (let frame = 0; frame < 60 && quietFrames++ < enough; frame++)
+      await new Promise(requestAnimationFrame);
     observer.disconnect();
-  });
+  }, frames);
 }
 
 /** A list mounts only the rows near the screen. At its end, the search starts again from the top. */
@@ -51,15 +55,10 @@ async function find(page: Page, target: Locator): Promise<Locator> {
   await settle(page);
   if ((await target.count()) === 0) await loaded(page);
   for (let scrolls = 0; scrolls < MOST_SCROLLS && (await target.count()) === 0; scrolls++) {
-    await page.evaluate(() => {
-      const list = document
-        .elementsFromPoint(innerWidth / 2, innerHeight / 2)
-        .find((element) => getComputedStyle(element).overflowY === 'auto');
-      if (!list) return;
-      const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
-      list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight / 2;
-    });
+    await scrollOn(page, 0.5);
     await settle(page);
+    // A list that takes a jump for a fling mounts rows far ahead, and soon hands their cells to other rows.
+    if ((await target.count()) > 0) await settle(page, FRAMES_AFTER_FLING);
   }
   return target.first();
 }

@@ -12,6 +12,7 @@ import {
 } from './support/actions';
 import { button, field, group, heading, radio, row, sheet, shown, tab } from './support/controls';
 import { rowNames } from './support/figures';
+import { scrollOn } from './support/gestures';
 import { expect, test } from './support/test';
 
 /** The account "Garden", whose campaigns have spent these amounts. */
@@ -51,15 +52,15 @@ test('all 120 campaigns are listed, idle ones too, about a screenful at a time',
     const names = await rowNames(page);
     mostMounted = Math.max(mostMounted, names.length);
     names.forEach((name) => unseen.delete(name));
-    await button(page, `Pause ${names.at(-1)}`)
-      .or(button(page, `Resume ${names.at(-1)}`))
-      .evaluateAll(([last]) => last?.scrollIntoView({ block: 'center' }));
+    // A row that is passed over between two looks is met the next time round.
+    await scrollOn(page, 1);
     return unseen.size;
   };
   await expect.poll(lookFurther, { intervals: [20], timeout: 90_000 }).toBe(0);
 
   expect(mostMounted).toBeLessThan(20);
-  await expect(group(page, 'Spend, 0.00 USD').first()).toBeVisible();
+  await search(page, 'Pennywell KZ Budgeting');
+  await expect(group(page, 'Spend, 0.00 USD')).toHaveCount(1);
 });
 
 test('a list can be searched, sorted and filtered, and Select all takes what is shown', async ({

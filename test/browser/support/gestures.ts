@@ -4,7 +4,7 @@ import { stopTimers } from './actions';
 /** Hovering waits until the target is in view, still and uncovered. */
 async function restOn(target: Locator) {
   await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
+  const { x, y, width, height } = await target.evaluate((element) => element.getBoundingClientRect());
   return { x: x + width / 2, y: y + height / 2, right: x + width };
 }
 
@@ -25,6 +25,18 @@ export async function swipe(page: Page, target: Locator) {
   const { right, y } = await restOn(target);
   await page.mouse.move(right - 8, y);
   await dragTo(page, Math.max(right - 188, 0), y);
+}
+
+/** Scrolls the list in the middle of the screen down. From its end it goes back to the top. */
+export function scrollOn(page: Page, screenfuls: number) {
+  return page.evaluate((share) => {
+    const list = document
+      .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+      .find((element) => getComputedStyle(element).overflowY === 'auto');
+    if (!list) return;
+    const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+    list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight * share;
+  }, screenfuls);
 }
 
 /** Taps the target's right half twice, 150 ms apart by the page's clock, however busy the machine is. */
