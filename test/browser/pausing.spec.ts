@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
-import { confirm, drill, openAllKeywords, openScreen, press, search } from './support/actions';
+import { confirm, dismissToast, drill, openAllKeywords, openScreen, press, search } from './support/actions';
 import { button, row, sentence, sheet, toast } from './support/controls';
 import { countTaps, swipe } from './support/gestures';
 import { PUT, writes } from './support/requests';
@@ -167,6 +167,24 @@ test('the control of an automated ad group says why it cannot be paused', async 
   await expect(toast(page, 'only its name can change')).toBeVisible();
   await expect(sheet(page)).toBeHidden();
   expect(writes(standIn)).toEqual([]);
+});
+
+test('a change’s details return when its Undo is cancelled, and go once it is confirmed', async ({
+  page,
+}) => {
+  await button(page, `Pause ${CAMPAIGN}`).click();
+  await confirm(page);
+  await dismissToast(page);
+  await openScreen(page, 'Activity');
+  await button(page, new RegExp(`^Pause ${CAMPAIGN} Campaign`)).click();
+
+  await press(page, 'Undo');
+  await press(page, 'Cancel');
+  await press(page, 'Undo');
+  await confirm(page);
+
+  await expect(toast(page, `Resumed ${CAMPAIGN}`)).toBeVisible();
+  await expect(sheet(page)).toBeHidden();
 });
 
 test('Undo goes through the sheet, from the toast and from Activity, which reads offline', async ({

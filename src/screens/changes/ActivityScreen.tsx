@@ -19,8 +19,11 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactEl
   const batches = useAppSelector((state) => selectActivity(state, orgId));
   const [openedAt] = useState(Date.now);
   const rows = useMemo(() => activitySections(batches, openedAt), [batches, openedAt]);
-  const [openId, setOpenId] = useState<string>();
-  const close = (): void => setOpenId(undefined);
+  const [opened, setOpened] = useState<{ id: string; newestId?: string }>();
+  const close = (): void => setOpened(undefined);
+  // A confirmed Undo or Retry adds a batch, and the details that led to it have then done their job.
+  const newestId = batches[0]?.id;
+  const openId = opened?.newestId === newestId ? opened?.id : undefined;
 
   return (
     <Screen
@@ -30,7 +33,7 @@ export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactEl
     >
       <SectionedList
         rows={rows}
-        renderRow={(batch) => <ActivityRow batch={batch} onOpen={setOpenId} />}
+        renderRow={(batch) => <ActivityRow batch={batch} onOpen={(id) => setOpened({ id, newestId })} />}
         empty={
           <EmptyState
             icon="time-outline"
