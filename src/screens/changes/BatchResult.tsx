@@ -21,14 +21,13 @@ import { useFollowUps } from './useFollowUps';
 
 const UNANSWERED = 'What Apple did not answer may still go through. Adtiller keeps checking for two minutes.';
 
-/** One line for each item. What went wrong comes first. */
-function itemSteps(items: readonly Item[], objects: ObjectView): (Step & { place: string })[] {
-  return [...items.filter(({ reason }) => reason), ...items.filter(({ reason }) => !reason)].map(
-    ({ change, outcome, reason }) => {
-      const { name, place } = describeLine(change, objects);
-      return { label: name, place, outcome, detail: reason };
-    },
-  );
+function faultsFirst(items: readonly Item[]): Item[] {
+  return [...items.filter(({ reason }) => reason), ...items.filter(({ reason }) => !reason)];
+}
+
+function stepOf({ change, outcome, reason }: Item, objects: ObjectView): Step & { place: string } {
+  const { name, place } = describeLine(change, objects);
+  return { label: name, place, outcome, detail: reason };
 }
 
 function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): ReactElement {
@@ -45,7 +44,7 @@ function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): Reac
   ];
 
   return (
-    <SheetList
+    <SheetList<Step | Item>
       icon={icon}
       title={title}
       subtitle={detail}
@@ -59,8 +58,8 @@ function Result({ batch, onClose }: { batch: Batch; onClose: () => void }): Reac
           </ButtonRow>
         </>
       }
-      rows={plan ? creationSteps(plan, batch) : itemSteps(items, objects)}
-      renderRow={(step) => <StepRow step={step} running={running} />}
+      rows={plan ? creationSteps(plan, batch) : faultsFirst(items)}
+      renderRow={(row) => <StepRow step={'change' in row ? stepOf(row, objects) : row} running={running} />}
     >
       {running && !plan && items.length > 1 && (
         <ProgressBar
