@@ -51,16 +51,24 @@ function ToastCard({
   const styles = useLook(toastLook);
   const { ink } = usePalette().tones[tone];
   const { width, fontScale } = useWindowDimensions();
-  const tall = (title.length + detail.length) * fontScale > width * FITS_TWO_LINES;
+  const long = (title.length + detail.length) * fontScale > width * FITS_TWO_LINES;
+  // Good news keeps within the header, since its detail only repeats the sheet. A setback takes the room it needs.
+  const brief = long && tone === 'success';
+  const tall = long && !brief;
   return (
     <View style={[styles.card, useIsTablet() ? styles.centered : styles.besideBack, { borderColor: ink }]}>
       <View accessible role="alert" style={styles.message}>
         <Icon name={toneIcons[tone]} color={ink} />
         <View style={styles.lines}>
-          <AppText variant="control" tone={tone} numberOfLines={3} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+          <AppText
+            variant="control"
+            tone={tone}
+            numberOfLines={brief ? 2 : 3}
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          >
             {title}
           </AppText>
-          {detail ? (
+          {detail && !brief ? (
             <AppText variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {detail}
             </AppText>
@@ -114,5 +122,5 @@ const toastLook = ({ palette, radius, shadow }: Look) =>
     },
     lines: { flex: 1 },
     beside: { marginRight: -space.sm },
-    stacked: { flexDirection: 'column-reverse', alignItems: 'center' },
+    stacked: { flexDirection: 'column-reverse', alignItems: 'center', paddingRight: space.xs },
   });

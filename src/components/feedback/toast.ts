@@ -6,7 +6,7 @@ import type { Tone } from '@/theme/palette';
 export interface ToastMessage {
   tone: Tone;
   title: string;
-  /** Shown in full, however long. */
+  /** Never cut short. A success leaves it out when there is no room. */
   detail?: string;
   action?: { label: string; onPress: () => void };
 }

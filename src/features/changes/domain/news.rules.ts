@@ -47,6 +47,13 @@ function setbackTitle(batch: Batch, stillRunning: number): string {
   return standing === 'not-applied' ? `Not ${done}` : STANDING_LABELS[standing];
 }
 
+/** What a setback is about. Under "Not paused", the name says enough. */
+function leadOf(batch: Batch): string {
+  const only = batch.items.length === 1 && !batch.pauseAll ? batch.items[0] : undefined;
+  const refusedStatus = only?.outcome === 'not-applied' && only.change.kind === 'status' && only.change;
+  return refusedStatus ? shortName(refusedStatus.target) : batchSummary(batch).title;
+}
+
 /** `stillRunning` counts the campaigns that a Pause all has not certainly stopped. */
 export function batchNews(batch: Batch, stillRunning: number): News {
   const { id: batchId, items } = batch;
@@ -60,7 +67,7 @@ export function batchNews(batch: Batch, stillRunning: number): News {
   }
 
   const title = setbackTitle(batch, stillRunning);
-  const detail = `${shortened(summary.title)}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
+  const detail = `${shortened(leadOf(batch))}: ${items.find((item) => item.reason)?.reason ?? summary.detail}`;
   if (standing === 'not-applied' || standing === 'partly-applied') {
     // With no campaign made, the way on is the wizard's draft, which may have been corrected by then.
     const backToDraft = creationOf(batch)?.campaignId === null;
