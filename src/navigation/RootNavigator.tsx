@@ -28,12 +28,14 @@ import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
 import type { StackParams } from './routes.types';
 import { TabsNavigator } from './TabsNavigator';
+import { useOrientation } from './useOrientation';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootNavigator(): ReactElement {
   const entry = useAppSelector(selectEntry);
   const orgId = useAppSelector((state) => selectActiveOrg(state)?.orgId);
+  const orientation = useOrientation();
 
   // A new key drops every screen and sheet, so nothing of one organization shows under another.
   return (
@@ -44,7 +46,7 @@ export function RootNavigator(): ReactElement {
     >
       <SheetProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, orientation }}
           screenLayout={({ children, navigation }) => (
             <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
               {children}
