@@ -171,6 +171,24 @@ test('a failed report never shows as zero, and Retry brings the figures', async 
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('a failed refresh keeps the figures, and says beside their dates how old they are', async ({
+  page,
+  standIn,
+}) => {
+  await openOrg(page, standIn);
+  await loaded(page);
+  const fault = { type: 'error', status: 500, message: 'Reports are down.' } as const;
+  standIn.inject({ match: { path: CAMPAIGN_REPORT }, times: Infinity, fault });
+
+  await button(page, 'Refresh').click();
+  await expect(shown(page, /^Not refreshed since 3:0\d/)).toBeVisible();
+  await expect(group(page, /^Total spend, \d/)).toBeVisible();
+
+  standIn.clearFaults();
+  await button(page, 'Retry').click();
+  await expect(shown(page, /^Updated 3:0\d/)).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ startAt: null });
 
@@ -230,7 +248,7 @@ test('Acceptance check 10: Offline', async ({ page, context, standIn }) => {
 
   await button(page, 'Back').click();
   await row(page, 'Pennywell Discovery').click();
-  await expect(heading(page, 'Not saved on this device')).toBeVisible();
+  await expect(heading(page, 'Not available offline')).toBeVisible();
 
   standIn.clearFaults();
   await context.setOffline(false);

@@ -37,7 +37,7 @@ export async function offline({ page, standIn, tap, stop }: Walker): Promise<voi
   await tap(row(page, CAMPAIGN));
   await stop('offline-campaign', heading(page, CAMPAIGN));
   await tap('Negatives');
-  await stop('offline-not-saved', heading(page, 'Not saved on this device'));
+  await stop('offline-not-saved', heading(page, 'Not available offline'));
 }
 
 export async function crashing({ page, standIn, tap, stop }: Walker): Promise<void> {

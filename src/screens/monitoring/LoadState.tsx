@@ -16,7 +16,7 @@ export function Absence({ view, children }: { view: ScopeView; children: ReactNo
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Not saved on this device"
+        title="Not available offline"
         detail="It will load by itself once Apple can be reached."
       />
     );
@@ -47,7 +47,7 @@ export function LoadNotice({ view }: { view: ScopeView }): ReactElement | null {
     );
   }
   if (loading) return null;
-  if (lacking) return <Notice tone="neutral" text="Some of this is not saved on this device." />;
+  if (lacking) return <Notice tone="neutral" text="Some of this is not available offline." />;
   if (!shortfall) return null;
   if (shortfall === 'cut') {
     const kept = view.reading.scope.of === 'negatives' ? 'first rows' : 'top spenders';

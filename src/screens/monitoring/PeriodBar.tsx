@@ -19,6 +19,8 @@ export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeVie
   const now = useAppSelector((state) => state.monitoring.view.now);
   const tablet = useIsTablet();
   const behind = reading.day !== reading.holdings.today;
+  // The notice that gives the reason may be a scroll away.
+  const stale = standing.failure !== undefined && !standing.lacking;
   const caption = { muted: true, variant: 'label', maxFontSizeMultiplier: FIXED_TEXT_SCALE } as const;
 
   return (
@@ -40,7 +42,9 @@ export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeVie
           {datesCaption(reading, org.timeZone)}
         </AppText>
         {standing.age !== null && (
-          <AppText {...caption}>{`Updated ${formatMoment(standing.age, now)}`}</AppText>
+          <AppText {...caption} tone={stale ? 'error' : undefined}>
+            {`${stale ? 'Not refreshed since' : 'Updated'} ${formatMoment(standing.age, now)}`}
+          </AppText>
         )}
       </View>
     </View>
