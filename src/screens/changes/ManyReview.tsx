@@ -14,6 +14,7 @@ import type { ReviewLine } from '@/features/changes/domain/review.rules';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { ConfirmFooter } from './ConfirmFooter';
+import { ConfirmNotice } from './ConfirmNotice';
 import { ItemRow } from './ItemRow';
 import { SheetList } from './SheetList';
 import { ShiftView } from './ShiftView';
@@ -70,6 +71,7 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
       rows={[...lines.filter(({ obstacle }) => !obstacle), ...lines.filter(({ obstacle }) => obstacle)]}
       renderRow={(line) => <LineRow line={line} review={review} />}
     >
+      <ConfirmNotice review={review} place="body" />
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}

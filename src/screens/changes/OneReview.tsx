@@ -15,6 +15,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { space } from '@/theme/scales';
 
 import { ConfirmFooter } from './ConfirmFooter';
+import { ConfirmNotice } from './ConfirmNotice';
 import { ShiftView } from './ShiftView';
 import { useSpendText } from './useSpendText';
 
@@ -40,6 +41,7 @@ export function OneReview({ review, line }: { review: Review; line: ReviewLine }
       subtitle={subject}
       footer={<ConfirmFooter review={review} />}
     >
+      <ConfirmNotice review={review} place="body" />
       {obstacle && <Notice tone="warning" text={obstacle} />}
       {!obstacle && warnings.map((warning) => <Notice key={warning} tone="warning" text={warning} />)}
       {shifts.length > 0 && (
