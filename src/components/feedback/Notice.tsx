@@ -23,6 +23,9 @@ interface NoticeProps {
   onDismiss?: () => void;
 }
 
+/** So few characters fit beside both buttons on the narrowest phone. */
+const SHORT_TEXT = 12;
+
 /** A tinted line that says what needs knowing, and can lead to it or act on it. */
 export function Notice({ tone, text, detail, icon, onPress, action, onDismiss }: NoticeProps): ReactElement {
   const styles = useLook(noticeLook);
@@ -31,7 +34,8 @@ export function Notice({ tone, text, detail, icon, onPress, action, onDismiss }:
   const alert = tone === 'error';
   useAnnouncement(alert ? text : null);
 
-  const messageStyle = [styles.message, largeText && action && styles.ownLine];
+  const short = !detail && text.length <= SHORT_TEXT;
+  const messageStyle = [styles.message, short && styles.short, largeText && action && styles.ownLine];
   const message = (
     <>
       <Icon name={icon ?? toneIcons[tone]} size={18} color={ink} />
@@ -100,6 +104,7 @@ const noticeLook = ({ palette, radius, size, space }: Look) =>
       alignItems: 'center',
     },
     buttons: { flexDirection: 'row', alignItems: 'center' },
+    short: { flexBasis: 110, paddingRight: 0 },
     ownLine: { flexBasis: '100%' },
     lines: { flex: 1, gap: 2 },
     action: { minHeight: size.target, justifyContent: 'center', paddingVertical: 6 },

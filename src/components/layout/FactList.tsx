@@ -24,8 +24,15 @@ export function FactList({ facts }: FactListProps): ReactElement {
 
 const factLook = ({ palette, space, type }: Look) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, rowGap: 2, paddingVertical: 10 },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: space.gutter,
+      rowGap: 2,
+      paddingVertical: 10,
+    },
     ruled: { borderBottomWidth: 1, borderColor: palette.hairline },
     label: { ...type.detail, flexShrink: 1, color: palette.inkMuted },
-    value: { ...type.control, flexGrow: 1, flexShrink: 1, color: palette.ink, textAlign: 'right' },
+    value: { ...type.control, flexShrink: 1, color: palette.ink, textAlign: 'left' },
   });

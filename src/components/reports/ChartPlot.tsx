@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { G, Line, Svg, Text } from 'react-native-svg';
 
 import type { MetricName } from '@/features/ads/domain/report.types';
 import { usePalette } from '@/theme/look';
+import { FIXED_TEXT_SCALE } from '@/theme/scales';
 import { font } from '@/theme/typography';
 
 import { axisLabel, axisTicks, plotValue, type ChartPoint } from './chart.rules';
@@ -40,13 +41,17 @@ export function ChartPlot({
   onTouch,
 }: ChartPlotProps): ReactElement {
   const palette = usePalette();
+  const textScale = Math.min(useWindowDimensions().fontScale, FIXED_TEXT_SCALE);
   const values = series.map((point) => plotValue(point, metric));
   const known = values.filter((value) => value !== null);
   const ticks = axisTicks(Math.max(limit ?? 0, ...known), known.every(Number.isInteger));
 
   const last = series.length - 1;
   const baseline = height - MARGIN.bottom;
-  const axis = labelRoom(ticks.map((tick) => tick.label));
+  const axis = labelRoom(
+    ticks.map((tick) => tick.label),
+    textScale,
+  );
   const span = width - axis - MARGIN.first - MARGIN.last;
   const pitch = span / Math.max(last, 1);
   const firstX = axis + MARGIN.first + (last === 0 ? span / 2 : 0);
@@ -61,7 +66,10 @@ export function ChartPlot({
       label: axisLabel(at, today, series.length),
     };
   });
-  const widest = labelRoom(spots.slice(0, -1).map((spot) => spot.label));
+  const widest = labelRoom(
+    spots.slice(0, -1).map((spot) => spot.label),
+    textScale,
+  );
   const spacing = series.length > MOST_DOTS ? 1.3 : 1;
   // Labels are counted back from the newest, which always has one.
   const labelEvery = Math.ceil((widest * spacing) / pitch);
@@ -86,7 +94,7 @@ export function ChartPlot({
                 y={yOf(value) + 4}
                 textAnchor="end"
                 fontFamily={font.medium}
-                fontSize={LABEL.size}
+                fontSize={LABEL.size * textScale}
                 fill={palette.inkMuted}
               >
                 {label}
@@ -130,7 +138,7 @@ export function ChartPlot({
                     y={height - 4}
                     textAnchor="middle"
                     fontFamily={chosen ? font.bold : font.medium}
-                    fontSize={LABEL.size}
+                    fontSize={LABEL.size * textScale}
                     fill={chosen ? palette.ink : palette.inkMuted}
                   >
                     {spot.label}
@@ -145,6 +153,6 @@ export function ChartPlot({
   );
 }
 
-function labelRoom(labels: string[]): number {
-  return Math.max(0, ...labels.map((label) => label.length)) * LABEL.character + LABEL.gap + 2;
+function labelRoom(labels: string[], textScale: number): number {
+  return Math.max(0, ...labels.map((label) => label.length)) * LABEL.character * textScale + LABEL.gap + 2;
 }

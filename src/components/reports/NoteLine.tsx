@@ -24,4 +24,7 @@ export function NoteLine({ tone, text }: Note): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: 5 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  text: { flex: 1 },
+});
