@@ -167,7 +167,7 @@ describe('the check', () => {
       lines: [{ change, warning }],
       world,
     } = await open(proposeStatus([keyword], 'ENABLED'));
-    expect(warning).toBe('Nothing will serve yet: its campaign, Pennywell US Generic, is paused.');
+    expect(warning).toBe('It will not serve yet: its campaign, Pennywell US Generic, is paused.');
     expect(
       kindOf(change)
         .describe(change, world)
@@ -181,7 +181,7 @@ describe('the check', () => {
     await make(proposeStatus([ended], 'PAUSED'));
 
     const { lines } = await open(proposeStatus([ended], 'ENABLED'));
-    expect(lines[0].warning).toBe('Nothing will serve: its end date has passed.');
+    expect(lines[0].warning).toBe('It will not serve: its end date has passed.');
   });
 });
 

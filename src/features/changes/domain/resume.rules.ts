@@ -32,11 +32,11 @@ export function idleWarning(object: Pausable, { objects, now }: World): string |
   const its = (owner: Pausable): string => `its ${levelNoun(owner.level)}`;
 
   const paused = parents.find((parent) => parent.status === 'PAUSED');
-  if (paused) return `Nothing will serve yet: ${its(paused)}, ${nameOf(paused)}, is paused.`;
+  if (paused) return `It will not serve yet: ${its(paused)}, ${nameOf(paused)}, is paused.`;
 
   const ended = [object, ...parents].find((owner) => 'endTime' in owner && (owner.endTime ?? now) < now);
   if (!ended) return undefined;
-  return `Nothing will serve: ${ended === object ? 'its' : `${its(ended)}’s`} end date has passed.`;
+  return `It will not serve: ${ended === object ? 'its' : `${its(ended)}’s`} end date has passed.`;
 }
 
 /** `seen` is the stake that the user saw before the check. */
