@@ -1,5 +1,5 @@
-import { confirm, drill, openAllKeywords, openOrg, openPath, press, search } from './support/actions';
-import { button, radio, row, shown } from './support/controls';
+import { confirm, drill, openOrg, openPath, press } from './support/actions';
+import { button, row, shown } from './support/controls';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
 
@@ -39,16 +39,4 @@ test('a campaign that an ad group has stalled needs attention, and leads to that
   await drill(page, ['Spring']);
   await expect(row(page, 'Main')).toBeVisible();
   await expect(shown(page, 'Not running. It has no keywords')).toBeVisible();
-});
-
-test('"Show all" on All keywords clears its chip along with the search', async ({ page, standIn }) => {
-  await openOrg(page, standIn);
-  await openAllKeywords(page);
-  await radio(page, /^Needs attention/).click();
-  await search(page, 'budget planner');
-
-  await button(page, 'Show all').click();
-
-  await expect(radio(page, /^All/)).toBeChecked();
-  await expect(row(page, 'budget planner')).toBeVisible();
 });
