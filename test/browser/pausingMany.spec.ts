@@ -19,6 +19,7 @@ test('everything is paused in 2 taps, and restored in 2 after a restart', async 
   let taps = await countTaps(page);
   await proposePauseAll(page);
   await expect(sheet(page)).toContainText('These 11, and any other enabled campaign in Fernleaf Apps');
+  await expect(sheet(page).getByText(/^[\d.]+ USD today$/)).toHaveCount(11);
   await confirm(page);
   await expect(toast(page, 'All paused')).toBeVisible();
   expect([enabled(account), await taps()]).toEqual([[], 2]);

@@ -24,7 +24,7 @@ function LineRow({ line, review: { proposal, world } }: { line: ReviewLine; revi
   const dispatch = useAppDispatch();
   const { subject, obstacle, warning } = line;
   const { name, place, stake } = describeLine(line.change, world.objects);
-  const amount = useSpendText(proposal.orgId, line.change) ?? stake;
+  const amount = useSpendText(proposal, line.change) ?? stake;
 
   if (obstacle) return <ItemRow name={name} place={place} value="Left out" remark={obstacle} />;
   if (!proposal.unticked) return <ItemRow name={name} place={place} value={amount} remark={warning} />;

@@ -28,7 +28,7 @@ export function OneReview({ review, line }: { review: Review; line: ReviewLine }
   const { change, obstacle } = line;
   const kind = kindOf(change);
   const { title, subject, sentence, shifts, ...told } = kind.describe(change, review.world);
-  const spend = useSpendText(review.proposal.orgId, change);
+  const spend = useSpendText(review.proposal, change);
   const facts = spend ? [{ label: 'Spent', value: spend }, ...told.facts] : told.facts;
   const warnings = line.warning ? [line.warning, ...told.warnings] : told.warnings;
   const notes = subject.length > SHORT_SUBJECT ? [...told.notes, subject] : told.notes;

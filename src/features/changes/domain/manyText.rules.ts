@@ -31,8 +31,7 @@ function subjectText({ going, orgName, pauseAll }: Many): string {
 }
 
 function noteText({ pauseAll, unticked }: Many, pausing: boolean): string {
-  if (pauseAll)
-    return `Today’s biggest spender goes first. ${SERVING_LAG} You can resume exactly these campaigns afterwards.`;
+  if (pauseAll) return `${SERVING_LAG} You can resume exactly these campaigns afterwards.`;
   if (pausing) return SERVING_LAG;
   const doubt = ' A campaign starts unticked if it may have been paused before Pause all.';
   return `They can spend again as soon as Apple has resumed them.${unticked?.length ? doubt : ''}`;
