@@ -14,8 +14,8 @@ import { FIXED_TEXT_SCALE, size, space } from '@/theme/scales';
 
 import { presentToast, type ToastMessage } from './toast';
 
-/** The characters that fit two lines beside both buttons, for each point of the window's width. */
-const FITS_TWO_LINES = 72 / 390;
+/** In points: what margins and buttons take of the window, and what each character on two lines adds. */
+const TWO_LINES = { fixed: 200, character: 2.65 };
 
 const config: ToastConfig = {
   // A hidden toast is only moved off screen, where a screen reader would still find it.
@@ -51,7 +51,8 @@ function ToastCard({
   const styles = useLook(toastLook);
   const { ink } = usePalette().tones[tone];
   const { width, fontScale } = useWindowDimensions();
-  const long = (title.length + detail.length) * fontScale > width * FITS_TWO_LINES;
+  const needed = TWO_LINES.fixed + TWO_LINES.character * (title.length + detail.length) * fontScale;
+  const long = needed > Math.min(width, size.sheetWidth);
   // Good news keeps within the header, since its detail only repeats the sheet. A setback takes the room it needs.
   const brief = long && tone === 'success';
   const tall = long && !brief;
@@ -106,7 +107,7 @@ const toastLook = ({ palette, radius, shadow }: Look) =>
       borderRadius: radius.card,
       boxShadow: shadow.dock,
     },
-    centered: { width: 420 },
+    centered: { width: size.sheetWidth },
     besideBack: {
       alignSelf: 'stretch',
       marginLeft: space.gutter + size.target + 2,
