@@ -183,6 +183,7 @@ test('findings of both levels can be paused together', async ({ page, standIn })
 test('an organization with no campaigns offers Create', async ({ page, standIn }) => {
   await openOrg(page, standIn, 'Blank Slate', { premium: true });
   await expect(heading(page, 'No campaigns yet')).toBeVisible();
+  await expect(group(page, /^Total spend/)).toHaveCount(0);
 
   await button(page, 'Create').click();
 

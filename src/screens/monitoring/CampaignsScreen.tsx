@@ -18,6 +18,7 @@ export function CampaignsScreen(): ReactElement {
   const { navigate } = useNavigation();
   const view = useScope({ of: 'account' });
   const create = useGate('createCampaign', () => navigate('Tabs', { screen: 'Create' }));
+  const pauseAll = useGate('status', () => dispatch(proposePauseAll()));
   const list: ListProps = {
     lines: useLines(view.reading),
     noun: 'campaign',
@@ -29,19 +30,15 @@ export function CampaignsScreen(): ReactElement {
       action: { label: 'Create', ...create },
     },
   };
+  const blank = list.lines.length === 0 && !view.standing.lacking;
 
   return (
     <ReportScreen key={view.org.orgId} view={view} list={list}>
-      <TotalCard view={view} />
+      {!blank && <TotalCard view={view} />}
       <ActionRow>
         <ActionTile icon="key-outline" label="All keywords" onPress={() => navigate('AllKeywords')} />
         <ActionTile icon="time-outline" label="Activity" onPress={() => navigate('Activity')} />
-        <ActionTile
-          icon="pause-circle-outline"
-          label="Pause all"
-          disabled={!view.reachable}
-          onPress={() => void dispatch(proposePauseAll())}
-        />
+        <ActionTile icon="pause-circle-outline" label="Pause all" {...pauseAll} />
       </ActionRow>
       <NoticeLine view={view} />
     </ReportScreen>
