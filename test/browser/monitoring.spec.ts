@@ -161,6 +161,7 @@ test('a failed report never shows as zero, and Retry brings the figures', async 
   await openOrg(page, standIn);
 
   await expect(page.getByRole('alert')).toContainText('Reports are down.');
+  await expect(shown(page, /^Partly loaded/)).toBeVisible();
   await expect(button(page, 'Pause Pennywell Brand')).toBeEnabled();
   await expect(group(page, /spend,/i)).toHaveCount(0);
   await expect(page.getByText(/\b0\.00\b/)).toHaveCount(0);

@@ -64,7 +64,7 @@ export function CredentialsForm({ draft, onChange, scrollRef }: CredentialsFormP
             verbatim
             label={ID_LABELS[field]}
             hint={index === 0 ? 'Paste all three lines from Apple here to fill every ID.' : undefined}
-            placeholder={field === 'keyId' ? '36 characters' : 'SEARCHADS.…'}
+            placeholder={field === 'keyId' ? '36 characters' : 'SEARCHADS…'}
             value={draft[field]}
             error={shown[field]}
             onChangeText={(text) => onChange(enterId(draft, field, text))}

@@ -18,7 +18,7 @@ interface NoChartProps {
 }
 
 function reasonOf({ view, summary }: NoChartProps): string {
-  if (!summary.source) return 'Apple gives no hours for search terms. Choose 7d or 30d for a chart.';
+  if (!summary.source) return 'Apple has no hourly figures for search terms. Choose 7d or 30d for a chart.';
   if (!view.reachable) return 'The chart will load once Apple can be reached.';
   if (summary.missed) return 'This chart is elsewhere in a long report.';
   const failure = view.standing.chartFailure;

@@ -13,14 +13,18 @@ import { FIXED_TEXT_SCALE, space } from '@/theme/scales';
 
 import type { ScopeView } from './useScope';
 
+/** A failure is told here too, since the notice that gives its reason may be a scroll away. */
+function ageLead({ failure, lacking }: ScopeView['standing']): string {
+  if (!failure) return 'Updated';
+  return lacking ? 'Partly loaded' : 'Not refreshed since';
+}
+
 /** The period switch, over the real dates and the age of what is shown. */
 export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
   const dispatch = useAppDispatch();
   const now = useAppSelector((state) => state.monitoring.view.now);
   const tablet = useIsTablet();
   const behind = reading.day !== reading.holdings.today;
-  // The notice that gives the reason may be a scroll away.
-  const stale = standing.failure !== undefined && !standing.lacking;
   const caption = { muted: true, variant: 'label', maxFontSizeMultiplier: FIXED_TEXT_SCALE } as const;
 
   return (
@@ -42,8 +46,8 @@ export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeVie
           {datesCaption(reading, org.timeZone)}
         </AppText>
         {standing.age !== null && (
-          <AppText {...caption} tone={stale ? 'error' : undefined}>
-            {`${stale ? 'Not refreshed since' : 'Updated'} ${formatMoment(standing.age, now)}`}
+          <AppText {...caption} tone={standing.failure ? 'error' : undefined}>
+            {`${ageLead(standing)} ${formatMoment(standing.age, now)}`}
           </AppText>
         )}
       </View>

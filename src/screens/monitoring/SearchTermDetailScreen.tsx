@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '@/components/feedback/Badge';
 import { Notice } from '@/components/feedback/Notice';
 import { parentsCaption } from '@/features/ads/domain/parents.rules';
 import { sourceCaption } from '@/features/monitoring/domain/captions.rules';
@@ -18,7 +19,11 @@ export function SearchTermDetailScreen({ route: { params } }: ScreenProps<'Searc
   const row = knownTerm(holdings, params.campaignId, params.termKey);
   const parents = parentsCaption(params, holdings.objects);
   const header = row
-    ? { title: termName(row), subtitle: `${sourceCaption(row)}\n${parents}` }
+    ? {
+        title: termName(row),
+        subtitle: `${sourceCaption(row)}\n${parents}`,
+        badge: <Badge tone="neutral" label="Search term" />,
+      }
     : { title: 'Search term', subtitle: parents };
   return (
     <ReportScreen view={view} header={header}>
