@@ -26,13 +26,11 @@ export async function settings({ page, standIn, tap, scrollTo, stop }: Walker): 
   await tap('Back');
   await openTab(page, 'Settings');
   await stop('settings', button(page, 'Get Premium'));
+  await scrollTo(shown(page, /^Version/));
+  await stop('settings-end', shown(page, /^Version/));
   await tap('Get Premium');
   await stop('premium', button(page, /^Unlock for/));
-  await tap('Close');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await scrollTo(shown(page, 'Version'));
-  await stop('settings-end', shown(page, 'Version'));
-  await tap('Privacy statement');
+  await tap('Close', 'Privacy statement');
   await stop('privacy', heading(page, 'Privacy statement'));
   await tap('Back', button(page, /^Replace credentials/));
   await stop('replace-credentials', heading(page, 'Replace credentials'));
