@@ -66,7 +66,9 @@ test('Acceptance check 9: Wizard, Manage Bids', async ({ page, standIn }) => {
   await next(page);
   await expect(field(page, 'Campaign name')).toHaveValue(NAME);
   await button(page, 'Create campaign').click();
-  await expect(sheet(page)).toContainText(/United States, Canada.*20\.00 USD.*savings jar.*created paused/);
+  await expect(sheet(page)).toContainText(
+    /Paused until you resume it.*United States, Canada.*20\.00 USD.*savings jar.*created paused/,
+  );
   expect(writes(standIn)).toEqual([]);
   await confirm(page);
 

@@ -101,12 +101,15 @@ export const createCampaignKind: ProposableKind<CreateCampaign> = {
     const quiet = finishing
       ? 'Only what is missing is added. The campaign’s status stays as it is.'
       : 'It is created paused, and spends nothing until you resume it.';
+    // The note that says so is below the fold of a long plan.
+    const status =
+      finishing || plan.startNow ? [] : [{ label: 'Status', value: 'Paused until you resume it' }];
     return {
       title: finishing ? 'Finish campaign' : 'Create campaign',
       subject: typeset(subject),
       sentence: `${subject} will be ${finishing ? 'finished' : 'created'} at ${budget}, ${plan.startNow ? 'and started' : 'not started'}`,
       shifts: [],
-      facts: planFacts(plan, dayInZone(world.now, world.timeZone), world.timeZone),
+      facts: [...status, ...planFacts(plan, dayInZone(world.now, world.timeZone), world.timeZone)],
       warnings: plan.startNow ? [`It starts ${startText(plan, world)}, at ${budget}.`] : [],
       notes: [...(total.notes ?? []), ...(plan.startNow ? [] : [quiet])],
     };
