@@ -55,8 +55,8 @@ test('a term that is a keyword is marked, cannot be added twice, and warns befor
   await expect(card(page, TERM)).not.toContainText('Already');
 
   await button(term, 'Add as keyword').click();
-  await press(page, 'Apply');
   await expect(sheet(page).getByRole('alert')).toContainText('Already a keyword in this ad group');
+  await press(page, 'Apply');
   await press(page, 'Close');
 
   await button(term, 'Exclude').click();

@@ -67,6 +67,8 @@ export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => 
         autoCapitalize="none"
         autoCorrect={false}
         {...form.text('text', problems.text)}
+        // The term as it came is not half typed, so its problem need not wait.
+        {...(form.values.text === term.text && { error: problems.text })}
       />
       <MatchTypePicker
         hints={MATCH_HINTS}
