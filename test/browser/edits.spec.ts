@@ -28,6 +28,7 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
   await confirm(page);
   await expect(sheet(page)).toBeHidden();
   await expect(field(page, 'Daily budget')).toHaveValue('80,60');
+  await expect(page.getByText(/^Not saved: .*Not today\./)).toBeVisible();
 
   await button(page, 'Save').click();
   await confirm(page);

@@ -29,12 +29,18 @@ export function EditScreen({ object, form, edit, children }: EditScreenProps): R
   const [faulty] = Object.keys(edit.problems) as Field[];
   const unsaved = faulty !== undefined || fieldsOf(edit.patch).length > 0;
   const submission = faulty ? null : submitEdit(object, edit.patch);
-  const { button, done } = useSubmit({ kind: 'edit', submission, form, onDone: navigation.goBack });
+  const { button, done, refusedFor } = useSubmit({
+    kind: 'edit',
+    submission,
+    form,
+    onDone: navigation.goBack,
+  });
 
   // The field with the problem may be scrolled away, or under the keyboard.
   const footer = (
     <>
       {faulty && form.submitted && <NoteLine tone="error" text={`Check the ${FORM_LABELS[faulty]}.`} />}
+      {refusedFor && !button.busy && <NoteLine tone="error" text={`Not saved: ${refusedFor}`} />}
       <Button label="Save" {...button} disabled={button.disabled || !unsaved} />
     </>
   );

@@ -24,6 +24,8 @@ interface SubmitOptions {
 interface Submit {
   button: GatedPress & { busy: boolean };
   done: boolean;
+  /** Why Apple refused the values that the form still holds. */
+  refusedFor: string | undefined;
 }
 
 function selectRetried(state: RootState, refused: Batch): boolean {
@@ -37,10 +39,9 @@ export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Su
   const dispatch = useAppDispatch();
   const [stage, setStage] = useState<'editing' | 'busy' | 'done'>('editing');
   const [refusal, setRefusal] = useState<{ batch: Batch; entered: object }>();
+  const standing = refusal?.entered === form.entered ? refusal.batch : undefined;
   // The toast's Retry can save the very values that the form still holds.
-  const retried = useAppSelector(
-    (state) => refusal?.entered === form.entered && selectRetried(state, refusal.batch),
-  );
+  const retried = useAppSelector((state) => standing !== undefined && selectRetried(state, standing));
   const done = stage === 'done' || retried;
 
   // Through state, so that a late answer to a form that has gone cannot close whatever is open by then.
@@ -58,5 +59,5 @@ export function useSubmit({ kind, submission, form, onDone }: SubmitOptions): Su
     setStage(batch && !refused ? 'done' : 'editing');
   });
 
-  return { button: { ...gate, busy: stage !== 'editing' }, done };
+  return { button: { ...gate, busy: stage !== 'editing' }, done, refusedFor: standing?.items[0]?.reason };
 }
