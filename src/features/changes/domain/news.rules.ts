@@ -73,5 +73,9 @@ export function batchNews(batch: Batch, stillRunning: number): News {
     const backToDraft = creationOf(batch)?.campaignId === null;
     return { tone: 'error', title, detail, offer: backToDraft ? undefined : { action: 'retry', batchId } };
   }
-  return { tone: 'warning', title, detail: standing === 'not-confirmed' ? `${detail} Checking…` : detail };
+  return {
+    tone: 'warning',
+    title,
+    detail: standing === 'not-confirmed' ? `${detail} Adtiller keeps checking.` : detail,
+  };
 }

@@ -56,8 +56,7 @@ function endTimeIn({ totalBudget }: CampaignForm, { endTime }: Campaign, pace: P
 }
 
 function endHint(endTime: number | null, pace: Pace): string {
-  if (endTime === null)
-    return 'A total counts from today, and sets an end date. Leave it empty for no limit.';
+  if (endTime === null) return 'A total only sets an end date, counted from today. Leave it empty for none.';
   const date = endDateText(endTime, pace.timeZone);
   const total = totalUntil(endTime, pace);
   if (!total) return `The campaign ended on ${date}.`;
