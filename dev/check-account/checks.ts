@@ -13,6 +13,7 @@ import { mismatch } from './sums';
 type Reads = Omit<AdsApi, 'writes'>;
 
 const CAMPAIGNS = { level: 'campaign' } as const;
+const BY_DAY = { granularity: 'DAILY' } as const;
 
 /** Makes each kind of read once. Below the campaigns it follows one, to spare Apple's request limit. */
 class AccountCheck {
@@ -21,6 +22,7 @@ class AccountCheck {
   private readonly call: ReadCall;
   private readonly today: string;
   private readonly settled: Pick<ReportRequest, 'range' | 'currency'>;
+  private readonly byHour: Partial<ReportRequest>;
 
   constructor(ads: Reads, { orgId, timeZone, currency }: Org, findings: Findings) {
     this.ads = ads;
@@ -29,6 +31,7 @@ class AccountCheck {
     this.today = dayInZone(Date.now(), timeZone);
     // Today's figures move between one request and the next, so sums are taken up to yesterday.
     this.settled = { currency, range: periodRange('30D', shiftDay(this.today, -1)) };
+    this.byHour = { granularity: 'HOURLY', range: { start: this.settled.range.end, end: this.today } };
   }
 
   async run(): Promise<void> {
@@ -74,17 +77,24 @@ class AccountCheck {
     );
   }
 
+  /** What a chart of one keyword or search term asks for. */
+  private reportFew(name: string, scope: ReportScope, more: Partial<ReportRequest>): Promise<unknown> {
+    return this.findings.call(
+      `report a few ${name}`,
+      this.ads.report(this.call, { ...this.settled, scope, ...more, window: { offset: 0, size: 5 } }),
+    );
+  }
+
   private addUp(check: string, parts?: Pick<ReportRow, 'metrics'>[], whole?: ReportRow[]): void {
     if (!parts || !whole) this.findings.skip(check, 'a report failed');
     else if (parts.length + whole.length === 0) this.findings.skip(check, 'no activity');
-    else this.findings.record(check, mismatch(parts, whole));
+    else this.findings.recordSum(check, mismatch(parts, whole));
   }
 
   private async campaignReports(): Promise<ReportRow[] | undefined> {
-    const sinceYesterday = { start: this.settled.range.end, end: this.today };
     await this.report('campaigns for today', CAMPAIGNS, { range: periodRange('TODAY', this.today) });
-    await this.report('campaigns by hour', CAMPAIGNS, { range: sinceYesterday, granularity: 'HOURLY' });
-    const daily = await this.report('campaigns by day', CAMPAIGNS, { granularity: 'DAILY' });
+    await this.report('campaigns by hour', CAMPAIGNS, this.byHour);
+    const daily = await this.report('campaigns by day', CAMPAIGNS, BY_DAY);
     const totals = await this.report('campaigns', CAMPAIGNS);
     const days = daily?.flatMap((row) => row.series ?? []);
     this.addUp('days add up to the period', days, totals);
@@ -95,25 +105,25 @@ class AccountCheck {
     const scope = { level: 'adGroup', campaignId: campaign.id } as const;
     const [adGroup] = (await this.objects('ad groups', scope)) ?? [];
     if (adGroup) await this.findings.call('list ads', this.ads.listAds(this.call, adGroup.id));
+    await this.report('ad groups by hour', scope, this.byHour);
+    await this.report('ad groups by day', scope, BY_DAY);
     this.addUp('ad groups add up to their campaign', await this.report('ad groups', scope), total);
 
-    if (hasKeywords(campaign)) await this.keywordLevels(campaign.id, total);
+    if (hasKeywords(campaign)) await this.keywordLevels(campaign.id, adGroup?.id, total);
     else this.findings.skip('keywords and search terms', 'no search results campaign');
   }
 
-  private async keywordLevels(campaignId: number, total?: ReportRow[]): Promise<void> {
+  private async keywordLevels(campaignId: number, adGroupId?: number, total?: ReportRow[]): Promise<void> {
     const scope = { level: 'keyword', campaignId } as const;
     await this.objects('keywords', scope);
+    if (adGroupId !== undefined) {
+      const inGroup = this.ads.listObjects(this.call, { ...scope, adGroupId });
+      await this.findings.list("list an ad group's keywords", inGroup);
+    }
     await this.objects('negative keywords', { level: 'negative', campaignId });
-    await this.findings.call(
-      'report a few keywords by day',
-      this.ads.report(this.call, {
-        ...this.settled,
-        scope,
-        granularity: 'DAILY',
-        window: { offset: 0, size: 5 },
-      }),
-    );
+    await this.reportFew('keywords by hour', scope, this.byHour);
+    await this.reportFew('keywords by day', scope, BY_DAY);
+    await this.reportFew('search terms by day', { level: 'searchTerm', campaignId }, BY_DAY);
 
     const keywords = await this.report('keywords', scope);
     const terms = await this.report('search terms', { level: 'searchTerm', campaignId });

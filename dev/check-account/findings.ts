@@ -16,8 +16,10 @@ function describe(error: unknown): string {
 
 /** Prints a line for each check, with nothing in it that could not go into a public bug report. */
 export class Findings {
-  passed = 0;
   failed = 0;
+  private passed = 0;
+  private skipped = 0;
+  private sums = 0;
   readonly print: (line: string) => void;
 
   constructor(print: (line: string) => void) {
@@ -30,7 +32,20 @@ export class Findings {
     this.print(problem ? `  FAILED   ${check}: ${problem}` : `  passed   ${check}`);
   }
 
+  recordSum(check: string, problem: string | null): void {
+    this.sums += 1;
+    this.record(check, problem);
+  }
+
+  conclude(version: string | undefined): void {
+    this.print(
+      `\n${this.passed} passed, ${this.failed} failed, ${this.skipped} skipped (Adtiller ${version})`,
+    );
+    if (this.sums === 0) this.print('No figures were checked. That takes an account with recent activity.');
+  }
+
   skip(checks: string, reason: string): void {
+    this.skipped += 1;
     this.print(`  skipped  ${checks}: ${reason}`);
   }
 

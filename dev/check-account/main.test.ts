@@ -43,6 +43,7 @@ test('every read passes, nothing is written, and the output gives nothing away',
   expect(output).toContain('passed   search terms add up to their campaign');
   expect(output).toContain('skipped  the rest: not an App Store Advanced account');
   expect(output).toMatch(/\d\d passed, 0 failed/);
+  expect(output).not.toContain('No figures were checked');
   expect(status).toBe(0);
   expect(standIn.requests.filter((request) => request.isWrite)).toEqual([]);
 
@@ -52,7 +53,7 @@ test('every read passes, nothing is written, and the output gives nothing away',
 
 test("a failed call shows its status and code, and not Apple's sentence", async () => {
   const fault = { type: 'error', status: 400, code: 'INVALID_INPUT', message: 'Pennywell spent 12.50' };
-  standIn.inject({ match: { path: '/reports/apps/searchterms/query' }, fault });
+  standIn.inject({ match: { path: '/reports/apps/searchterms/query' }, times: Infinity, fault });
   const { status, output } = await check(JSON.stringify(loginTo(ACCOUNTS.typical)));
 
   expect(output).toContain('FAILED   report search terms: refused, HTTP 400, INVALID_INPUT');
@@ -61,9 +62,34 @@ test("a failed call shows its status and code, and not Apple's sentence", async 
   expect(status).toBe(1);
 });
 
+test('it makes the reads of the charts and of an ad group’s screen too', async () => {
+  const where = ({ path, body }) =>
+    body?.timeRange?.granularity ||
+    (path.endsWith('/v1/keywords/query') && body.filters[0].field === 'adGroupId');
+  standIn.inject({ match: { where }, times: Infinity, fault: { type: 'error', status: 400 } });
+  const { output } = await check(asPasted(loginTo(ACCOUNTS.euro)));
+
+  expect(output.match(/(?<=FAILED +)\S[^:]+/g)).toEqual([
+    'report campaigns by hour',
+    'report campaigns by day',
+    'report ad groups by hour',
+    'report ad groups by day',
+    "list an ad group's keywords",
+    'report a few keywords by hour',
+    'report a few keywords by day',
+    'report a few search terms by day',
+  ]);
+});
+
+test('it says so when there were no figures to check', async () => {
+  const { output } = await check(asPasted(loginTo(ACCOUNTS.empty)));
+
+  expect(output).toMatch(/0 failed, 2 skipped .*\nNo figures were checked/);
+});
+
 test('levels that do not add up fail', async () => {
   const fault = { type: 'reply', body: { result: {} } };
-  standIn.inject({ match: { path: '/reports/apps/adgroups/query' }, fault });
+  standIn.inject({ match: { path: '/reports/apps/adgroups/query' }, times: Infinity, fault });
   const { status, output } = await check(asPasted(loginTo(ACCOUNTS.euro)));
 
   expect(output).toContain('FAILED   ad groups add up to their campaign: spend too low');

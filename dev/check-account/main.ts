@@ -84,7 +84,7 @@ async function main(): Promise<void> {
   });
   const findings = new Findings(console.log);
   await checkAccounts(ads, readCredentials(file), findings);
-  console.log(`\n${findings.passed} passed, ${findings.failed} failed (Adtiller ${appConfig.version})`);
+  findings.conclude(appConfig.version);
   process.exitCode = findings.failed > 0 ? 1 : 0;
 }
 
