@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { type Day, dayNumberOf, daysBetween, localDay } from '../figures/calendar';
-import { type Figures, isIdle, sum } from '../figures/figures';
-import { type Level, Series, type Subject } from '../figures/traffic';
+import { type Figures, isIdle } from '../figures/figures';
+import type { Level, Series, Subject } from '../figures/traffic';
 import { demand } from '../http/reply';
 import type { Account } from '../state/account';
 import { type Campaign, SEARCH_RESULTS } from '../state/model';
@@ -31,7 +31,6 @@ const ReportQuery = v.strictObject({
   }),
   filters: Filters,
   sorting: Sorting,
-  options: v.optional(v.strictObject({ includeRows: v.array(v.picklist(['GRAND_TOTAL', 'EMPTY_METRICS'])) })),
   pagination: v.optional(v.strictObject({ offset: Offset, pageSize: pageSize(100, 5000) }), {
     pageSize: undefined,
   }),
@@ -78,10 +77,9 @@ function answerReport(level: Level, call: Call): object {
   checkLevel(level, query, campaign);
 
   const days = daysOf(query, account);
-  const includes = query.options?.includeRows ?? [];
   const idFilters = filters.filter(({ field }) => field === 'id');
-  const lines = linesOf(account, level, campaign?.id, days, includes.includes('EMPTY_METRICS')).filter(
-    ({ subject }) => idFilters.every((filter) => passes(subject, filter)),
+  const lines = linesOf(account, level, campaign?.id, days).filter(({ subject }) =>
+    idFilters.every((filter) => passes(subject, filter)),
   );
   sortRows(lines, query.sorting, SORT_KEYS);
 
@@ -95,18 +93,13 @@ function answerReport(level: Level, call: Call): object {
       granularMetrics: granularity && showGranular(series, days, granularity, currency),
     };
   });
-  const summary = includes.includes('GRAND_TOTAL')
-    ? {
-        grandTotal: showMetrics(sum(lines.map(({ total }) => total)), (campaign ?? account.profile).currency),
-      }
-    : undefined;
   return {
-    result: rows.length > 0 ? { rows, summary } : {},
+    result: rows.length > 0 ? { rows } : {},
     pagination: { ...pagination, totalCount: lines.length },
   };
 }
 
-function checkLevel(level: Level, { timeRange, options }: Query, campaign?: Campaign): void {
+function checkLevel(level: Level, { timeRange }: Query, campaign?: Campaign): void {
   if (level === 'keywords' || level === 'searchterms') {
     demand(
       campaign?.placement === SEARCH_RESULTS,
@@ -117,7 +110,6 @@ function checkLevel(level: Level, { timeRange, options }: Query, campaign?: Camp
   if (level === 'searchterms') {
     demand(timeRange.timeZone === 'ORTZ', 'timeRange.timeZone', 'Search term reports take ORTZ only.');
     demand(timeRange.granularity !== 'HOURLY', 'timeRange.granularity', 'Search term reports have no hours.');
-    demand(!options, 'options', 'Search term reports take no options.');
   }
 }
 
@@ -137,28 +129,15 @@ function daysOf({ timeRange: { start, end, timeZone, granularity } }: Query, acc
   );
 }
 
-/** An object with no activity has no line, unless `withIdle` asks for it. Deleted objects keep theirs. */
-function linesOf(
-  account: Account,
-  level: Level,
-  campaignId: number | undefined,
-  days: Day[],
-  withIdle: boolean,
-): Line[] {
-  const known = account.traffic.series(level, campaignId);
-  const entries = Array.from(known);
-  if (withIdle) {
-    const table = level === 'adgroups' ? account.adGroups : account.keywords;
-    const objects = level === 'campaigns' ? account.campaigns.list() : table.list({ campaignId });
-    for (const { id } of objects) if (!known.has(id)) entries.push([id, new Series([])]);
-  }
+/** An object with no activity has no line. Deleted objects keep theirs. */
+function linesOf(account: Account, level: Level, campaignId: number | undefined, days: Day[]): Line[] {
   const periodKey = JSON.stringify(days);
-  const lines = entries.map(([subject, series]) => ({
+  const lines = Array.from(account.traffic.series(level, campaignId), ([subject, series]) => ({
     subject,
     series,
     total: series.total(days, periodKey),
   }));
-  return withIdle ? lines : lines.filter(({ total }) => !isIdle(total));
+  return lines.filter(({ total }) => !isIdle(total));
 }
 
 export const reportRoutes: Routes = {
