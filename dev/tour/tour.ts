@@ -4,7 +4,7 @@ import { pausing, pausingMany } from './walks/control';
 import { creating } from './walks/creating';
 import { emptyAccount, longNames, mixedCurrencies, readOnly } from './walks/oddAccounts';
 import { crashing, offline, slowAndFailing } from './walks/trouble';
-import { bidding, editing, excluding } from './walks/tuning';
+import { automatedBidding, bidding, editing, excluding } from './walks/tuning';
 import { drillingDown, watching } from './walks/watching';
 
 /** Every screen, sheet and state. The screenshots and the browser tests both take this tour. */
@@ -23,6 +23,7 @@ export const TOUR: Record<string, Walk> = {
   emptyAccount,
   bidding,
   editing,
+  automatedBidding,
   excluding,
   creating,
   settings,

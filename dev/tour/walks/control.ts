@@ -26,6 +26,8 @@ export async function pausing({ page, standIn, tap, stop }: Walker): Promise<voi
   standIn.inject({ match: PUT, fault: { type: 'late' } });
   await tap(`Resume ${CAMPAIGN}`, 'Confirm');
   await stop('not-confirmed', button(page, '1 change is not confirmed'));
+  await tap(button(page, /more notices?$/));
+  await stop('notices', button(page, 'Fewer notices'));
   await page.reload();
   await tap('Activity');
   await stop('activity', shown(page, 'Not applied'));

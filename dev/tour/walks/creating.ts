@@ -20,7 +20,9 @@ export async function creating({ page, standIn, tap, stop }: Walker): Promise<vo
   await tap('Next');
   await stop('create-budget-problem', page.getByRole('alert'));
   await field(page, 'Daily budget').fill('20');
-  await tap('Next');
+  await tap(radio(page, 'Maximize Conversions'));
+  await stop('create-target-cpa', field(page, 'Target CPA'));
+  await tap(radio(page, 'Manage Bids'), 'Next');
   await field(page, 'Default bid').fill('1.10');
   await stop('create-ad-group', field(page, 'Default bid'));
   await tap('Next', 'Paste a list');

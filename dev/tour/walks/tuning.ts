@@ -48,11 +48,21 @@ export async function editing({ page, standIn, tap, stop }: Walker): Promise<voi
   await stop('placement', button(page, 'Apply'));
 }
 
+export async function automatedBidding({ page, standIn, tap, stop }: Walker): Promise<void> {
+  await openPath(page, standIn);
+  await tap(row(page, 'Pennywell Discovery'), 'Edit');
+  await stop('edit-automated-campaign', field(page, 'Target CPA'));
+  await tap('Back', row(page, 'Savings Themes'), row(page, 'savings goals'));
+  await stop('automated-keyword', heading(page, 'savings goals'));
+}
+
 export async function excluding({ page, standIn, tap, stop }: Walker): Promise<void> {
   await openPath(page, standIn);
   await tap(row(page, CAMPAIGN), 'Negatives');
   await stop('negatives', button(page, 'Remove jobs'));
-  await tap('Remove jobs');
+  await tap('Add negative keyword');
+  await stop('add-negative', button(page, 'Apply'));
+  await tap('Close', 'Remove jobs');
   await stop('confirm-remove-negative', readyToConfirm(page));
   await tap('Cancel', 'Back', row(page, AD_GROUP), 'Search terms', 'Add as keyword');
   await stop('add-keyword', heading(page, 'Add as keyword'));
