@@ -242,3 +242,35 @@ test('a swipe that is taken back uncovers Pause, and proposes nothing', async ({
   await expect(tile).toBeHidden();
   await expect(sheet(page)).toBeHidden();
 });
+
+test('a report that Apple cuts short says so, and gives no total', async ({ page, standIn }) => {
+  const [{ id }] = standIn.account(ACCOUNTS.typical).campaigns.list();
+  const rows = [{ metadata: { id }, totalMetrics: { localSpend: { amount: '4', currency: 'USD' } } }];
+  standIn.inject({
+    match: { path: '/reports/apps/campaigns/query' },
+    times: Infinity,
+    fault: { type: 'reply', body: { result: { rows }, pagination: { totalCount: 2 } } },
+  });
+  await openOrg(page, standIn);
+
+  await expect(shown(page, 'This list is incomplete')).toBeVisible();
+  await expect(group(page, 'Spend, 4.00 USD')).toBeVisible();
+  await expect(group(page, /^Total spend, \d/)).toBeHidden();
+});
+
+test('offline, a list that was too long to save whole says so', async ({ page, standIn, context }) => {
+  const path = ['Pennywell Worldwide', 'Long Tail'];
+  await openOrg(page, standIn, 'Northlight Studio');
+  await drill(page, path);
+  await expect(heading(page, '5,000 keywords')).toBeVisible();
+  await expect(shown(page, 'Only the top spenders')).toBeHidden();
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('objects:keyword')));
+
+  standIn.inject({ match: {}, fault: { type: 'unreachable' } });
+  await page.reload();
+  await group(page, /^Total spend, \d/).waitFor();
+  await context.setOffline(true);
+  await drill(page, path);
+
+  await expect(shown(page, 'Only the top spenders of this long list are saved.')).toBeVisible();
+});

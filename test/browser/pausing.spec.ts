@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { confirm, dismissToast, drill, openAllKeywords, openScreen, press, search } from './support/actions';
-import { button, row, sentence, sheet, toast } from './support/controls';
+import { button, row, sentence, sheet, shown, toast } from './support/controls';
 import { countTaps, swipe } from './support/gestures';
 import { PUT, writes } from './support/requests';
 import { CAMPAIGN } from './support/samples';
@@ -23,6 +23,7 @@ test('Acceptance check 5: Pause confirmation', async ({ page, standIn, account }
   await Promise.all([page.waitForResponse('**/v1/campaigns/query'), button(page, 'Refresh').click()]);
   await expect(button(page, 'Refresh')).toBeEnabled();
   await expect(button(page, `Resume ${CAMPAIGN}`)).toBeVisible();
+  await expect(shown(row(page, CAMPAIGN).locator('..'), /^Paused$/)).toBeVisible();
   expect(account.campaigns.find({ name: CAMPAIGN }).status).toBe('PAUSED');
 });
 
