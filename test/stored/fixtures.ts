@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const KEYCHAIN_PREFIX = 'adtiller.dev.keychain.';
+import { KEYCHAIN_PREFIX } from '../../dev/app/keychainFake';
 
 /** Of a keychain item only the shape is kept. Each text becomes the name of its field. */
 const blank = (field, value) => (typeof value === 'string' ? field : value);

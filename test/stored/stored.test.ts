@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { selectEntry } from '@/features/account/application/account.selectors';
+import { selectOrgLocked } from '@/features/account/application/orgLock.selectors';
 import { selectLog } from '@/features/changes/application/activity.selectors';
 import { ItemSchema } from '@/features/changes/domain/activity.types';
 import { batchSummary } from '@/features/changes/domain/batchText.rules';
@@ -8,14 +9,17 @@ import { ChangeSchema } from '@/features/changes/domain/change.types';
 import { packBatch } from '@/features/changes/domain/packing.rules';
 import { periodChosen } from '@/features/monitoring/application/view.slice';
 import { ENTRY_FORMAT } from '@/features/monitoring/domain/cache.rules';
-import { selectPremium } from '@/features/premium/application/premium.selectors';
+import { selectPending, selectPremium } from '@/features/premium/application/premium.selectors';
 import { selectDraft } from '@/features/wizard/application/wizard.selectors';
 
 import { BILLING_KEY } from '../../dev/app/billingFake';
+import { KEYCHAIN_PREFIX } from '../../dev/app/keychainFake';
+import { ACCOUNTS } from '../../dev/stand-in/standIn';
+import { version as release } from '../../package.json';
 import { startApp } from '../support/appHarness';
 import { load } from '../support/monitoring';
 import { searchSource } from '../support/sourceSearch';
-import { KEYCHAIN_PREFIX, linesOf, readFixtures } from './fixtures';
+import { linesOf, readFixtures } from './fixtures';
 
 const fixtures = readFixtures();
 
@@ -98,8 +102,36 @@ describe.each(fixtures)('what $file holds', (fixture) => {
   });
 });
 
+describe('what 1.1.0 holds only without premium, and so not in its fixture', () => {
+  const fixture = fixtures.find(({ file }) => file === '1.1.0.jsonl');
+  async function upgradeWith(fields) {
+    const storage = fixture.storage.map(([key, { data, ...rest }]) => [
+      key,
+      { ...rest, data: key in fields ? { ...data, ...fields[key] } : data },
+    ]);
+    return (await upgradeFrom({ ...fixture, storage })).getState();
+  }
+
+  test('opens with a purchase that waits for approval', async () => {
+    const state = await upgradeWith({ 'device/premium/': { owned: false, requestedAt: 1_800_000_000_000 } });
+    expect(selectPending(state, 1_800_000_060_000)).toBe(true);
+  });
+
+  test('opens with the organization that was kept over a second sign-in', async () => {
+    const state = await upgradeWith({
+      'device/premium/': { owned: false },
+      'account/orgs/': { activeOrgId: null, keptOrgId: ACCOUNTS.typical },
+    });
+    expect([ACCOUNTS.typical, ACCOUNTS.yen].map((id) => selectOrgLocked(state, id))).toEqual([false, true]);
+  });
+});
+
 describe('the newest fixture', () => {
-  const { storage, keychain, dataOf } = fixtures.at(-1);
+  const { file, storage, keychain, dataOf } = fixtures.at(-1);
+
+  test('is this release’s', () => {
+    expect(file).toBe(`${release}.jsonl`);
+  });
 
   test('holds every record format in the source, at its current version', () => {
     const declared = searchSource(/owner: '(\w+)',\s+name: '([\w-]+)',\s+version: (\d+)/g);
