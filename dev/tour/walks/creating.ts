@@ -21,6 +21,7 @@ export async function creating({ page, standIn, tap, stop }: Walker): Promise<vo
   await stop('create-budget-problem', page.getByRole('alert'));
   await field(page, 'Daily budget').fill('20');
   await tap(radio(page, 'Maximize Conversions'));
+  await field(page, 'Target CPA').fill('2.50');
   await stop('create-target-cpa', field(page, 'Target CPA'));
   await tap(radio(page, 'Manage Bids'), 'Next');
   await field(page, 'Default bid').fill('1.10');

@@ -48,9 +48,10 @@ export async function editing({ page, standIn, tap, stop }: Walker): Promise<voi
   await stop('placement', button(page, 'Apply'));
 }
 
-export async function automatedBidding({ page, standIn, tap, stop }: Walker): Promise<void> {
+export async function automatedBidding({ page, standIn, tap, scrollTo, stop }: Walker): Promise<void> {
   await openPath(page, standIn);
   await tap(row(page, 'Pennywell Discovery'), 'Edit');
+  await scrollTo(field(page, 'Target CPA'));
   await stop('edit-automated-campaign', field(page, 'Target CPA'));
   await tap('Back', row(page, 'Savings Themes'), row(page, 'savings goals'));
   await stop('automated-keyword', heading(page, 'savings goals'));
