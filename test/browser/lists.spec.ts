@@ -10,7 +10,7 @@ import {
   search,
   stopTimers,
 } from './support/actions';
-import { button, field, group, heading, radio, row, sheet, shown, tab } from './support/controls';
+import { button, checkbox, field, group, heading, radio, row, sheet, shown, tab } from './support/controls';
 import { rowNames } from './support/figures';
 import { scrollOn } from './support/gestures';
 import { expect, test } from './support/test';
@@ -95,6 +95,27 @@ test('a list can be searched, sorted and filtered, and Select all takes what is 
     .poll(() => account.campaigns.list({ status: 'ENABLED' }).map(({ name }) => name))
     .toEqual(['Moss']);
   await expect(tab(page, /^Settings/)).toBeVisible();
+});
+
+test('a tick outlasts the search that hides its row', async ({ page, standIn }) => {
+  const { account } = addGarden(standIn, { Ash: '40', Birch: '30', Cedar: '20' });
+  await openOrg(page, standIn, 'Garden');
+  await loaded(page);
+  await button(page, 'Select').click();
+  await checkbox(page, 'Ash').click();
+  await button(page, 'Search').click();
+  await field(page, 'Search by name').fill('cedar');
+  await expect(heading(page, '1 selected, 1 hidden')).toBeVisible();
+  await button(page, 'Select all').click();
+  await expect(heading(page, '2 selected, 1 hidden')).toBeVisible();
+
+  await button(page, 'Pause selected').click();
+  await expect(sheet(page)).toContainText(/Pause 2 campaigns.*Ash.*Cedar/);
+  await confirm(page);
+
+  await expect
+    .poll(() => account.campaigns.list({ status: 'ENABLED' }).map(({ name }) => name))
+    .toEqual(['Birch']);
 });
 
 test('new figures do not move rows while the list is scrolled down', async ({ page, standIn }) => {

@@ -78,7 +78,7 @@ export function ReportScreen({ view, header, list, children }: ReportScreenProps
     choice: `${reading.period}:${list?.filter?.name}`,
   });
   const drawDistance = useDrawDistance(lines.length > 0);
-  const selection = selecting.among(shown);
+  const selection = selecting.among(shown, reading.holdings.objects);
   const explained = list && lines.length === 0 && (standing.lacking || standing.shortfall);
   const mayBeMore = list?.level ? standing.partial : standing.shortfall !== null;
 

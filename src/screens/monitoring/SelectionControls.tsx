@@ -7,18 +7,18 @@ import { formatNumber } from '@/core/format/numbers';
 import type { ScopeView } from './useScope';
 import type { Selection } from './useSelecting';
 
-export function selectionCaption({ chosen, total }: Selection): string {
+export function selectionCaption({ chosen, hidden, total }: Selection): string {
+  if (hidden > 0) return `${formatNumber(chosen.length)} selected, ${formatNumber(hidden)} hidden`;
   return `${formatNumber(chosen.length)} of ${formatNumber(total)} selected`;
 }
 
 export function SelectAllButton({ selection }: { selection: Selection }): ReactElement {
-  const all = selection.total > 0 && selection.chosen.length === selection.total;
   return (
     <Button
       compact
       inBar
       variant="text"
-      label={all ? 'Select none' : 'Select all'}
+      label={selection.allShownTicked ? 'Select none' : 'Select all'}
       onPress={selection.toggleAll}
     />
   );
