@@ -274,6 +274,21 @@ describe('sending', () => {
     expect(failed()).toEqual([]);
   });
 
+  test('a failed pause that was made elsewhere does not come back with a later resume', async () => {
+    const { app, standIn, running, make, list } = await start();
+    const failuresAfter = async (status) => {
+      standIn.account(app.orgId).campaigns.edit(running.id, { status });
+      await list({ level: 'campaign' });
+      return selectFailedPauses(app.getState(), app.orgId).length;
+    };
+    standIn.inject({ match: PUT, fault: { type: 'error', status: 400 } });
+    await make(proposeStatus([running], 'PAUSED'));
+
+    expect(await failuresAfter('ENABLED')).toBe(1);
+    expect(await failuresAfter('PAUSED')).toBe(0);
+    expect(await failuresAfter('ENABLED')).toBe(0);
+  });
+
   test('a reply that comes after the credentials were deleted brings nothing back', async () => {
     const { app, standIn, running, make, held } = await start();
     const write = standIn.inject({ match: PUT, fault: { type: 'hold-reply' } });

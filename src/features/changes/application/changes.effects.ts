@@ -1,9 +1,12 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import type { AppThunk, StartListening } from '@/bootstrap/store.types';
 import { wait } from '@/core/time/clock';
-import { selectForeground } from '@/features/account/application/account.selectors';
+import { selectActiveOrg, selectForeground } from '@/features/account/application/account.selectors';
 import type { ObjectView } from '@/features/ads/domain/object.types';
 import { parentsOf } from '@/features/ads/domain/parents.rules';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
+import { objectsListed, objectsSeen } from '@/features/monitoring/application/objects.slice';
 import { waitsForChildren } from '@/features/monitoring/domain/serving.rules';
 
 import type { Batch } from '../domain/activity.types';
@@ -13,6 +16,7 @@ import { selectBatch } from './activity.selectors';
 import { batchClosed, batchEnded, batchesDismissed, enabledSeen, itemsAnswered } from './activity.slice';
 import { restoreLog, storeBatch } from './activity.thunks';
 import { CHECK_REPEAT, checkProposal } from './check.thunks';
+import { selectFailedPauses } from './failedPauses.selectors';
 import { runLookups } from './lookups.thunks';
 import { addPauseAllEffects, restoreResumeSet } from './pauseAll.effects';
 import { addReadBackEffects } from './readBack.effects';
@@ -92,12 +96,27 @@ function readAfterBatches(startListening: StartListening): void {
   });
 }
 
+/** Once a failed pause is seen to have been made elsewhere, a later resume does not bring its notice back. */
+function retireFailedPauses(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(objectsListed, objectsSeen),
+    effect(_action, { dispatch, getState, getOriginalState }) {
+      const orgId = selectActiveOrg(getState())?.orgId;
+      if (orgId === undefined) return;
+      const madeGood = new Set(selectFailedPauses(getOriginalState(), orgId).map(({ batchId }) => batchId));
+      for (const { batchId } of selectFailedPauses(getState(), orgId)) madeGood.delete(batchId);
+      if (madeGood.size > 0) dispatch(batchesDismissed([...madeGood]));
+    },
+  });
+}
+
 export function addChangesEffects(startListening: StartListening): void {
   keepLogStored(startListening);
   repeatChecks(startListening);
   addReadBackEffects(startListening);
   addPauseAllEffects(startListening);
   readAfterBatches(startListening);
+  retireFailedPauses(startListening);
 }
 
 export function restoreChanges(): AppThunk<Promise<void>> {
