@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { confirm, drill, openOrg, openPath, press } from './support/actions';
-import { button, field, heading, picker, radio, said, sentence, sheet } from './support/controls';
+import { button, field, heading, picker, radio, said, sentence, sheet, toast } from './support/controls';
 import { PUT, writtenBodies } from './support/requests';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
 import { expect, test } from './support/test';
@@ -32,6 +32,7 @@ test('a campaign’s form keeps its text through a Cancel and a refusal, and sen
 
   await button(page, 'Save').click();
   await confirm(page);
+  await expect(toast(page, 'Saved Pennywell Core')).toBeVisible();
   await expect(heading(page, 'Pennywell Core')).toBeVisible();
   await expect(sheet(page)).toBeHidden();
   const body = { name: 'Pennywell Core', dailyBudget: { value: usd('80.60') } };

@@ -30,7 +30,7 @@ function appliedTitle(batch: Batch): string {
   const first = batch.items[0]?.change;
   if (first?.kind === 'createCampaign') return `${capitalised} ${first.plan.campaign.name}`;
   if (!first || batch.items.length > 1) return detail;
-  if ('target' in first) return `${capitalised} ${shortName(first.target)}`;
+  if ('target' in first) return `${capitalised} ${shortName({ ...first.target, ...first.to })}`;
   return 'text' in first ? `${capitalised} ‘${first.text}’` : title;
 }
 
