@@ -61,6 +61,7 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
     world,
   );
   useAnnouncement([sentence, ...warnings].join('. '));
+  const open = lines.filter(({ obstacle }) => !obstacle);
 
   return (
     <SheetList
@@ -68,7 +69,7 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
       title={title}
       subtitle={subject}
       footer={<ConfirmFooter review={review} />}
-      rows={[...lines.filter(({ obstacle }) => !obstacle), ...lines.filter(({ obstacle }) => obstacle)]}
+      rows={[...open, ...lines.filter(({ obstacle }) => obstacle)]}
       renderRow={(line) => <LineRow line={line} review={review} />}
     >
       <ConfirmNotice review={review} place="body" />
@@ -81,7 +82,7 @@ export function ManyReview({ review }: { review: Review }): ReactElement {
       <AppText muted variant="detail">
         {note}
       </AppText>
-      {proposal.unticked && lines.length > 1 && <TickAllButton review={review} />}
+      {proposal.unticked && open.length > 1 && <TickAllButton review={review} />}
     </SheetList>
   );
 }

@@ -40,13 +40,18 @@ function noteText({ pauseAll, unticked }: Many, pausing: boolean): string {
 /** Up to this many warnings are spelled out above the list. */
 const MOST_NAMED = 2;
 
+function leftOutText(leftOut: number, total: number): string {
+  if (leftOut === total) return 'None can be changed now. The list says why.';
+  return `${countOf(leftOut, 'is', 'are')} left out, for the reason at the end of the list.`;
+}
+
 function warningsOf({ lines, going, partialList }: Many, objects: ObjectView): string[] {
   const leftOut = lines.filter(({ obstacle }) => obstacle).length;
   const warned = going.filter(({ warning }) => warning);
   const unnamed = warned.length - MOST_NAMED;
   return [
     partialList && 'The list was not fully loaded. Only what is named here will change.',
-    leftOut > 0 && `${countOf(leftOut, 'is', 'are')} left out, for the reason at the end of the list.`,
+    leftOut > 0 && leftOutText(leftOut, lines.length),
     ...warned
       .slice(0, MOST_NAMED)
       .map(({ change, warning }) => `${describeLine(change, objects).name}. ${warning}`),
