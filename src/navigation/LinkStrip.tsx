@@ -5,12 +5,12 @@ import type { RootState } from '@/bootstrap/store.types';
 import { OfflineStrip } from '@/components/feedback/OfflineStrip';
 import { formatMoment } from '@/core/format/dates';
 import { selectHoldUntil, selectReachable } from '@/features/account/application/account.selectors';
-import { selectShownAge } from '@/features/monitoring/application/spend.selectors';
+import { selectNow, selectShownAge } from '@/features/monitoring/application/spend.selectors';
 
 function selectOfflineText(state: RootState): string | null {
   if (selectReachable(state)) return null;
   const age = selectShownAge(state);
-  return age === null ? 'Offline' : `Offline · Last updated ${formatMoment(age, Date.now())}`;
+  return age === null ? 'Offline' : `Offline · Last updated ${formatMoment(age, selectNow(state))}`;
 }
 
 function useCountdownText(until: number | null): string | null {

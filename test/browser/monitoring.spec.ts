@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/stand-in/standIn';
 import { AFTERNOON } from '../jest/shiftedDate';
-import { drill, loaded, openOrg, openScreen, search } from './support/actions';
+import { confirm, drill, loaded, openOrg, openScreen, search } from './support/actions';
 import { button, group, heading, radio, row, shown, tab } from './support/controls';
 import { metricNames, METRICS } from './support/figures';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
@@ -219,6 +219,21 @@ test.describe(() => {
     slow.release();
     await expect(page.getByText('Mar 5 – Mar 11')).toBeVisible();
     await expect(group(page, /^Today so far, \d/)).toBeVisible();
+  });
+
+  test('left open past midnight, Activity moves its changes to Yesterday', async ({ page, standIn }) => {
+    standIn.setClock(AFTERNOON);
+    await page.clock.setSystemTime(AFTERNOON);
+    await openOrg(page, standIn);
+    await loaded(page);
+    await button(page, 'Pause Pennywell US Generic').click();
+    await confirm(page);
+    await openScreen(page, 'Activity');
+    await expect(heading(page, /^Today$/i)).toBeVisible();
+
+    await page.clock.fastForward('09:00:00');
+
+    await expect(heading(page, /^Yesterday$/i)).toBeVisible();
   });
 });
 

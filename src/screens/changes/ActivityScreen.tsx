@@ -9,6 +9,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { selectActivity } from '@/features/changes/application/activity.selectors';
 import { activitySections } from '@/features/changes/domain/activitySections.rules';
+import { selectNow } from '@/features/monitoring/application/spend.selectors';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { ActivityRow } from './ActivityRow';
@@ -17,8 +18,8 @@ import { BatchResult } from './BatchResult';
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>): ReactElement {
   const { orgId } = useActiveOrg();
   const batches = useAppSelector((state) => selectActivity(state, orgId));
-  const [openedAt] = useState(Date.now);
-  const rows = useMemo(() => activitySections(batches, openedAt), [batches, openedAt]);
+  const now = useAppSelector(selectNow);
+  const rows = useMemo(() => activitySections(batches, now), [batches, now]);
   const [opened, setOpened] = useState<{ id: string; newestId?: string }>();
   const close = (): void => setOpened(undefined);
   // A confirmed Undo or Retry adds a batch, and the details that led to it have then done their job.

@@ -6,6 +6,7 @@ import { Segments } from '@/components/inputs/Segments';
 import { AppText } from '@/components/layout/AppText';
 import { formatMoment } from '@/core/format/dates';
 import { PERIOD_OPTIONS } from '@/features/ads/domain/period.rules';
+import { selectNow } from '@/features/monitoring/application/spend.selectors';
 import { periodChosen } from '@/features/monitoring/application/view.slice';
 import { datesCaption } from '@/features/monitoring/domain/captions.rules';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -22,7 +23,7 @@ function ageLead({ failure, lacking }: ScopeView['standing']): string {
 /** The period switch, over the real dates and the age of what is shown. */
 export function PeriodBar({ view: { org, reading, standing } }: { view: ScopeView }): ReactElement {
   const dispatch = useAppDispatch();
-  const now = useAppSelector((state) => state.monitoring.view.now);
+  const now = useAppSelector(selectNow);
   const tablet = useIsTablet();
   const behind = reading.day !== reading.holdings.today;
   const caption = { muted: true, variant: 'label', maxFontSizeMultiplier: FIXED_TEXT_SCALE } as const;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAppSelector } from '@/bootstrap/store.hooks';
 import { MoneyField } from '@/components/inputs/MoneyField';
 import { TextField } from '@/components/inputs/TextField';
 import { Card } from '@/components/layout/Card';
@@ -8,10 +9,10 @@ import { useActiveOrg } from '@/features/account/application/useActiveOrg';
 import { countryName } from '@/features/ads/domain/countries.rules';
 import { campaignRef, currencyOf } from '@/features/ads/domain/object.rules';
 import type { Campaign } from '@/features/ads/domain/object.types';
+import { selectNow } from '@/features/monitoring/application/spend.selectors';
 import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
 import { campaignEdit, campaignForm, totalBudgetField } from '@/features/tuning/domain/campaignForm.rules';
-import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes.types';
 
 import { EditScreen, NothingToEdit } from './EditScreen';
@@ -24,7 +25,11 @@ export function EditCampaignScreen({ route }: ScreenProps<'EditCampaign'>): Reac
 
 function CampaignEditor({ campaign }: { campaign: Campaign }): ReactElement {
   const form = useForm(campaignForm(campaign));
-  const setting = { objects: useObjects(), now: useNow(), timeZone: useActiveOrg().timeZone };
+  const setting = {
+    objects: useObjects(),
+    now: useAppSelector(selectNow),
+    timeZone: useActiveOrg().timeZone,
+  };
   const edit = campaignEdit(form.values, campaign, setting);
   const { problems } = edit;
   const currency = currencyOf(campaign);

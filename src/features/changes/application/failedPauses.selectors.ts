@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/bootstrap/store.types';
 import { selectObjects } from '@/features/monitoring/application/objects.selectors';
+import { selectNow } from '@/features/monitoring/application/spend.selectors';
 
 import { isPause, kindOf, setsStatus, subjectOf } from '../domain/change.rules';
 import type { StatusChange } from '../domain/kinds/status.kind';
@@ -12,12 +13,7 @@ const NOTICE_LIFETIME = 24 * 60 * 60_000;
 
 /** Pauses that did not hold, whose objects still run, and that the user has neither replaced nor dismissed. */
 export const selectFailedPauses = createSelector(
-  [
-    selectLog,
-    selectObjects,
-    (state: RootState) => state.monitoring.view.now,
-    (_state: RootState, orgId: number) => orgId,
-  ],
+  [selectLog, selectObjects, selectNow, (_state: RootState, orgId: number) => orgId],
   (log, objects, now, orgId) => {
     const failed = new Map<string, { batchId: string; change: StatusChange }>();
     for (const batch of log.filter((each) => each.orgId === orgId && now - each.at < NOTICE_LIFETIME)) {

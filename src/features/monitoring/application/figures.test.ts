@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { wait } from '@/core/time/clock';
 import { orgChosen } from '@/features/account/application/account.actions';
 import { sumMoney } from '@/features/ads/domain/money.rules';
 import { campaignRef } from '@/features/ads/domain/object.rules';
@@ -306,6 +307,19 @@ describe('dates', () => {
     await settled(app);
     expect(look(app).reading.day).toBe('2027-01-07');
     expect(look(app).overview.lastDay).not.toEqual(evening.overview.lastDay);
+  });
+
+  test('midnight passes on a screen with no report too, so a pause never calls last night’s spend today’s', async () => {
+    const app = await startApp({ now: LATE_IN_LOS_ANGELES });
+    app.dispatch(periodChosen('TODAY'));
+    const { object } = (await load(app)).lines[0];
+    const spend = () => selectSpend(app.getState(), app.orgId, object, 'TODAY');
+    expect(spend()).not.toBeNull();
+
+    app.clock.jump(3 * 60_000);
+    await wait(app.clock, 1);
+
+    expect(spend()).toBeNull();
   });
 
   test('one screen never mixes last night’s report with this morning’s', async () => {

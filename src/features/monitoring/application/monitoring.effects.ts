@@ -1,4 +1,5 @@
 import type { AppThunk, RootState, StartListening } from '@/bootstrap/store.types';
+import { launched } from '@/core/app/lifecycle.actions';
 import { wait } from '@/core/time/clock';
 import {
   selectActiveOrg,
@@ -70,10 +71,11 @@ function keepScreenLoaded(startListening: StartListening): void {
 function watchForMidnight(startListening: StartListening): void {
   let stop: (() => void) | undefined;
   startListening({
-    predicate: (_action, state, before) => anyChanged([selectWatched, selectForeground], state, before),
+    predicate: (action, state, before) =>
+      launched.match(action) || anyChanged([selectWatched, selectForeground], state, before),
     effect(_action, { dispatch, getState, extra: { clock } }) {
       const tick = (): void => {
-        if (selectWatched(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
+        if (selectForeground(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
         dispatch(clockRead(clock.now()));
       };
       stop?.();

@@ -12,6 +12,11 @@ import { spentToday } from '../domain/totals.rules';
 import { selectHoldings } from './holdings.selectors';
 import { selectReading, selectStanding } from './reading.selectors';
 
+/** The time to the minute. It keeps up with the clock for as long as the app is in the foreground. */
+export function selectNow(state: RootState): number {
+  return state.monitoring.view.now;
+}
+
 /** The chosen period follows the user through every level. */
 export function selectPeriod(state: RootState): Period {
   return state.monitoring.view.period ?? selectDefaultPeriod(state);
