@@ -42,5 +42,5 @@ export async function drillingDown({ page, standIn, tap, scrollTo, stop }: Walke
   await tap(`Chart of ${KEYWORD}`);
   await stop('search-term', chart);
   await tap(tab(page, 'Today'));
-  await stop('search-term-no-chart', page.getByText('Apple gives no hours'));
+  await stop('search-term-no-chart', page.getByText('Apple has no hourly figures'));
 }
