@@ -18,4 +18,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // Build output holds copies of the project's own files.
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.build[\\/]/].flat();
 
+// The web build has the app's version compiled in, and Metro's cache does not notice a new one.
+config.cacheVersion = require('./package.json').version;
+
 module.exports = config;
