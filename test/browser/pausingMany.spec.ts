@@ -150,3 +150,24 @@ test('"Select all" takes only what the search shows', async ({ page, account }) 
   await expect(toast(page, '4 paused')).toBeVisible();
   expect(enabled(account)).toEqual(others);
 });
+
+test('a batch in which nothing can be changed yet says so, and offers no ticks', async ({
+  page,
+  standIn,
+}) => {
+  await proposePauseAll(page);
+  await confirm(page);
+  await expect(toast(page, 'All paused')).toBeVisible();
+  standIn.inject({ match: PUT, times: Infinity, fault: { type: 'lost', applied: false } });
+  await button(page, 'Resume these').click();
+  await confirm(page);
+  await expect(sheet(page)).toContainText('11 not confirmed');
+
+  await page.reload();
+  await button(page, /more notices?$/).click();
+  await button(page, 'Resume these').click();
+
+  await expect(sheet(page)).toContainText('None can be changed now.');
+  await expect(button(sheet(page), 'Confirm')).toBeDisabled();
+  await expect(button(sheet(page), 'Select none')).toBeHidden();
+});
