@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
 import { MoneyField } from '@/components/inputs/MoneyField';
@@ -9,6 +9,7 @@ import type { MatchType } from '@/features/ads/domain/object.types';
 import { submitChange } from '@/features/changes/application/proposal.thunks';
 import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
+import { useTermMarks } from '@/features/tuning/application/useTermMarks';
 import { keywordAddition, keywordHomes } from '@/features/tuning/domain/keywordForm.rules';
 import type { Term } from '@/features/tuning/domain/term.types';
 
@@ -36,6 +37,8 @@ export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => 
     adGroupId: term.adGroupId,
     bid: '',
   });
+  // As the sheet opened, or the keyword that it adds would count as a duplicate while it closes.
+  const [wasKeyword] = useState(useTermMarks(term).isKeyword);
   const campaign = objects.find(campaignRef(term.campaignId));
   if (!campaign) return null;
 
@@ -68,7 +71,7 @@ export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => 
         autoCorrect={false}
         {...form.text('text', problems.text)}
         // The term as it came is not half typed, so its problem need not wait.
-        {...(form.values.text === term.text && { error: problems.text })}
+        {...(wasKeyword && form.values.text === term.text && { error: problems.text })}
       />
       <MatchTypePicker
         hints={MATCH_HINTS}
