@@ -72,7 +72,7 @@ function watchForMidnight(startListening: StartListening): void {
   let stop: (() => void) | undefined;
   startListening({
     predicate: (action, state, before) =>
-      launched.match(action) || anyChanged([selectWatched, selectForeground], state, before),
+      launched.match(action) || anyChanged([selectForeground], state, before),
     effect(_action, { dispatch, getState, extra: { clock } }) {
       const tick = (): void => {
         if (selectForeground(getState())) stop = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), tick);
