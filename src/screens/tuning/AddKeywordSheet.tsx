@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
 import { MoneyField } from '@/components/inputs/MoneyField';
@@ -9,7 +9,6 @@ import type { MatchType } from '@/features/ads/domain/object.types';
 import { submitChange } from '@/features/changes/application/proposal.thunks';
 import { useObjects } from '@/features/monitoring/application/useObjects';
 import { useForm } from '@/features/tuning/application/useForm';
-import { useTermMarks } from '@/features/tuning/application/useTermMarks';
 import { keywordAddition, keywordHomes } from '@/features/tuning/domain/keywordForm.rules';
 import type { Term } from '@/features/tuning/domain/term.types';
 
@@ -29,7 +28,14 @@ const ONLY_AUTOMATED = {
 
 const NOT_LOADED = { text: 'The ad groups have not loaded', detail: 'Refresh the list, then try again.' };
 
-export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => void }): ReactElement | null {
+interface AddKeywordSheetProps {
+  term: Term;
+  /** As the sheet opened, or the keyword that it adds would count as a duplicate while it closes. */
+  wasKeyword: boolean;
+  onClose: () => void;
+}
+
+export function AddKeywordSheet({ term, wasKeyword, onClose }: AddKeywordSheetProps): ReactElement | null {
   const objects = useObjects();
   const form = useForm({
     text: term.text,
@@ -37,8 +43,6 @@ export function AddKeywordSheet({ term, onClose }: { term: Term; onClose: () => 
     adGroupId: term.adGroupId,
     bid: '',
   });
-  // As the sheet opened, or the keyword that it adds would count as a duplicate while it closes.
-  const [wasKeyword] = useState(useTermMarks(term).isKeyword);
   const campaign = objects.find(campaignRef(term.campaignId));
   if (!campaign) return null;
 

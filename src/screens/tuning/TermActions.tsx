@@ -15,10 +15,8 @@ import { AddKeywordSheet } from './AddKeywordSheet';
 import { AddNegativeSheet } from './AddNegativeSheet';
 
 /** It holds its own term, because the list can hand this row to another while the sheet is open. */
-interface OpenSheet {
-  kind: 'addKeyword' | 'addNegative';
-  term: Term;
-}
+type OpenSheet =
+  { kind: 'addKeyword'; term: Term; wasKeyword: boolean } | { kind: 'addNegative'; term: Term };
 
 /** A search term's marks and its two actions. The low-volume terms have no text, and so get neither. */
 export function TermActions({ campaignId, row }: { campaignId: number; row: ReportRow }): ReactElement {
@@ -29,7 +27,9 @@ export function TermActions({ campaignId, row }: { campaignId: number; row: Repo
       {row.name !== null && (
         <TermControls term={{ campaignId, adGroupId: row.adGroupId, text: row.name }} onOpen={setOpen} />
       )}
-      {open?.kind === 'addKeyword' && <AddKeywordSheet term={open.term} onClose={close} />}
+      {open?.kind === 'addKeyword' && (
+        <AddKeywordSheet term={open.term} wasKeyword={open.wasKeyword} onClose={close} />
+      )}
       {open?.kind === 'addNegative' && (
         <AddNegativeSheet title="Exclude search term" level="campaign" term={open.term} onClose={close} />
       )}
@@ -43,7 +43,7 @@ function OpenChange({ what, mark: { label, busy } }: { what: string; mark: Mark 
 
 function TermControls({ term, onOpen }: { term: Term; onOpen: (sheet: OpenSheet) => void }): ReactElement {
   const { isKeyword, isExcluded, adding, excluding } = useTermMarks(term);
-  const add = useGate('addKeyword', () => onOpen({ kind: 'addKeyword', term }));
+  const add = useGate('addKeyword', () => onOpen({ kind: 'addKeyword', term, wasKeyword: isKeyword }));
   const exclude = useGate('addNegative', () => onOpen({ kind: 'addNegative', term }));
   const look = { compact: true, variant: 'secondary', hint: term.text, style: styles.button } as const;
   return (
