@@ -13,6 +13,7 @@ import {
 import { button, checkbox, field, group, heading, radio, row, sheet, shown, tab } from './support/controls';
 import { rowNames } from './support/figures';
 import { scrollOn } from './support/gestures';
+import { listStored } from './support/storage';
 import { expect, test } from './support/test';
 
 /** The account "Garden", whose campaigns have spent these amounts. */
@@ -285,7 +286,7 @@ test('offline, a list that was too long to save whole says so', async ({ page, s
   await drill(page, path);
   await expect(heading(page, '5,000 keywords')).toBeVisible();
   await expect(shown(page, 'Only the top spenders')).toBeHidden();
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('objects:keyword')));
+  await listStored(page, 'keyword');
 
   standIn.inject({ match: {}, fault: { type: 'unreachable' } });
   await page.reload();

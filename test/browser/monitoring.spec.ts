@@ -4,6 +4,7 @@ import { confirm, drill, loaded, openOrg, openScreen, search } from './support/a
 import { button, group, heading, radio, row, shown, tab } from './support/controls';
 import { metricNames, METRICS } from './support/figures';
 import { AD_GROUP, CAMPAIGN } from './support/samples';
+import { listStored } from './support/storage';
 import { expect, test } from './support/test';
 
 const CAMPAIGN_REPORT = '/v1/reports/apps/campaigns/query';
@@ -241,11 +242,7 @@ test('Acceptance check 10: Offline', async ({ page, context, standIn }) => {
   const banner = page.getByRole('status').filter({ hasText: /Last updated 3:0\d\sPM/ });
   await openOrg(page, standIn, 'Fernleaf Apps', { premium: true });
   await drill(page, ['Pennywell US Generic']);
-  await page.waitForFunction(() =>
-    [/objects:adGroup/, /report:adGroup.*7D/].every((entry) =>
-      Object.keys(localStorage).some((key) => entry.test(key)),
-    ),
-  );
+  await listStored(page, 'adGroup');
 
   standIn.inject({ match: {}, fault: { type: 'unreachable' } });
   await page.reload();
